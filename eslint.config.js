@@ -1,0 +1,58 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// Imports run downward: a layer may use only the layers after it.
+const LAYERS = [['app'], ['src/modules'], ['src/db'], ['src/api', 'src/platform'], ['src/domain']];
+
+const modules = fs.readdirSync(path.join(__dirname, 'src/modules'));
+
+const zones = [
+    ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+    ...modules.map((name) => ({
+        target: `src/modules/${name}`,
+        from: 'src/modules',
+        except: [...new Set([name, 'core'])],
+    })),
+    { target: ['src/constants', 'src/utils'], from: LAYERS.slice(0, -1).flat() },
+    { target: 'src/domain', from: ['src/constants', 'src/utils'] },
+    { target: 'server', from: 'src', except: ['domain'] },
+    { target: ['app', 'src'], from: ['server', 'scripts', 'bench', 'tests', 'e2e'] },
+];
+
+module.exports = defineConfig([
+    globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
+    expo,
+    {
+        settings: { 'import/resolver': { typescript: true } },
+        rules: {
+            'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+            // TypeScript checks these, and much faster.
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['**/*.{ts,tsx}'],
+        rules: {
+            '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+        },
+    },
+    {
+        files: ['{app,src,server,scripts,bench}/**/*.{ts,tsx}'],
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'error',
+            '@typescript-eslint/explicit-module-boundary-types': 'error',
+        },
+    },
+    {
+        files: ['src/domain/**'],
+        rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
+    },
+    { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+    { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+]);
