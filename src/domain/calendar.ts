@@ -1,0 +1,45 @@
+/** A calendar date as `YYYY-MM-DD`. It has no time and no zone, so travel never moves it. */
+export type DateKey = string;
+
+/** A calendar date as the number of days since 1970-01-01, which makes arithmetic cheap. */
+export type Day = number;
+
+export const DAY_MS = 86_400_000;
+export const EARLIEST_DATE: DateKey = '1900-01-01';
+
+const FURTHEST_EAST_MS = 14 * 3_600_000;
+
+export function toDay(date: DateKey): Day {
+    return Date.parse(date) / DAY_MS;
+}
+
+export function toDateKey(day: Day): DateKey {
+    return new Date(day * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(date: DateKey, count: number): DateKey {
+    return toDateKey(toDay(date) + count);
+}
+
+export function yearOf(date: DateKey): number {
+    return Number(date.slice(0, 4));
+}
+
+/** `month` counts from 1 and may run past either end of the year. */
+export function firstDayOfMonth(year: number, month: number): Day {
+    return Date.UTC(year, month - 1, 1) / DAY_MS;
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function weekdayOf(day: Day): number {
+    return (((day + 4) % 7) + 7) % 7;
+}
+
+export function startOfWeek(day: Day, firstWeekday: number): Day {
+    return day - ((weekdayOf(day) - firstWeekday + 7) % 7);
+}
+
+/** The latest date that is today anywhere on Earth (UTC+14). */
+export function latestToday(now: number): DateKey {
+    return toDateKey(Math.floor((now + FURTHEST_EAST_MS) / DAY_MS));
+}
