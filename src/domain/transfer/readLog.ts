@@ -1,0 +1,38 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
+import type { DateKey } from '../calendar';
+import { findColumns } from './columns';
+import { MAX_IMPORT_BYTES, refusal, TOO_LARGE } from './limits';
+import { findNotation } from './notation';
+import { UNDECODED } from './ownFormat';
+import { buildPreview } from './preview';
+import { readTable } from './table';
+import type { ImportAnswers, ImportRefusal, ImportResult } from './types';
+
+// Workbooks and pictures hold NUL within their first bytes. The rest are PDF, RTF, JSON, XML and HTML.
+const OTHER_FORMAT = /\0|^\s*(?:%PDF|\{\\rtf|\{\s*"|\[\s*\{|<[?!a-z])/i;
+
+function checkText(text: string): ImportRefusal | undefined {
+    if (!/[^\s,;|"]/.test(text)) return refusal('empty');
+    if (OTHER_FORMAT.test(text.slice(0, 512))) return refusal('notCsv');
+    const undecodedAt = text.search(UNDECODED);
+    if (undecodedAt < 0) return undefined;
+
+    let line = 1;
+    for (let at = text.indexOf('\n'); at >= 0 && at < undecodedAt; at = text.indexOf('\n', at + 1)) line++;
+    return refusal('encoding', { line });
+}
+
+/** Reads a CSV file and writes nothing. `bytes` is null for a file that was too large to load. */
+export function readLog(bytes: Uint8Array | null, today: DateKey, answers: ImportAnswers = {}): ImportResult {
+    if (!bytes || bytes.length > MAX_IMPORT_BYTES) return TOO_LARGE;
+    const text = legacyHookDecode(bytes);
+
+    const table = checkText(text) ?? readTable(text);
+    if (table.kind !== 'table') return table;
+    const columns = findColumns(table, answers);
+    if (columns.kind !== 'columns') return columns;
+    const notation = findNotation(table, columns, answers);
+    if (notation.kind !== 'notation') return notation;
+    return buildPreview(table, columns, notation, today);
+}
