@@ -1,6 +1,8 @@
 import { CATALOGUE, findExercise, LEVELS, RUNG_LABELS } from '@/src/domain/catalogue';
 import { parsePattern } from '@/src/domain/catalogue/pattern';
 
+import published from './publishedLadders.json';
+
 const QUARTERS_PER_CLICK = { quarter: 1, dottedQuarter: 1.5, eighth: 0.5 };
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -57,7 +59,7 @@ const STANDARD = [
 
 describe('the catalogue', () => {
     test('keeps its ids and ladders, to which stored attempts refer', () => {
-        expect(Object.fromEntries(CATALOGUE.map(({ id, ladder }) => [id, ladder.join(' ')]))).toMatchSnapshot();
+        expect(Object.fromEntries(CATALOGUE.map(({ id, ladder }) => [id, ladder.join(' ')]))).toEqual(published);
         expect(new Set(CATALOGUE.map(({ id }) => id)).size).toBe(CATALOGUE.length);
     });
 
