@@ -1,0 +1,97 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyReply } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+
+import type { Api, Context } from './context';
+import type { Database } from './db/database';
+import { answerErrors, describeFault, toRefusal } from './http/errors';
+import { describeApi, PUBLIC } from './http/openApi';
+import { createRateLimits } from './http/rateLimits';
+import { hasWebApp, serveWebApp } from './http/webApp';
+import { sessionRoutes, signInRoutes } from './modules/auth/routes';
+import { requireToken } from './modules/auth/tokens';
+import { profileRoutes } from './modules/profile/routes';
+import { syncRoutes } from './modules/sync/routes';
+
+export const BODY_LIMIT = 64 * 1024;
+
+const SIGNED_IN_ROUTES = [sessionRoutes, profileRoutes, syncRoutes];
+
+export interface AppOptions {
+    database: Database;
+    /** The built web app. Without it, the API is served alone. */
+    webDir?: string;
+    now?: () => number;
+    /** Multiplies every rate limit; 0 switches them off. */
+    rateLimitScale?: number;
+    /** The addresses of proxies whose X-Forwarded-For is believed, separated by commas. */
+    trustProxy?: string;
+    log?: (line: string) => void;
+}
+
+/** Many clients name JSON as the type of a call that has no body. */
+function allowEmptyJson(app: Api): void {
+    const parse = app.getDefaultJsonParser('error', 'ignore');
+    app.removeAllContentTypeParsers();
+    app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+        body === '' ? done(null, undefined) : parse(request, body, done),
+    );
+}
+
+/** The whole service, ready to listen. Closing it leaves the database open. */
+export async function buildApp(options: AppOptions): Promise<Api> {
+    const { database, webDir, now = Date.now, rateLimitScale = 1, trustProxy, log = console.error } = options;
+    const context: Context = {
+        ...database,
+        now,
+        limits: createRateLimits(rateLimitScale),
+        report: (where, error) => log(`${new Date(now()).toISOString()} ${where}: ${describeFault(error)}`),
+    };
+
+    const app = Fastify({
+        bodyLimit: BODY_LIMIT,
+        requestTimeout: 300_000,
+        trustProxy,
+        frameworkErrors: (error, _request, reply: FastifyReply) => {
+            const { status, body } = toRefusal(error);
+            reply.code(status).send(body);
+        },
+    }).withTypeProvider<ZodTypeProvider>();
+    app.setValidatorCompiler(validatorCompiler);
+    app.setSerializerCompiler(serializerCompiler);
+    allowEmptyJson(app);
+    answerErrors(app, context);
+
+    // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
+    await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+    await app.register(compress, {
+        encodings: ['gzip'],
+        threshold: 8192,
+        zlibOptions: { level: 1, chunkSize: 64 * 1024 },
+        globalDecompression: false,
+    });
+    await describeApi(app);
+
+    app.register(async (api: Api) => {
+        api.addHook('onRequest', (_request, reply, done) => {
+            reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+            done();
+        });
+        const response = { 200: z.object({ status: z.literal('ok') }) };
+        api.get('/health', { schema: { ...PUBLIC, summary: 'Whether the database answers', response } }, async () => {
+            await context.db.selectFrom('meta').select('name').execute();
+            return { status: 'ok' as const };
+        });
+        signInRoutes(api, context);
+        api.register(async (signedIn: Api) => {
+            requireToken(signedIn, context);
+            for (const routes of SIGNED_IN_ROUTES) routes(signedIn, context);
+        });
+    });
+    if (hasWebApp(webDir)) serveWebApp(app, webDir);
+
+    await app.ready();
+    return app;
+}

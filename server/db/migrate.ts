@@ -1,0 +1,19 @@
+import { type Migration, Migrator } from 'kysely';
+
+import type { Engine } from './database';
+import { initialSchema } from './migrations/0001-initial';
+import type { Db } from './tables';
+
+// A released migration never changes. Add a new one at the end.
+const MIGRATIONS: Record<string, (engine: Engine) => Migration> = { '0001-initial': initialSchema };
+
+/** Safe to run from several instances at once. */
+export async function migrate(db: Db, engine: Engine): Promise<void> {
+    const migrations = Object.fromEntries(Object.entries(MIGRATIONS).map(([name, build]) => [name, build(engine)]));
+    const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+    if (!error) return;
+    if (/previously executed migration .* is missing/.test(String(error))) {
+        throw new Error('This database was written by a newer version of Drum Practice Log. Update the server.');
+    }
+    throw error;
+}

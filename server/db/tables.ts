@@ -1,0 +1,64 @@
+import type { Kysely } from 'kysely';
+
+/** A row that devices pull. `body` is its JSON as it travels, so a pull parses nothing. */
+export interface SyncedRow {
+    user_id: string;
+    id: string;
+    /** The owner's change counter when the row was last written. No two of a user's rows share one. */
+    stamp: number;
+    body: string;
+}
+
+/** An item of a group's feed. `at` rises strictly within the feed, so it is the paging cursor too. */
+interface FeedRow {
+    group_id: string;
+    id: string;
+    user_id: string;
+    at: number;
+}
+
+export interface Tables {
+    meta: { name: string; value: string };
+    users: {
+        id: string;
+        stamp: number;
+        /** JSON, or null before onboarding. */
+        profile: string | null;
+        /** JSON: Drum Points by year. */
+        points: string;
+        /** The user's "today" when milestones and standings were last derived. */
+        settled_on: string;
+        /** The first practice day after `settled_on`, which counts once it arrives. */
+        pending_on: string | null;
+        totals: Buffer;
+    };
+    credentials: {
+        user_id: string;
+        username: string;
+        username_key: string;
+        password_hash: string;
+        recovery_hash: string;
+    };
+    /** `user_id` is null once the account is deleted. */
+    tokens: { hash: string; user_id: string | null; revoked: number };
+    /** `body` has no note. `date` is null for a deletion. */
+    entries: SyncedRow & { date: string | null; receipts: string | null };
+    notes: { user_id: string; entry_id: string; note: string; other_notes: string | null };
+    attempts: SyncedRow & { exercise_id: string };
+    progress: SyncedRow;
+    milestones: SyncedRow;
+    challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };
+    groups: { id: string; name: string; teacher_id: string; invite_code: string; created_at: number };
+    memberships: { group_id: string; user_id: string; role: 'teacher' | 'student'; joined_at: number };
+    posts: FeedRow & { content: string };
+    awards: FeedRow & { content: string };
+    cheers: FeedRow & { content: string };
+    events: { group_id: string; id: string; title: string; starts_at: number; ends_at: number | null };
+    /** `moves_in` is the year in which the user outgrows this board's age group. */
+    standings: { user_id: string; board: string; value: number; moves_in: number | null };
+    /** How many users hold each value on a board. Triggers keep it in step with `standings`. */
+    tallies: { board: string; value: number; holders: number };
+}
+
+/** The connection pool or a transaction. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,45 @@
+import { parseArgs } from 'node:util';
+
+import { version } from '@/package.json';
+
+import { errorCode } from './db/transact';
+import { serve } from './serve';
+import { DEFAULT_DATA_DIR, DEFAULT_PORT, readSettings } from './settings';
+
+const HELP = `Usage: drum-practice-log [command]
+
+Commands:
+  serve             Serve the API and the web app (the default)
+
+Options:
+  -h, --help        Show this help
+  -v, --version     Show the version
+
+Settings, as environment variables:
+  PORT              Port to listen on; 0 takes a free one (${DEFAULT_PORT})
+  HOST              Address to listen on (127.0.0.1)
+  DATA_DIR          Folder of the SQLite database (${DEFAULT_DATA_DIR})
+  DATABASE_URL      A postgres:// address, to use PostgreSQL instead
+  WEB_DIR           Folder of the built web app (the one in this package)
+  TRUST_PROXY       Addresses of your proxies, separated by commas (none)
+  RATE_LIMIT_SCALE  Multiplies every rate limit; 0 switches them off (1)`;
+
+async function main(): Promise<void> {
+    const { values, positionals } = parseArgs({
+        allowPositionals: true,
+        options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+    });
+    if (values.help) return console.log(HELP);
+    if (values.version) return console.log(version);
+
+    const [command = 'serve', ...files] = positionals;
+    const settings = readSettings(process.env);
+    if (command === 'serve' && files.length === 0) return serve(settings);
+    throw new Error(`Cannot run "${positionals.join(' ')}". See --help.`);
+}
+
+main().catch((error: Error) => {
+    const hint = errorCode(error) === 'EADDRINUSE' ? '. Set PORT to another port.' : '';
+    console.error(`drum-practice-log: ${error.message || errorCode(error)}${hint}`);
+    process.exitCode = 1;
+});

@@ -1,0 +1,30 @@
+import { firstGoal } from '@/src/domain/goals';
+import { type Milestone, practiceMilestones } from '@/src/domain/milestones/derive';
+import { DEFAULT_GOAL_MINUTES } from '@/src/domain/profile';
+
+import { upsert } from '../../db/upsert';
+import type { UserChange } from '../users/change';
+import type { UserWithTotals } from '../users/queries';
+
+const GOALS_BEFORE_ONBOARDING = firstGoal(DEFAULT_GOAL_MINUTES);
+
+/** Writes only what was earned, moved to another day, or withdrawn. */
+export async function saveMilestoneChanges(change: UserChange, before: Milestone[], after: Milestone[]): Promise<void> {
+    const { trx, stamped, now: updatedAt } = change;
+    const withdrawn = new Map(before.map(({ id, date }) => [id, date]));
+    const rows = [];
+    for (const milestone of after) {
+        if (withdrawn.get(milestone.id) !== milestone.date)
+            rows.push(stamped(milestone.id, { ...milestone, updatedAt }));
+        withdrawn.delete(milestone.id);
+    }
+    for (const id of withdrawn.keys()) rows.push(stamped(id, { id, deleted: true, updatedAt }));
+    await upsert(trx, 'milestones', ['user_id', 'id'], rows);
+}
+
+/** The stored rows are what `before` derives, so they need not be read. */
+export async function updatePracticeMilestones(change: UserChange, before: UserWithTotals): Promise<void> {
+    const derive = ({ totals, profile, settledOn }: UserWithTotals): Milestone[] =>
+        practiceMilestones(totals, profile?.goals ?? GOALS_BEFORE_ONBOARDING, settledOn);
+    await saveMilestoneChanges(change, derive(before), derive(change.user));
+}

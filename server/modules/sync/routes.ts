@@ -1,0 +1,26 @@
+import { syncRequestSchema } from '@/src/domain/sync';
+
+import type { Api, Context } from '../../context';
+import { exchange } from './exchange';
+import { syncReplySchema } from './replySchema';
+
+/** Fits 500 entries that each have every text and list at its limit. */
+export const SYNC_BODY_LIMIT = 12 * 1024 * 1024;
+
+export function syncRoutes(api: Api, context: Context): void {
+    api.post(
+        '/sync',
+        {
+            bodyLimit: SYNC_BODY_LIMIT,
+            schema: {
+                summary: 'Push changed rows, and pull those changed since a stamp',
+                description: 'Pushed rows have the shapes of the rows in the reply, and are checked one by one.',
+                body: syncRequestSchema,
+                response: { 200: syncReplySchema },
+            },
+        },
+        // Fastify sends JSON text as it is, without the schema's check.
+        async ({ userId, body }, reply) =>
+            reply.type('application/json; charset=utf-8').send((await exchange(context, userId, body)) as never),
+    );
+}

@@ -1,0 +1,58 @@
+import { type DateKey, toDateKey, toDay } from '@/src/domain/calendar';
+import { countBefore } from '@/src/domain/dayTotals';
+
+import type { Context } from '../../context';
+import type { Db, SyncedRow } from '../../db/tables';
+import { transact } from '../../db/transact';
+import { updateStandings } from '../boards/standings';
+import { updatePracticeMilestones } from '../milestones/store';
+import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from './queries';
+import { localDate } from './zones';
+
+/** One transaction on one user's data. Replace the fields of `user`; never change them in place. */
+export interface UserChange {
+    trx: Db;
+    user: UserWithTotals;
+    now: number;
+    /** The columns of a synced row, under the user's next stamp. */
+    stamped(id: string, body: object): SyncedRow;
+}
+
+function firstDayAfter({ totals }: UserWithTotals, today: DateKey): DateKey | null {
+    const index = countBefore(totals, toDay(today) + 1);
+    return index < totals.days.length ? toDateKey(totals.days[index]) : null;
+}
+
+/** Locks the user, runs `work`, and brings everything that is derived from their log up to date. */
+export function changeUser<Result>(
+    context: Pick<Context, 'db' | 'now'>,
+    userId: string,
+    work: (change: UserChange) => Promise<Result>,
+): Promise<{ user: UserWithTotals; result: Result }> {
+    return transact(context.db, async (trx) => {
+        const before = await readUserWithTotals(trx, userId);
+        const user = { ...before };
+        const change: UserChange = {
+            trx,
+            user,
+            now: context.now(),
+            stamped: (id, body) => ({ user_id: userId, id, stamp: ++user.stamp, body: JSON.stringify(body) }),
+        };
+        const result = await work(change);
+
+        user.settledOn = localDate(user.profile, change.now);
+        user.pendingOn = firstDayAfter(user, user.settledOn);
+        await updatePracticeMilestones(change, before);
+        await updateStandings(change, before);
+        const fields = Object.keys(user) as (keyof UserWithTotals)[];
+        if (fields.some((field) => user[field] !== before[field])) await saveUser(trx, user);
+        return { user, result };
+    });
+}
+
+/** Only reads, unless a practice day that was in the future has arrived. */
+export async function readSettledUser(context: Context, userId: string): Promise<User> {
+    const user = await readUser(context.db, userId);
+    if (user.pendingOn === null || user.pendingOn > localDate(user.profile, context.now())) return user;
+    return (await changeUser(context, userId, async () => {})).user;
+}

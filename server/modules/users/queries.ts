@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+
+import { type DateKey, EARLIEST_DATE } from '@/src/domain/calendar';
+import { type DayTotals, NO_PRACTICE } from '@/src/domain/dayTotals';
+import type { PointsByYear } from '@/src/domain/points';
+import type { Profile } from '@/src/domain/profile';
+
+import type { Db, Tables } from '../../db/tables';
+import { accountDeleted, conflict } from '../../http/refusal';
+import { packTotals, unpackTotals } from './packedTotals';
+
+/** What every reply to a sync needs. */
+export interface User {
+    id: string;
+    /** The last stamp given to one of the user's rows. */
+    stamp: number;
+    profile: Profile | null;
+    points: PointsByYear;
+    settledOn: DateKey;
+    pendingOn: DateKey | null;
+    epoch: string;
+}
+
+export interface UserWithTotals extends User {
+    totals: DayTotals;
+}
+
+const EPOCH = sql<string>`(select value from meta where name = 'epoch')`.as('epoch');
+
+export function parseProfile(json: string | null): Profile | null {
+    return json === null ? null : JSON.parse(json);
+}
+
+export function profileOf({ profile }: User): Profile {
+    if (!profile) throw conflict('onboarding_needed', 'Finish setting up your profile first.');
+    return profile;
+}
+
+function toUser(row: Omit<Tables['users'], 'totals'> & { epoch: string }): User {
+    return {
+        id: row.id,
+        stamp: row.stamp,
+        profile: parseProfile(row.profile),
+        points: JSON.parse(row.points),
+        settledOn: row.settled_on,
+        pendingOn: row.pending_on,
+        epoch: row.epoch,
+    };
+}
+
+export async function insertUser(trx: Db, id: string): Promise<void> {
+    await trx
+        .insertInto('users')
+        .values({ id, stamp: 0, points: '{}', settled_on: EARLIEST_DATE, totals: packTotals(NO_PRACTICE) })
+        .execute();
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+    const row = await db
+        .selectFrom('users')
+        .select(['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', EPOCH])
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(accountDeleted);
+    return toUser(row);
+}
+
+/** In a transaction, this also locks the user: their changes happen one at a time, on any number of instances. */
+export async function readUserWithTotals(db: Db, id: string): Promise<UserWithTotals> {
+    const row = await db
+        .selectFrom('users')
+        .selectAll()
+        .select(EPOCH)
+        .where('id', '=', id)
+        .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
+        .executeTakeFirstOrThrow(accountDeleted);
+    return { ...toUser(row), totals: unpackTotals(row.totals) };
+}
+
+/** Locks in order of id, so that two transactions cannot wait for each other. */
+export async function lockUsers(trx: Db, ids: string[]): Promise<Pick<User, 'id' | 'stamp' | 'profile'>[]> {
+    if (ids.length === 0) return [];
+    const rows = await trx
+        .selectFrom('users')
+        .select(['id', 'stamp', 'profile'])
+        .where('id', 'in', ids)
+        .orderBy('id')
+        .forNoKeyUpdate()
+        .execute();
+    return rows.map((row) => ({ ...row, profile: parseProfile(row.profile) }));
+}
+
+export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
+    await trx
+        .updateTable('users')
+        .set({
+            stamp: user.stamp,
+            profile: user.profile && JSON.stringify(user.profile),
+            points: JSON.stringify(user.points),
+            settled_on: user.settledOn,
+            pending_on: user.pendingOn,
+            totals: packTotals(user.totals),
+        })
+        .where('id', '=', user.id)
+        .execute();
+}

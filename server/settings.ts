@@ -1,0 +1,55 @@
+import path from 'node:path';
+
+import envPaths from 'env-paths';
+import * as z from 'zod';
+
+import { firstProblem, typedNumber, wholeNumber } from '@/src/domain/fields';
+
+import type { DatabaseLocation } from './db/database';
+
+export const DEFAULT_PORT = 3000;
+export const DEFAULT_DATA_DIR = envPaths('drum-practice-log', { suffix: '' }).data;
+
+const SCALE_MESSAGE = 'Give a number from 0 upwards.';
+
+const environmentSchema = z.object({
+    PORT: typedNumber(wholeNumber(0, 65_535, 'Give a port from 0 to 65535.')).default(DEFAULT_PORT),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
+    DATABASE_URL: z
+        .string()
+        .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address.')
+        .optional(),
+    WEB_DIR: z.string().default(path.join(__dirname, 'web')),
+    TRUST_PROXY: z.string().optional(),
+    RATE_LIMIT_SCALE: z.coerce.number(SCALE_MESSAGE).min(0, SCALE_MESSAGE).default(1),
+});
+
+export interface Settings {
+    port: number;
+    host: string;
+    location: DatabaseLocation;
+    webDir: string;
+    trustProxy?: string;
+    rateLimitScale: number;
+}
+
+/** An empty variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+    const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+    const { data, error } = environmentSchema.safeParse(given);
+    if (error) {
+        const { field, message } = firstProblem(error);
+        throw new Error(`${field}: ${message}`);
+    }
+    return {
+        port: data.PORT,
+        host: data.HOST,
+        location: data.DATABASE_URL
+            ? { url: data.DATABASE_URL }
+            : { file: path.resolve(data.DATA_DIR, 'drum-practice-log.sqlite') },
+        webDir: data.WEB_DIR,
+        trustProxy: data.TRUST_PROXY,
+        rateLimitScale: data.RATE_LIMIT_SCALE,
+    };
+}
