@@ -55,7 +55,7 @@ const config: ExpoConfig = {
         // Changes to one native file run last to first, so this one stays above expo-notifications.
         './plugins/withoutPushEntitlement',
         ['./plugins/withStorageLimit', { megabytes: 256 }],
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         'expo-localization',
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
