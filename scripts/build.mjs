@@ -1,6 +1,3 @@
-import { buildServer, buildWeb } from './lib/build.mjs';
-import { install } from './lib/install.mjs';
+import { buildAll } from './lib/build.mjs';
 
-await install();
-await buildServer();
-await buildWeb();
+await buildAll();

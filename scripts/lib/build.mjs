@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { install } from './install.mjs';
 import { binOf, inRoot, runStep } from './run.mjs';
 
 export const SERVER_BUNDLE = inRoot('dist/server.cjs');
@@ -10,7 +11,16 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const WEB_BASE_URL = '/app';
 const COMMON_SOURCES = ['package.json', 'package-lock.json', 'tsconfig.json', 'scripts/lib/build.mjs'];
 const SERVER_SOURCES = ['server', 'src/domain'];
-const WEB_SOURCES = ['app', 'src', 'assets', 'public', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const WEB_SOURCES = [
+    'app',
+    'src',
+    'assets',
+    'public',
+    'plugins',
+    'app.config.ts',
+    'babel.config.js',
+    'metro.config.js',
+];
 
 function filesIn(source) {
     if (!fs.statSync(inRoot(source)).isDirectory()) return [source];
@@ -72,7 +82,7 @@ async function writeServiceWorker(folder) {
     if (warnings.length > 0) throw new Error(`The web app would not start offline:\n${warnings.join('\n')}`);
 }
 
-export function buildWeb() {
+function buildWeb() {
     const output = inRoot('dist/web');
     return buildIfStale(output, WEB_SOURCES, async () => {
         // A running server keeps a whole app to serve until the new one is ready.
@@ -89,4 +99,10 @@ export function buildWeb() {
         fs.rmSync(output, { recursive: true, force: true });
         fs.renameSync(draft, output);
     });
+}
+
+export async function buildAll() {
+    await install();
+    await buildServer();
+    await buildWeb();
 }

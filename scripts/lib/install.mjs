@@ -17,7 +17,5 @@ export async function install() {
     if (matchesLockfile()) return;
     // NODE_ENV=production, or the flags of the npm command that led here, must not change what goes where.
     const flags = ['--include=dev', '--global=false', '--dry-run=false', `--prefix=${inRoot()}`];
-    await runStep('Installing packages', [npmCli(), 'ci', '--no-audit', '--no-fund', ...flags], {
-        DRUM_LOG_INSTALLING: '1',
-    });
+    await runStep('Installing packages', [npmCli(), 'ci', '--no-audit', '--no-fund', ...flags]);
 }
