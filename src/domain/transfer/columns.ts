@@ -1,7 +1,7 @@
 import { looksLikeDate } from './dates';
 import { looksLikeDuration } from './durations';
-import { FIT, fitOf, type Role } from './headers';
-import { refusal } from './limits';
+import { FIT, fitOf, namesMoment, type Role } from './headers';
+import { MAX_COLUMNS, refusal } from './limits';
 import { message } from './messages';
 import { readExercises } from './ownFormat';
 import type { Table } from './table';
@@ -24,7 +24,6 @@ interface Column {
     samples: string[];
 }
 
-const MAX_COLUMNS = 200;
 const SAMPLES = 20;
 
 function describeColumns({ header, rows }: Table): Column[] {
@@ -90,10 +89,11 @@ export function findColumns(table: Table, answers: ImportAnswers): Columns | Imp
     if (answers.dateColumn === undefined && dates.length > 1) return ask('dateColumn', dates);
     const date = answers.dateColumn ?? dates[0].index;
 
-    const durations = candidatesFor(other(date), 'duration', looksLikeDuration);
+    const spans = other(date).filter(({ name }) => !namesMoment(name));
+    const durations = candidatesFor(spans, 'duration', looksLikeDuration);
     if (durations.length === 0) return refusal('noColumns');
     if (answers.durationColumn === undefined && (durations.length > 1 || !isSurelyDuration(durations[0]))) {
-        const choices = other(date).filter((column) => durations.includes(column) || mostly(column, looksLikeDuration));
+        const choices = spans.filter((column) => durations.includes(column) || mostly(column, looksLikeDuration));
         return ask('durationColumn', choices);
     }
     const duration = answers.durationColumn ?? durations[0].index;

@@ -23,7 +23,7 @@ function unitOf(word: string): DurationUnit | undefined {
 
 /** The units that a header names, in its order: “Time (mm:ss)” gives minutes and seconds. */
 export function unitsIn(header: string): DurationUnit[] {
-    return wordsOf(header).flatMap((word) => unitOf(word) ?? []);
+    return wordsOf(header.replace(/minute\(s\)/i, 'minutes')).flatMap((word) => unitOf(word) ?? []);
 }
 
 function toNumber(text: string): number {

@@ -5,6 +5,7 @@ const MAX_IMPORT_MEGABYTES = 50;
 
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 200_000;
+export const MAX_COLUMNS = 200;
 
 export function refusal(code: MessageCode, values?: ImportMessage['values']): ImportRefusal {
     return { kind: 'refusal', reason: message(code, values) };

@@ -6,21 +6,18 @@ import { MAX_IMPORT_BYTES, refusal, TOO_LARGE } from './limits';
 import { findNotation } from './notation';
 import { UNDECODED } from './ownFormat';
 import { buildPreview } from './preview';
+import { countLines } from './rows';
 import { readTable } from './table';
 import type { ImportAnswers, ImportRefusal, ImportResult } from './types';
 
-// Workbooks and pictures hold NUL within their first bytes. The rest are PDF, RTF, JSON, XML and HTML.
-const OTHER_FORMAT = /\0|^\s*(?:%PDF|\{\\rtf|\{\s*"|\[\s*\{|<[?!a-z])/i;
+// Workbooks and pictures hold NULs within their first bytes. The rest are PDF, RTF, JSON, XML and HTML.
+const OTHER_FORMAT = /\0[^]*\0|^\s*(?:%PDF|\{\\rtf|\{\s*"|\[\s*\{|<[?!a-z])/i;
 
 function checkText(text: string): ImportRefusal | undefined {
     if (!/[^\s,;|"]/.test(text)) return refusal('empty');
     if (OTHER_FORMAT.test(text.slice(0, 512))) return refusal('notCsv');
     const undecodedAt = text.search(UNDECODED);
-    if (undecodedAt < 0) return undefined;
-
-    let line = 1;
-    for (let at = text.indexOf('\n'); at >= 0 && at < undecodedAt; at = text.indexOf('\n', at + 1)) line++;
-    return refusal('encoding', { line });
+    return undecodedAt < 0 ? undefined : refusal('encoding', { line: countLines(text.slice(0, undecodedAt)) });
 }
 
 /** Reads a CSV file and writes nothing. `bytes` is null for a file that was too large to load. */

@@ -15,6 +15,14 @@ const MAX_LINE_LENGTH = 32_768;
 const MAX_RECORD_LENGTH = 8192;
 const FILLED = /[^\s,;|"]/g;
 
+/** Stops counting just past `limit`. */
+export function countLines(text: string, limit = Infinity): number {
+    const lineEnd = /\r\n?|\n/g;
+    let count = 1;
+    while (count <= limit && lineEnd.test(text)) count++;
+    return count;
+}
+
 /** Papa Parse takes `a, "b, c"` for three cells. */
 export function dropSpacesBeforeQuotes(text: string, delimiter: string): string {
     if (!text.includes(`${delimiter} "`) && !text.includes('  "')) return text;
@@ -37,8 +45,10 @@ function swallowsRows(record: string, delimiter: string): boolean {
  * so a stray quote costs its own row and no other. `trusted` text is known to be well quoted.
  */
 export function* splitRows(text: string, delimiter: string, trusted: boolean): Generator<Row> {
+    // The core parser, as Papa.parse would set itself up again for every line.
     const parser = new Papa.Parser({ delimiter, newline: '\n', preview: 1 });
-    const parse = (part: string): Papa.ParseResult<string[]> => parser.parse(part, 0, false);
+    const parse = (part: string): Papa.ParseResult<string[]> =>
+        parser.parse(part.endsWith('\n') ? part : `${part}\n`, 0, false);
 
     let filledAt = -1;
     for (let start = 0, end = 0, number = 1; start < text.length; start = end, number++) {

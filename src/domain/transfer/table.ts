@@ -1,7 +1,7 @@
 import { isHeader } from './headers';
-import { MAX_IMPORT_ROWS, refusal, TOO_MANY_ROWS } from './limits';
+import { MAX_COLUMNS, MAX_IMPORT_ROWS, refusal, TOO_MANY_ROWS } from './limits';
 import { isOwnExport } from './ownFormat';
-import { dropSpacesBeforeQuotes, looksLikePractice, type Row, splitRows } from './rows';
+import { countLines, dropSpacesBeforeQuotes, looksLikePractice, type Row, splitRows } from './rows';
 import type { ImportRefusal } from './types';
 
 export interface Table {
@@ -22,6 +22,8 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const OPENING = { length: 65_536, rows: 50 };
 /** Each costs a look ahead, and a file with so many is not CSV. */
 const MAX_BROKEN_QUOTES = 1000;
+/** Blank lines and the lines of notes are not rows, but they too cost time and memory. */
+const MAX_LINES = 20 * MAX_IMPORT_ROWS;
 
 function filledWidth(cells: string[]): number {
     let width = cells.length;
@@ -61,6 +63,7 @@ function findLayout(text: string): Layout | undefined {
 
 /** Finds the separator and the header, and splits what follows the header into rows. */
 export function readTable(fileText: string): Table | ImportRefusal {
+    if (countLines(fileText, MAX_LINES) > MAX_LINES) return TOO_MANY_ROWS;
     const own = isOwnExport(fileText);
     // Excel hides a first line of “sep=;”, and does not number it.
     const text = own ? fileText : fileText.replace(/\r\r?\n|\r/g, '\n').replace(/^"?sep=."?\n/i, '');
@@ -74,7 +77,8 @@ export function readTable(fileText: string): Table | ImportRefusal {
         if (header && row.number <= header.number) continue;
         if (row.problem === 'brokenQuote' && ++brokenQuotes > MAX_BROKEN_QUOTES) return refusal('notCsv');
         row.cells.length = filledWidth(row.cells);
-        if (rows.push(row) > MAX_IMPORT_ROWS) return TOO_MANY_ROWS;
+        rows.push(row.cells.length > MAX_COLUMNS ? { ...row, cells: [], problem: 'longRow' } : row);
+        if (rows.length > MAX_IMPORT_ROWS) return TOO_MANY_ROWS;
     }
     if (rows.length === 0) return refusal('empty');
     return {
