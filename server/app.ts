@@ -10,14 +10,30 @@ import { answerErrors, describeFault, toRefusal } from './http/errors';
 import { describeApi, PUBLIC } from './http/openApi';
 import { createRateLimits } from './http/rateLimits';
 import { hasWebApp, serveWebApp } from './http/webApp';
+import { accountRoutes } from './modules/account/routes';
 import { sessionRoutes, signInRoutes } from './modules/auth/routes';
 import { requireToken } from './modules/auth/tokens';
+import { boardRoutes } from './modules/boards/routes';
+import { assignmentRoutes } from './modules/challenges/routes';
+import { eventRoutes } from './modules/groups/eventRoutes';
+import { feedRoutes } from './modules/groups/feedRoutes';
+import { groupRoutes } from './modules/groups/routes';
 import { profileRoutes } from './modules/profile/routes';
 import { syncRoutes } from './modules/sync/routes';
 
-export const BODY_LIMIT = 64 * 1024;
+const BODY_LIMIT = 64 * 1024;
 
-const SIGNED_IN_ROUTES = [sessionRoutes, profileRoutes, syncRoutes];
+const SIGNED_IN_ROUTES = [
+    sessionRoutes,
+    profileRoutes,
+    syncRoutes,
+    accountRoutes,
+    groupRoutes,
+    feedRoutes,
+    eventRoutes,
+    assignmentRoutes,
+    boardRoutes,
+];
 
 export interface AppOptions {
     database: Database;

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { version } from '@/package.json';
 
+import { backUp, renewEpoch, restore } from './backup/commands';
 import { errorCode } from './db/transact';
 import { serve } from './serve';
 import { DEFAULT_DATA_DIR, DEFAULT_PORT, readSettings } from './settings';
@@ -10,6 +11,9 @@ const HELP = `Usage: drum-practice-log [command]
 
 Commands:
   serve             Serve the API and the web app (the default)
+  backup FILE       Copy the SQLite database to a new file; safe while serving
+  restore FILE      Replace the SQLite database with a backup; stop the server first
+  new-epoch         After any other kind of restore: make devices send what the backup lacked
 
 Options:
   -h, --help        Show this help
@@ -35,6 +39,9 @@ async function main(): Promise<void> {
     const [command = 'serve', ...files] = positionals;
     const settings = readSettings(process.env);
     if (command === 'serve' && files.length === 0) return serve(settings);
+    if (command === 'backup' && files.length === 1) return console.log(backUp(settings.location, files[0]));
+    if (command === 'restore' && files.length === 1) return console.log(await restore(settings.location, files[0]));
+    if (command === 'new-epoch' && files.length === 0) return console.log(await renewEpoch(settings.location));
     throw new Error(`Cannot run "${positionals.join(' ')}". See --help.`);
 }
 

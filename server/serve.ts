@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from './app';
 import { openDatabase } from './db/database';
+import { describeFault } from './http/errors';
 import { hasWebApp } from './http/webApp';
 import type { Settings } from './settings';
 
@@ -16,6 +17,8 @@ function stopRequested(): Promise<void> {
 export async function serve({ host, port, location, ...options }: Settings): Promise<void> {
     const database = await openDatabase(location);
     try {
+        // Finishes a deletion that was committed just before a crash.
+        await database.erase().catch((error) => console.error(`Erasing deleted data: ${describeFault(error)}`));
         const app = await buildApp({ database, ...options });
         const stopped = stopRequested();
         await app.listen({ host, port });

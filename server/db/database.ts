@@ -1,28 +1,46 @@
-import { Kysely, type KyselyConfig } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type Dialect, Kysely, type KyselyConfig } from 'kysely';
 
 import { migrate } from './migrate';
-import { postgresDialect } from './postgres';
-import { openSqliteFile, sqliteDialect } from './sqlite';
+import { connectPostgres } from './postgres';
+import { connectSqlite } from './sqlite';
 import type { Db, Tables } from './tables';
+
+const ERASE_TRIES = 100;
+const ERASE_PAUSE_MS = 100;
 
 export type Engine = 'sqlite' | 'postgres';
 export type DatabaseLocation = { file: string } | { url: string };
 
+export interface Connection {
+    dialect: Dialect;
+    tryErase: () => boolean;
+}
+
 export interface Database {
     db: Db;
-    engine: Engine;
+    /** Clears what deleted rows left in SQLite's files. It waits a while for a backup that is under way. */
+    erase: () => Promise<void>;
 }
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(location: DatabaseLocation, log?: KyselyConfig['log']): Promise<Database> {
-    const engine = 'url' in location ? 'postgres' : 'sqlite';
-    const dialect = 'url' in location ? postgresDialect(location.url) : sqliteDialect(openSqliteFile(location.file));
+    const { dialect, tryErase } = 'url' in location ? connectPostgres(location.url) : connectSqlite(location.file);
     const db = new Kysely<Tables>({ dialect, log });
     try {
-        await migrate(db, engine);
+        await migrate(db, 'url' in location ? 'postgres' : 'sqlite');
     } catch (error) {
         await db.destroy();
         throw error;
     }
-    return { db, engine };
+
+    async function erase(): Promise<void> {
+        for (let tries = 0; tries < ERASE_TRIES; tries++) {
+            if (await db.connection().execute(async () => tryErase())) return;
+            await sleep(ERASE_PAUSE_MS);
+        }
+        throw Object.assign(new Error('Another process is still reading the database.'), { code: 'SQLITE_BUSY' });
+    }
+    return { db, erase };
 }

@@ -1,7 +1,9 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import { PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 
-export function postgresDialect(connectionString: string): Dialect {
+import type { Connection } from './database';
+
+export function connectPostgres(connectionString: string): Connection {
     // Instants and counts all fit a double.
     const numbers = new TypeOverrides();
     numbers.setTypeParser(types.builtins.INT8, Number);
@@ -9,5 +11,6 @@ export function postgresDialect(connectionString: string): Dialect {
     // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
     const ignore = (): void => {};
     pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-    return new PostgresDialect({ pool });
+    // PostgreSQL reuses the space of deleted rows in its own time.
+    return { dialect: new PostgresDialect({ pool }), tryErase: () => true };
 }

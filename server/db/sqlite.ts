@@ -1,11 +1,10 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, constants, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 import {
     CompiledQuery,
     type DatabaseConnection,
-    type Dialect,
     type SelectModifierNode,
     SqliteAdapter,
     SqliteDriver,
@@ -14,11 +13,20 @@ import {
 } from 'kysely';
 import { LruMap } from 'toad-cache';
 
+import type { Connection } from './database';
+import { eraseLeftovers } from './erase';
+
 export const IN_MEMORY = ':memory:';
 
 const CACHED_STATEMENTS = 300;
 // Longer statements are batches, whose length rarely repeats.
 const LONGEST_CACHED_SQL = 2000;
+const PRAGMAS = `
+    pragma journal_mode = WAL;
+    pragma synchronous = FULL;
+    pragma secure_delete = ON;
+    pragma foreign_keys = ON;
+    pragma cache_size = -8000;`;
 const BEGIN = CompiledQuery.raw('begin immediate');
 
 /** Takes the write lock at once, so that a transaction never fails halfway for want of it. */
@@ -42,31 +50,18 @@ class TransactionalAdapter extends SqliteAdapter {
     }
 }
 
-export function openSqliteFile(file: string): Sqlite.Database {
-    if (file !== IN_MEMORY && !existsSync(file)) {
-        mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
-        closeSync(openSync(file, 'a', 0o600));
-    }
-    const sqlite = new Sqlite(file);
-    try {
-        sqlite.exec(`
-            pragma journal_mode = WAL;
-            pragma synchronous = FULL;
-            pragma secure_delete = ON;
-            pragma foreign_keys = ON;
-            pragma cache_size = -8000;
-        `);
-    } catch (error) {
-        sqlite.close();
-        throw error;
-    }
-    return sqlite;
+/** Only the account that runs the server may read what this creates. */
+export function openPrivateFile(file: string): number {
+    mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    return openSync(file, constants.O_RDWR | constants.O_CREAT, 0o600);
 }
 
-export function sqliteDialect(sqlite: Sqlite.Database): Dialect {
+export function connectSqlite(file: string): Connection {
+    // Closing any descriptor of a file drops the process's locks on it, so this one outlives the connection.
+    const descriptor = file === IN_MEMORY ? undefined : openPrivateFile(file);
+    const sqlite = new Sqlite(file);
     const statements = new LruMap<Sqlite.Statement>(CACHED_STATEMENTS);
     const database = {
-        close: () => sqlite.close(),
         get inTransaction() {
             return sqlite.inTransaction;
         },
@@ -76,11 +71,24 @@ export function sqliteDialect(sqlite: Sqlite.Database): Dialect {
             if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
             return statement;
         },
+        close() {
+            sqlite.close();
+            if (descriptor !== undefined) closeSync(descriptor);
+        },
     };
+    try {
+        sqlite.exec(PRAGMAS);
+    } catch (error) {
+        database.close();
+        throw error;
+    }
     return {
-        createDriver: () => new WritingDriver({ database }),
-        createQueryCompiler: () => new LockFreeCompiler(),
-        createAdapter: () => new TransactionalAdapter(),
-        createIntrospector: (db) => new SqliteIntrospector(db),
+        dialect: {
+            createDriver: () => new WritingDriver({ database }),
+            createQueryCompiler: () => new LockFreeCompiler(),
+            createAdapter: () => new TransactionalAdapter(),
+            createIntrospector: (db) => new SqliteIntrospector(db),
+        },
+        tryErase: () => descriptor === undefined || eraseLeftovers(sqlite, descriptor),
     };
 }

@@ -26,3 +26,7 @@ export function conflict(code: string, message: string): Refusal {
 export function accountDeleted(): Refusal {
     return new Refusal(401, { code: ACCOUNT_DELETED, message: 'This account was deleted.' });
 }
+
+export function limitReached(message: string): Refusal {
+    return conflict('limit_reached', message);
+}

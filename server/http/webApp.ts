@@ -25,7 +25,9 @@ export function hasWebApp(folder: string | undefined): folder is string {
 
 /** Serves the built web app under /app. */
 export function serveWebApp(app: Api, folder: string): void {
-    app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+    // The service worker's scope needs the closing slash.
+    for (const url of ['/', '/app'])
+        app.get(url, { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
     app.register(
         async (web) => {
             web.addHook('onRequest', async (_request, reply) => {

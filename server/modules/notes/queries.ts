@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { type EntryRow, isDeletion } from '@/src/domain/entries';
 
+import { countRows } from '../../db/count';
 import type { Db, Tables } from '../../db/tables';
 import { upsert } from '../../db/upsert';
 
@@ -55,12 +56,6 @@ export async function saveNotes(trx: Db, ownerId: string, edits: { was?: EntryRo
     await upsert(trx, 'notes', ['user_id', 'entry_id'], written);
 }
 
-export async function countNotes(db: Db, ownerId: string): Promise<number> {
-    const { count } = await db
-        .selectFrom('notes')
-        .select((eb) => eb.fn.countAll<number>().as('count'))
-        .where('user_id', '=', ownerId)
-        .where('note', '<>', '')
-        .executeTakeFirstOrThrow();
-    return count;
+export function countNotes(db: Db, ownerId: string): Promise<number> {
+    return countRows(db.selectFrom('notes').where('user_id', '=', ownerId).where('note', '<>', ''));
 }

@@ -5,7 +5,7 @@ import { exchange } from './exchange';
 import { syncReplySchema } from './replySchema';
 
 /** Fits 500 entries that each have every text and list at its limit. */
-export const SYNC_BODY_LIMIT = 12 * 1024 * 1024;
+const SYNC_BODY_LIMIT = 12 * 1024 * 1024;
 
 export function syncRoutes(api: Api, context: Context): void {
     api.post(

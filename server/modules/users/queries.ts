@@ -103,3 +103,8 @@ export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
         .where('id', '=', user.id)
         .execute();
 }
+
+/** Nobody reaches a group or a board without a profile. */
+export function firstNameOf(profile: Profile | null): string {
+    return profile?.firstName ?? '';
+}

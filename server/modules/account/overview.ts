@@ -1,0 +1,40 @@
+import type { AccountOverview, TaughtGroup } from '@/src/domain/account';
+import { practiceBetween } from '@/src/domain/dayTotals';
+import type { Group } from '@/src/domain/groups';
+import { allTimePoints } from '@/src/domain/points';
+
+import { countRows } from '../../db/count';
+import type { Db } from '../../db/tables';
+import { accountDeleted } from '../../http/refusal';
+import { groupsOf } from '../groups/queries';
+import { countNotes } from '../notes/queries';
+import { readUserWithTotals } from '../users/queries';
+
+export function taughtAmong(groups: Group[]): TaughtGroup[] {
+    return groups
+        .filter(({ role }) => role === 'teacher')
+        .map(({ id, name, memberCount }) => ({ id, name, memberCount }));
+}
+
+export async function readOverview(db: Db, userId: string): Promise<AccountOverview> {
+    const { totals, points } = await readUserWithTotals(db, userId);
+    const groups = await groupsOf(db, userId);
+    const { username } = await db
+        .selectFrom('credentials')
+        .select('username')
+        .where('user_id', '=', userId)
+        .executeTakeFirstOrThrow(accountDeleted);
+    const countLive = (table: 'entries' | 'milestones' | 'attempts' | 'challenges'): Promise<number> =>
+        countRows(db.selectFrom(table).where('user_id', '=', userId).where('body', 'not like', '%"deleted":true%'));
+    const counts = {
+        entries: await countLive('entries'),
+        notes: await countNotes(db, userId),
+        minutes: practiceBetween(totals, -Infinity, Infinity).minutes,
+        milestones: await countLive('milestones'),
+        attempts: await countLive('attempts'),
+        challenges: await countLive('challenges'),
+        points: allTimePoints(points),
+        memberships: groups.length,
+    };
+    return { username, counts, taughtGroups: taughtAmong(groups) };
+}

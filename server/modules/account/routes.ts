@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { accountDeletionSchema, accountSchema, taughtGroupSchema } from '@/src/domain/account';
+
+import type { Api, Context } from '../../context';
+import { NO_CONTENT } from '../../http/openApi';
+import { deleteAccount } from './deletion';
+import { readOverview } from './overview';
+
+const unconfirmedSchema = z.object({ code: z.string(), message: z.string(), groups: z.array(taughtGroupSchema) });
+
+export function accountRoutes(api: Api, { db, now, erase, report }: Context): void {
+    api.get(
+        '/account',
+        { schema: { summary: 'What a deletion would remove', response: { 200: accountSchema } } },
+        ({ userId }) => readOverview(db, userId),
+    );
+
+    api.delete(
+        '/account',
+        {
+            schema: {
+                summary: 'Delete the account and all its data',
+                body: accountDeletionSchema,
+                response: { ...NO_CONTENT, 409: unconfirmedSchema },
+            },
+        },
+        async ({ userId, body }, reply) => {
+            await deleteAccount(db, userId, body.deleteGroups ?? false, now());
+            // The account is gone by now, and an error would tell its owner otherwise.
+            await erase().catch((error) => report('Erasing a deleted account from the files', error));
+            return reply.code(204).send(undefined);
+        },
+    );
+}

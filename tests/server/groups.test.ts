@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, DAY_MS } from '../../src/domain/calendar';
+import { onBothDatabases } from '../support/databases';
+import { addStudents, startClass } from './classes';
+import { entry, EXERCISE, NOON, refused, sharedServer, TODAY } from './harness';
+
+onBothDatabases((newDatabase) => {
+    const server = sharedServer(newDatabase);
+    const TERMS = { minutesPerDay: 10, days: 2 };
+
+    it('shows members a first name, a streak and recent minutes, as of the day of viewing', async () => {
+        const { teacher, student, path } = await startClass(server);
+        await student.sync({ entries: [0, 1, 6, 7].map((ago) => entry({ date: addDays(TODAY, -ago) })) });
+        expect((await teacher.ok('GET', path)).members).toEqual([
+            { userId: teacher.id, firstName: 'Teach', role: 'teacher', streak: 0, minutesLast7Days: 0 },
+            { userId: student.id, firstName: 'Stu', role: 'student', streak: 2, minutesLast7Days: 75 },
+        ]);
+        server.clock.now += 6 * DAY_MS;
+        expect((await teacher.ok('GET', path)).members[1]).toMatchObject({ streak: 0, minutesLast7Days: 25 });
+    });
+
+    it('joins by a code however it is typed, once, and never changes a role', async () => {
+        const { teacher, student, group } = await startClass(server);
+        const code = ` ${group.inviteCode.toLowerCase().split('').join(' ')}`;
+        expect(group.inviteCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+        expect(await teacher.ok('POST', '/groups/join', { code })).toEqual({ ...group, memberCount: 2 });
+        const seen = { ...group, role: 'student', memberCount: 2, inviteCode: undefined };
+        expect(await student.ok('POST', '/groups/join', { code })).toEqual(seen);
+        expect(await student.ok('GET', '/groups')).toEqual({ groups: [seen] });
+        expect(await student.call('POST', '/groups/join', { code: 'ZZZZZZ' })).toMatchObject(
+            refused(404, { message: 'Code not found' }),
+        );
+    });
+
+    it('needs a profile to create or join', async () => {
+        const { group } = await startClass(server);
+        const newcomer = await server.signUp(null);
+        expect((await newcomer.call('POST', '/groups', { name: 'Mine' })).status).toBe(409);
+        expect((await newcomer.call('POST', '/groups/join', { code: group.inviteCode })).status).toBe(409);
+    });
+
+    it('ends the old code with a new one', async () => {
+        const { teacher, student, group, path } = await startClass(server);
+        await teacher.ok('DELETE', `${path}/members/${student.id}`);
+        const { inviteCode } = await teacher.ok('POST', `${path}/code`);
+        expect((await student.call('POST', '/groups/join', { code: group.inviteCode })).status).toBe(404);
+        expect((await student.call('POST', '/groups/join', { code: inviteCode })).status).toBe(200);
+        expect((await teacher.call('DELETE', `${path}/members/${teacher.id}`)).status).toBe(409);
+    });
+
+    it('adds once on a double tap', async () => {
+        const { teacher, student, path } = await startClass(server);
+        const text = '<script>"x"</script>\'; drop table posts; --';
+        const calls = {
+            '/groups': { name: 'Twice' },
+            [`${path}/posts`]: { text },
+            [`${path}/awards`]: { userId: student.id, title: text },
+            [`${path}/cheers`]: { presetId: 'onFire' },
+            [`${path}/events`]: { title: text, startsAt: NOON },
+            [`${path}/challenges`]: TERMS,
+        };
+        for (const [url, fields] of Object.entries(calls)) {
+            const body = { id: randomUUID(), ...fields };
+            const [first, second] = await Promise.all([teacher.ok('POST', url, body), teacher.ok('POST', url, body)]);
+            const { items, events, groups } = await teacher.ok('GET', url);
+            expect(first).toMatchObject(body);
+            expect(second).toEqual(first);
+            expect(items ?? events ?? groups.filter(({ name }) => name === 'Twice')).toEqual([first]);
+        }
+    });
+
+    it("does not hand over another teacher's group for its id", async () => {
+        const { student, group } = await startClass(server);
+        expect(await student.call('POST', '/groups', { id: group.id, name: 'Mine' })).toMatchObject(refused(422));
+    });
+
+    it('names the field that breaks a limit', async () => {
+        const { teacher, path } = await startClass(server);
+        const outsider = await server.signUp();
+        const cases = [
+            ['/groups', { name: 'x'.repeat(41) }, 'name'],
+            [`${path}/posts`, { text: 'x'.repeat(1001) }, 'text'],
+            [`${path}/cheers`, { presetId: 'free text' }, 'presetId'],
+            [`${path}/events`, { title: 'Gig', startsAt: 2, endsAt: 1 }, 'endsAt'],
+            [`${path}/awards`, { title: 'Best', userId: outsider.id }, 'userId'],
+            [`${path}/challenges`, { ...TERMS, userId: outsider.id }, 'userId'],
+            [`${path}/challenges`, { ...TERMS, days: 91 }, 'days'],
+        ] as const;
+        for (const [url, body, field] of cases) {
+            expect(await teacher.call('POST', url, body)).toMatchObject(refused(422, { field }));
+        }
+    });
+
+    it.each([
+        ['posts', { text: 'Hello' }, [30, 5]],
+        ['challenges', TERMS, [10, 10, 10, 5]],
+    ])('pages %s, newest first, within one millisecond too', async (feed, body, sizes) => {
+        const { teacher, student, path } = await startClass(server);
+        const ids = [];
+        for (let i = 0; i < 35; i++) ids.unshift((await teacher.ok('POST', `${path}/${feed}`, body)).id);
+        const pages = [await student.ok('GET', `${path}/${feed}`)];
+        while (pages.at(-1).next) pages.push(await student.ok('GET', `${path}/${feed}?before=${pages.at(-1).next}`));
+        expect(pages.map(({ items }) => items.length)).toEqual(sizes);
+        expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(ids);
+    });
+
+    it('lists the events that touch a month, and removes one', async () => {
+        const { teacher, student, path } = await startClass(server);
+        const times = { before: [1, 10], into: [5, 15], within: [10, null], after: [20, 30] };
+        for (const [title, [startsAt, endsAt]] of Object.entries(times)) {
+            await teacher.ok('POST', `${path}/events`, { title, startsAt, endsAt });
+        }
+        const month = async () => (await student.ok('GET', `${path}/events?from=10&to=20`)).events;
+        expect(await month()).toMatchObject([{ title: 'into' }, { title: 'within' }]);
+        await teacher.ok('DELETE', `${path}/events/${(await month())[0].id}`);
+        expect(await month()).toMatchObject([{ title: 'within' }]);
+    });
+
+    it('gives each student a challenge from their own today, and shows how each is doing', async () => {
+        const { teacher, student, group, path, join } = await startClass(server);
+        const east = await join({ firstName: 'East', timeZone: 'Pacific/Kiritimati' });
+        const { since } = await student.sync();
+        const { id } = await teacher.ok('POST', `${path}/challenges`, { ...TERMS, exerciseId: EXERCISE.id });
+        const [given] = (await student.sync({ since })).challenges;
+        expect(given).toMatchObject({ id, ...TERMS, startDate: TODAY, assignedBy: teacher.id, groupId: group.id });
+
+        const eased = { ...given, minutesPerDay: 1, groupId: null, updatedAt: NOON + 1 };
+        const reply = await student.sync({ challenges: [eased], entries: [entry({ exerciseIds: [EXERCISE.id] })] });
+        expect(reply.challenges).toEqual([given]);
+
+        const lines = async (viewer) => (await viewer.ok('GET', `${path}/challenges`)).items[0].students;
+        const own = { userId: student.id, firstName: 'Stu', startDate: TODAY, status: 'active', daysMet: 1 };
+        const other = {
+            userId: east.id,
+            firstName: 'East',
+            startDate: addDays(TODAY, 1),
+            status: 'active',
+            daysMet: 0,
+        };
+        expect(await lines(teacher)).toEqual(expect.arrayContaining([own, other]));
+        expect(await lines(student)).toEqual([own]);
+
+        await student.sync({ challenges: [{ ...given, cancelled: true }] });
+        expect(await lines(teacher)).toContainEqual({ ...own, status: 'cancelled' });
+        expect((await teacher.ok('POST', `${path}/challenges`, { ...TERMS, userId: east.id })).students).toEqual([
+            other,
+        ]);
+    });
+
+    it.each(['leaves', 'is removed', 'loses the group', 'loses the teacher'])(
+        'cancels active challenges and unlinks finished ones when a student %s',
+        async (how) => {
+            const { teacher, student, path } = await startClass(server);
+            const done = await teacher.ok('POST', `${path}/challenges`, { ...TERMS, days: 1 });
+            const active = await teacher.ok('POST', `${path}/challenges`, TERMS);
+            const before = await student.sync({ entries: [entry({ note: 'mine' })] });
+            if (how === 'leaves') await student.ok('POST', `${path}/leave`);
+            if (how === 'is removed') await teacher.ok('DELETE', `${path}/members/${student.id}`);
+            if (how === 'loses the group') await teacher.ok('DELETE', path);
+            if (how === 'loses the teacher')
+                await teacher.ok('DELETE', '/account', { confirm: 'DELETE', deleteGroups: true });
+
+            const first = await student.sync({ since: before.since, limit: 1 });
+            const second = await student.sync({ since: first.since, limit: 1 });
+            const unlinked = { assignedBy: null, groupId: null };
+            expect([...first.challenges, ...second.challenges]).toEqual(
+                expect.arrayContaining([
+                    expect.objectContaining({ id: done.id, cancelled: false, ...unlinked }),
+                    expect.objectContaining({ id: active.id, cancelled: true, ...unlinked }),
+                ]),
+            );
+            expect(await student.sync()).toMatchObject({ entries: before.entries, milestones: before.milestones });
+            expect(await student.ok('GET', '/groups')).toEqual({ groups: [] });
+        },
+    );
+
+    it('takes as many queries for a group of 200 as for a group of 2', async () => {
+        const counts = [];
+        for (const extra of [0, 198]) {
+            const { teacher, group, path } = await startClass(server);
+            await addStudents(server, group.id, extra);
+            const statements = await server.statementsOf(async () => {
+                expect((await teacher.ok('POST', `${path}/challenges`, TERMS)).students).toHaveLength(extra + 1);
+                expect((await teacher.ok('GET', path)).members).toHaveLength(extra + 2);
+                await teacher.ok('GET', `${path}/challenges`);
+                await teacher.ok('DELETE', path);
+            });
+            counts.push(statements.length);
+        }
+        expect(counts[1]).toBe(counts[0]);
+    });
+
+    it('refuses a 501st member', async () => {
+        const { group } = await startClass(server);
+        await addStudents(server, group.id, 498);
+        const late = await server.signUp();
+        expect(await late.call('POST', '/groups/join', { code: group.inviteCode })).toMatchObject(
+            refused(409, { code: 'limit_reached' }),
+        );
+    });
+});
