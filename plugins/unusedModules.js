@@ -1,5 +1,5 @@
 // Metro bundles all that a library's index exports. These are the parts that the app never calls, which
-// metro.config.js replaces with empty modules. To use one, take it off the list: a test says when.
+// metro.config.js empties in release builds. To use one, take it off the list: a test says when.
 //
 // A part is cut only where `from` imports it, so the library's own use of it elsewhere keeps working.
 const UNUSED = [
@@ -16,8 +16,12 @@ const UNUSED = [
         part: /^[\w-]*gifted-charts[\w-]*\/dist\/(Pie|Population|Radar|Bubble|CandleStick|LineChart\/LineChartBi)/,
     },
     {
-        from: /^react-native-reanimated\/.*\/defaultAnimations\/index\./,
-        part: /^react-native-reanimated\/.*\/defaultAnimations\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch)\./,
+        from: /^react-native-gesture-handler\/(src|lib\/\w+)\/index\./,
+        part: /^react-native-gesture-handler\/.*\/(components\/(?!gestureHandlerRoot)|handlers\/(gestures\/|\w+GestureHandler\.))/i,
+    },
+    {
+        from: /^react-native-reanimated\/.*\/(defaultAnimations\/index|layoutReanimation\/web\/config)\./,
+        part: /^react-native-reanimated\/.*\/(defaultAnimations|web\/animation)\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch)\./,
     },
     {
         from: /^react-native-reanimated\/.*\/defaultTransitions\/index\./,
@@ -27,6 +31,8 @@ const UNUSED = [
         from: /^react-native-reanimated\/(src|lib\/module)\/(animation\/)?index\./,
         part: /^react-native-reanimated\/.*\/(screenTransition\/|PerformanceMonitor\.|animation\/(decay\/|clamp\.))/,
     },
+    // A version check that runs only in development.
+    { from: /^react-native-reanimated\//, part: /^react-native-reanimated\/.*\/workletsVersion\./ },
     // Native tabs and Stack.Toolbar, which bring Jetpack Compose and a 1 MB icon font to Android.
     { from: /^expo-router\//, part: /^(expo-symbols\/|@expo\/ui\/\w+\/jetpack-compose\/index\.)/ },
 ];
