@@ -18,6 +18,14 @@ export interface Palette {
     onDanger: string;
     dangerWash: string;
     scrim: string;
+    /** Days shaded by minutes, from few to many. `ink` is legible on the first three. */
+    shade1: string;
+    shade2: string;
+    shade3: string;
+    shade4: string;
+    onShade4: string;
+    /** Behind the words that a search found. */
+    highlight: string;
 }
 
 export const PALETTES: Record<'light' | 'dark', Palette> = {
@@ -37,6 +45,12 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
         onDanger: '#FFFFFF',
         dangerWash: '#FBEBEE',
         scrim: 'rgba(0,0,0,0.5)',
+        shade1: '#D5ECDD',
+        shade2: '#A3D3B5',
+        shade3: '#6FB68A',
+        shade4: '#2E7A4D',
+        onShade4: '#FFFFFF',
+        highlight: '#FFE9A3',
     },
     dark: {
         page: '#121212',
@@ -54,5 +68,11 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
         onDanger: '#121212',
         dangerWash: '#261A1D',
         scrim: 'rgba(0,0,0,0.75)',
+        shade1: '#213A2B',
+        shade2: '#275137',
+        shade3: '#2E6A45',
+        shade4: '#5FB47F',
+        onShade4: '#121212',
+        highlight: '#5A4A12',
     },
 };

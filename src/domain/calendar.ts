@@ -30,6 +30,11 @@ export function firstDayOfMonth(year: number, month: number): Day {
     return Date.UTC(year, month - 1, 1) / DAY_MS;
 }
 
+/** The first day of the month that `date` is in, or of the one `monthsLater`. */
+export function monthStart(date: DateKey, monthsLater = 0): Day {
+    return firstDayOfMonth(yearOf(date), Number(date.slice(5, 7)) + monthsLater);
+}
+
 /** 0 is Sunday and 6 is Saturday. */
 export function weekdayOf(day: Day): number {
     return (((day + 4) % 7) + 7) % 7;

@@ -117,3 +117,20 @@ export function applyProfileChange(profile: Profile, change: ProfileChange, goal
     }
     return next;
 }
+
+/** The changes that bring an older copy of a profile up to this one. */
+export function profileAsChanges(profile: Profile): ProfileChange[] {
+    const { dailyGoalMin, drumPointsEnabled, ...plainStamps } = profile.stamps;
+    return [
+        ...Object.entries(plainStamps).map(([name, updatedAt]) => ({
+            [name]: profile[name as keyof ProfileSettings],
+            updatedAt,
+        })),
+        ...profile.pointsSwitches.map(({ at, on }) => ({ drumPointsEnabled: on, updatedAt: at })),
+        ...profile.goals.slice(1).map(({ from, minutes, updatedAt, alreadyMet = 0 }) => ({
+            dailyGoalMin: minutes,
+            goalDay: { date: from, minutes: alreadyMet },
+            updatedAt,
+        })),
+    ];
+}

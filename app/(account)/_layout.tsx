@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { DeletionWatcher } from '@/src/modules/account/components/DeletionWatcher';
+import { CelebrationHost } from '@/src/modules/celebrations/components/CelebrationHost';
+import { AccountStack } from '@/src/modules/core/shell/AccountStack';
+import { ReminderScheduler } from '@/src/modules/reminder/components/ReminderScheduler';
+import { CountdownWatcher } from '@/src/modules/timer/components/CountdownWatcher';
+import { RunRecovery } from '@/src/modules/trainer/components/RunRecovery';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AccountLayout(): ReactElement {
+    return (
+        <AccountStack>
+            <ReminderScheduler />
+            <CountdownWatcher />
+            <RunRecovery />
+            <DeletionWatcher />
+            <CelebrationHost />
+        </AccountStack>
+    );
+}

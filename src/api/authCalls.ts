@@ -1,0 +1,11 @@
+import { type PasswordChange, type Recovery, type Session, sessionSchema, type SignIn } from '@/src/domain/credentials';
+
+import type { Call } from './transport';
+
+export const authCalls = {
+    signIn: (body: SignIn): Call<Session> => ({ method: 'POST', path: '/auth/signin', body, reply: sessionSchema }),
+    recover: (body: Recovery): Call<Session> => ({ method: 'POST', path: '/auth/recover', body, reply: sessionSchema }),
+    changePassword: (body: PasswordChange): Call<void> => ({ method: 'POST', path: '/auth/password', body }),
+    signOut: (): Call<void> => ({ method: 'POST', path: '/auth/signout' }),
+    signOutOthers: (): Call<void> => ({ method: 'POST', path: '/auth/signout-others' }),
+};

@@ -1,0 +1,54 @@
+import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { Call } from '@/src/api/transport';
+import { SYNCED_KINDS } from '@/src/domain/sync';
+
+import { celebratedReducer, celebrationQueueReducer } from './celebrations';
+import { draftsReducer } from './drafts';
+import type { StoreLayout } from './persistence/rows';
+import { profileReducer } from './profile';
+import { statusReducer } from './status';
+import { cursorReducer } from './sync/cursor';
+import { tableReducer } from './tables';
+
+const storedSlices = {
+    cursor: cursorReducer,
+    profile: profileReducer,
+    drafts: draftsReducer,
+    celebrated: celebratedReducer,
+};
+
+export const accountReducer = combineReducers({
+    ...storedSlices,
+    entries: tableReducer('entries'),
+    attempts: tableReducer('attempts'),
+    challenges: tableReducer('challenges'),
+    status: statusReducer,
+    celebrationQueue: celebrationQueueReducer,
+});
+
+export function accountLayout(userId: string): StoreLayout {
+    return {
+        prefix: `account/${userId}/`,
+        slices: Object.keys(storedSlices),
+        tables: SYNCED_KINDS,
+        // A cursor stored ahead of its rows would skip them for good.
+        writtenLast: 'cursor',
+        migrations: [],
+    };
+}
+
+export type AccountState = ReturnType<typeof accountReducer>;
+
+/** What a thunk can reach beyond the state. */
+export interface AccountServices {
+    now(): number;
+    timeZone(): string;
+    /** Calls the API as this account. Rejects, with nothing delivered, once the account is closed. */
+    call<Reply = void>(call: Call<Reply>): Promise<Reply>;
+    flush(): Promise<void>;
+    /** Syncs as soon as it can, and resolves to whether that worked. */
+    sync(): Promise<boolean>;
+}
+
+export type AccountThunk<Result> = ThunkAction<Result, AccountState, AccountServices, UnknownAction>;

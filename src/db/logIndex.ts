@@ -1,0 +1,100 @@
+import { type DateKey, type Day, toDay } from '@/src/domain/calendar';
+import { type DayTotals, minutesOn, NO_PRACTICE, shiftTotals } from '@/src/domain/dayTotals';
+import { type Entry, type EntryRow, isDeletion } from '@/src/domain/entries';
+
+import type { AccountState } from './accountState';
+import { selectToday } from './status';
+import type { Stored, Table } from './tables';
+
+export type LoggedEntry = Stored<Entry>;
+
+/** The log by day. A day's list keeps its identity until one of its entries changes. */
+export interface LogIndex {
+    /** Newest entry first within a day. */
+    byDay: ReadonlyMap<Day, readonly LoggedEntry[]>;
+    totals: DayTotals;
+    entryCount: number;
+}
+
+interface DayChange {
+    gone?: Set<LoggedEntry>;
+    added: LoggedEntry[];
+}
+
+function changesByDate(before: Table<EntryRow>, after: Table<EntryRow>): Map<DateKey, DayChange> {
+    const changes = new Map<DateKey, DayChange>();
+    const changeOn = (date: DateKey): DayChange => {
+        let change = changes.get(date);
+        if (!change) changes.set(date, (change = { added: [] }));
+        return change;
+    };
+    for (const key of Object.keys({ ...before, ...after })) {
+        if (before[key] === after[key]) continue;
+        const leftOver = new Set(before[key]);
+        for (const row of after[key] ?? []) {
+            if (!leftOver.delete(row) && !isDeletion(row)) changeOn(row.date).added.push(row);
+        }
+        for (const row of leftOver) {
+            if (!isDeletion(row)) (changeOn(row.date).gone ??= new Set()).add(row);
+        }
+    }
+    return changes;
+}
+
+function newestFirst(a: Entry, b: Entry): number {
+    return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
+}
+
+function applyChanges(index: LogIndex, changes: Map<DateKey, DayChange>): LogIndex {
+    const byDay = new Map(index.byDay);
+    const shifts = new Map<Day, number>();
+    let { entryCount } = index;
+    for (const [date, { gone, added }] of changes) {
+        const day = toDay(date);
+        const entries =
+            byDay
+                .get(day)
+                ?.filter((entry) => !gone?.has(entry))
+                .concat(added) ?? added;
+        if (entries.length > 0) byDay.set(day, entries.sort(newestFirst));
+        else byDay.delete(day);
+        entryCount += added.length - (gone?.size ?? 0);
+        const shift = entries.reduce((sum, { minutes }) => sum + minutes, -minutesOn(index.totals, day));
+        if (shift !== 0) shifts.set(day, shift);
+    }
+    return { byDay, entryCount, totals: shifts.size > 0 ? shiftTotals(index.totals, shifts) : index.totals };
+}
+
+let indexedTable: Table<EntryRow> = {};
+let index: LogIndex = { byDay: new Map(), totals: NO_PRACTICE, entryCount: 0 };
+
+/** Reads only the buckets that differ from the last call, so a save costs the same in any log. */
+export function selectLog({ entries }: AccountState): LogIndex {
+    if (entries !== indexedTable) {
+        index = applyChanges(index, changesByDate(indexedTable, entries));
+        indexedTable = entries;
+    }
+    return index;
+}
+
+export function selectTotals(state: AccountState): DayTotals {
+    return selectLog(state).totals;
+}
+
+export function selectMinutesToday(state: AccountState): number {
+    return minutesOn(selectTotals(state), toDay(selectToday(state)));
+}
+
+export interface LoggedDay {
+    day: Day;
+    entries: readonly LoggedEntry[];
+}
+
+/** Every practice day, newest first. It is lazy, so looking at the latest few is cheap. */
+export function* newestDays({ byDay, totals: { days } }: LogIndex): Generator<LoggedDay> {
+    for (let i = days.length - 1; i >= 0; i--) yield { day: days[i], entries: byDay.get(days[i]) ?? [] };
+}
+
+export function* newestEntries(log: LogIndex): Generator<LoggedEntry> {
+    for (const { entries } of newestDays(log)) yield* entries;
+}

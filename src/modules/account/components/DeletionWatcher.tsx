@@ -1,0 +1,3 @@
+export function DeletionWatcher(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function CelebrationHost(): null {
+    return null;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+
+interface FigureProps {
+    label: string;
+    value: string | number;
+    unit?: string;
+    testID?: string;
+}
+
+/** A big figure under a small capital label. Several share a Line equally. */
+export function Figure({ label, value, unit, testID }: FigureProps): ReactElement {
+    return (
+        <View accessible style={styles.figure}>
+            <AppText variant="capitals" centered>
+                {label}
+            </AppText>
+            <AppText variant="figure" centered testID={testID}>
+                {value}
+            </AppText>
+            {unit !== undefined && (
+                <AppText variant="caption" centered>
+                    {unit}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ figure: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end' } });

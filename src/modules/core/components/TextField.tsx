@@ -1,0 +1,117 @@
+import { type ReactElement, type ReactNode, type Ref, use, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { gap, radius, typeface } from '@/src/constants/metrics';
+
+import { RevealContext } from '../hooks/useFieldReveal';
+import { usePalette } from '../hooks/usePalette';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { Fill, Line } from './Line';
+
+export interface TextFieldProps extends TextInputProps {
+    label: string;
+    /** Keeps the label for screen readers only, as for a search box. */
+    labelHidden?: boolean;
+    /** At the right of the label, such as a counter. */
+    aside?: ReactNode;
+    icon?: GlyphName;
+    /** Inside the box, at the right. */
+    trailing?: ReactNode;
+    hint?: string;
+    error?: string;
+    ref?: Ref<TextInput>;
+}
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+    if (!message) return null;
+    return (
+        <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
+            {message}
+        </AppText>
+    );
+}
+
+export function TextField({
+    label,
+    labelHidden,
+    aside,
+    icon,
+    trailing,
+    hint,
+    error,
+    onFocus,
+    onBlur,
+    style,
+    ...input
+}: TextFieldProps): ReactElement {
+    const palette = usePalette();
+    const reveal = use(RevealContext);
+    const field = useRef<View>(null);
+    const [focused, setFocused] = useState(false);
+    const borderColor = error ? palette.danger : focused ? palette.accent : palette.controlOutline;
+    return (
+        <View ref={field} collapsable={false} style={styles.field}>
+            {!labelHidden && (
+                <Line>
+                    <Fill>
+                        <AppText variant="label">{label}</AppText>
+                    </Fill>
+                    {aside}
+                </Line>
+            )}
+            <Line
+                style={[
+                    styles.box,
+                    { borderColor, backgroundColor: palette.surface },
+                    focused && { boxShadow: `0 0 0 1px ${borderColor}` },
+                ]}
+            >
+                {icon && <Glyph name={icon} />}
+                <TextInput
+                    aria-label={label}
+                    placeholderTextColor={palette.softInk}
+                    onFocus={(event) => {
+                        setFocused(true);
+                        reveal(field.current);
+                        onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setFocused(false);
+                        reveal(null);
+                        onBlur?.(event);
+                    }}
+                    style={[
+                        styles.input,
+                        icon && styles.afterIcon,
+                        input.multiline && styles.multiline,
+                        { color: palette.ink },
+                        style,
+                    ]}
+                    {...input}
+                />
+                {trailing}
+            </Line>
+            <FieldError message={error} />
+            {hint !== undefined && <AppText variant="detail">{hint}</AppText>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: 6 },
+    box: { gap: 0, paddingLeft: gap.snug, borderRadius: radius.control, borderWidth: 1 },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 46,
+        paddingVertical: gap.snug,
+        paddingRight: gap.snug,
+        fontFamily: typeface.regular,
+        fontSize: 16,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    afterIcon: { paddingLeft: gap.small },
+    multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

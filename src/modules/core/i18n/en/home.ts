@@ -1,0 +1,22 @@
+export const home = {
+    ofGoal: 'of {{goal}} minutes',
+    ring: '{{minutes}} of {{goal}} minutes today',
+    streak: 'Streak',
+    longest: 'Longest',
+    thisYear: 'This year',
+    days_one: 'day',
+    days_other: 'days',
+    lastSevenDays: 'Last 7 days',
+    noPractice: 'no practice',
+    greeting: 'Hi, {{name}}',
+    nudge: {
+        first: 'Every drummer starts with one session. Log yours to begin a streak.',
+        keepGoing: 'Play today to make it {{next}} days in a row.',
+        comeBack_one: 'Welcome back. One session today starts a new streak.',
+        comeBack_other: 'Your best so far is {{count}} days in a row. One session today starts the next run.',
+        almost_one: 'Just 1 more minute to reach your goal.',
+        almost_other: '{{count}} more minutes to reach your goal.',
+        met: 'You reached your goal today. Anything more is a bonus.',
+    },
+    recent: 'Recent practice',
+};

@@ -1,0 +1,16 @@
+import i18next from 'i18next';
+
+import { Refusal, Unreachable } from '@/src/api/errors';
+import { StorageWriteError } from '@/src/db/persistence/persist';
+
+/** A message from a domain schema or the server, whose English is its own translation key. */
+export function translateProblem(message: string | undefined): string | undefined {
+    return message && i18next.t(message, { defaultValue: message, keySeparator: false, nsSeparator: false });
+}
+
+/** What went wrong, in words for the user. */
+export function describeFailure(error: unknown): string {
+    if (error instanceof Unreachable) return i18next.t('common.failure.unreachable');
+    if (error instanceof StorageWriteError) return i18next.t('common.failure.storage');
+    return (error instanceof Refusal && translateProblem(error.message)) || i18next.t('common.failure.unknown');
+}

@@ -1,0 +1,3 @@
+export function ChallengesPanel(): null {
+    return null;
+}

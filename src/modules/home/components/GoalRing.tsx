@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '@/src/modules/core/components/AppText';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+
+const SIZE = 156;
+const THICKNESS = 12;
+const CENTRE = SIZE / 2;
+const RADIUS = (SIZE - THICKNESS) / 2;
+const LENGTH = 2 * Math.PI * RADIUS;
+const RING = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: THICKNESS, fill: 'none' };
+
+const MovingCircle = Animated.createAnimatedComponent(Circle);
+
+export function GoalRing({ minutes, goal }: { minutes: number; goal: number }): ReactElement {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const share = Math.min(1, minutes / goal);
+    const drawn = useSharedValue(share);
+    useEffect(() => drawn.set(withTiming(share, { duration: 600 })), [drawn, share]);
+    const arc = useAnimatedProps(() => ({ strokeDashoffset: LENGTH * (1 - drawn.get()) }));
+
+    return (
+        <View
+            accessible
+            role="progressbar"
+            aria-label={t('home.ring', { minutes, goal })}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.floor(share * 100)}
+            style={styles.ring}
+        >
+            <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+                <Circle {...RING} stroke={palette.outline} />
+                {minutes > 0 && (
+                    <MovingCircle
+                        {...RING}
+                        stroke={palette.fill}
+                        strokeLinecap="round"
+                        strokeDasharray={`${LENGTH} ${LENGTH}`}
+                        animatedProps={arc}
+                    />
+                )}
+            </Svg>
+            <AppText variant="capitals" tone={share === 1 ? 'accent' : 'softInk'} maxFontSizeMultiplier={1.2}>
+                {t(share === 1 ? 'common.goalMet' : 'common.today')}
+            </AppText>
+            <AppText variant="figure" maxFontSizeMultiplier={1.2} style={styles.minutes}>
+                {minutes}
+            </AppText>
+            <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+                {t('home.ofGoal', { goal })}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    ring: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+    drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+    minutes: { fontSize: 44, lineHeight: 50 },
+});

@@ -1,0 +1,3 @@
+export function MilestonesPanel(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function TimerShortcut(): null {
+    return null;
+}

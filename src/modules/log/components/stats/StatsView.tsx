@@ -1,0 +1,3 @@
+export function StatsView(): null {
+    return null;
+}

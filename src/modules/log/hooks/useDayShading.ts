@@ -1,0 +1,19 @@
+import { useAccountState } from '@/src/db/hooks';
+import { selectTotals } from '@/src/db/logIndex';
+import { selectToday } from '@/src/db/status';
+import { type DateKey, toDay } from '@/src/domain/calendar';
+import { minutesOn } from '@/src/domain/dayTotals';
+import type { DayMark } from '@/src/modules/core/components/MonthCalendar';
+import { minutesText } from '@/src/modules/core/utils/formatting';
+import { shadeFor } from '@/src/modules/core/utils/shades';
+
+/** Shades a calendar's days by their minutes, and dims those still to come. */
+export function useDayShading(): (date: DateKey) => DayMark | undefined {
+    const totals = useAccountState(selectTotals);
+    const today = useAccountState(selectToday);
+    return (date) => {
+        const minutes = minutesOn(totals, toDay(date));
+        if (minutes > 0) return { ...shadeFor(minutes), description: minutesText(minutes) };
+        return date > today ? { text: 'softInk' } : undefined;
+    };
+}

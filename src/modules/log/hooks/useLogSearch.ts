@@ -1,0 +1,34 @@
+import { useDeferredValue, useEffect, useMemo } from 'react';
+
+import type { LogIndex } from '@/src/db/logIndex';
+import { type LogFilter, type Matches, prepareSearch, searchLog } from '@/src/db/logSearch';
+import { searchTerms } from '@/src/domain/search';
+
+const PREPARE_AFTER_MS = 300;
+const SLICE_MS = 6;
+
+export function isFiltering(filter: LogFilter): boolean {
+    return Object.values(filter).some(Boolean);
+}
+
+/** `matches` is undefined while nothing is searched for or filtered. */
+export function useLogSearch(log: LogIndex, query: string, filter: LogFilter): { terms: string[]; matches?: Matches } {
+    // Folding a long log takes longer than a frame, so it is done in slices once the list is up.
+    useEffect(() => {
+        const work = prepareSearch(log);
+        function slice(): void {
+            for (const until = Date.now() + SLICE_MS; Date.now() < until;) if (work.next().done) return;
+            timer = setTimeout(slice);
+        }
+        let timer = setTimeout(slice, PREPARE_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, [log]);
+
+    const settledQuery = useDeferredValue(query);
+    const terms = useMemo(() => searchTerms(settledQuery), [settledQuery]);
+    const matches = useMemo(
+        () => (terms.length > 0 || isFiltering(filter) ? searchLog(log, terms, filter) : undefined),
+        [log, terms, filter],
+    );
+    return { terms, matches };
+}

@@ -1,0 +1,3 @@
+export function ReminderRow(): null {
+    return null;
+}

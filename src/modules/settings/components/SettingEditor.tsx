@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { useAccountDispatch } from '@/src/db/hooks';
+import { changeSettings } from '@/src/db/profile';
+import type { ProfileSettings } from '@/src/domain/profile';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
+import { FormField } from '@/src/modules/core/components/FormField';
+import { Sheet } from '@/src/modules/core/components/Sheet';
+import type { TextFieldProps } from '@/src/modules/core/components/TextField';
+import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
+import { toastDone } from '@/src/modules/core/utils/toasts';
+
+interface SettingEditorProps<Name extends keyof ProfileSettings> extends Pick<
+    TextFieldProps,
+    'label' | 'hint' | 'inputMode'
+> {
+    title: string;
+    setting: Name;
+    rule: z.ZodType<ProfileSettings[Name], string>;
+    current: string;
+    onClose(): void;
+}
+
+/** Edits one typed setting. */
+export function SettingEditor<Name extends keyof ProfileSettings>({
+    title,
+    setting,
+    rule,
+    current,
+    onClose,
+    ...field
+}: SettingEditorProps<Name>): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAccountDispatch();
+    const schema: z.ZodType<{ value: unknown }, { value: string }> = z.object({
+        value: rule as z.ZodType<unknown, string>,
+    });
+    const { control, submit, busy, failure } = useSchemaForm(schema, { value: current }, async ({ value }) => {
+        await dispatch(changeSettings({ [setting]: value }));
+        onClose();
+        toastDone(t('common.saved'));
+    });
+    return (
+        <Sheet
+            title={title}
+            onClose={onClose}
+            footer={<ActionButton label={t('common.save')} busy={busy} onPress={submit} />}
+        >
+            <FormField control={control} name="value" autoFocus selectTextOnFocus onSubmitEditing={submit} {...field} />
+            <FailureBanner message={failure} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/src/db/hooks';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Page } from '@/src/modules/core/components/Page';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+
+import { AppearanceSettings } from '../components/AppearanceSettings';
+import { BoardSettings } from '../components/BoardSettings';
+import { PracticeSettings } from '../components/PracticeSettings';
+import { SignOutRow } from '../components/SignOutRow';
+
+export default function SettingsScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { username } = useSession();
+    return (
+        <Page title={t('common.tabs.settings')}>
+            <PracticeSettings />
+            <BoardSettings />
+            <AppearanceSettings />
+            <RowGroup title={t('settings.account')} footnote={t('settings.signedInAs', { username })}>
+                <ListRow
+                    icon="shield"
+                    title={t('settings.yourData')}
+                    detail={t('settings.yourDataDetail')}
+                    onPress={() => router.navigate('/settings/your-data')}
+                />
+                <ListRow
+                    icon="key"
+                    title={t('settings.password.title')}
+                    onPress={() => router.navigate('/settings/password')}
+                />
+                <SignOutRow />
+                <ListRow
+                    danger
+                    icon="trash"
+                    title={t('settings.deleteAccount')}
+                    onPress={() => router.navigate('/delete-account')}
+                />
+            </RowGroup>
+            <AppText variant="caption" centered>
+                {t('settings.version', { version: Constants.expoConfig?.version })}
+            </AppText>
+        </Page>
+    );
+}

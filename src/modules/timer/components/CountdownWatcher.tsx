@@ -1,0 +1,3 @@
+export function CountdownWatcher(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function RunRecovery(): null {
+    return null;
+}
