@@ -45,7 +45,11 @@ export default function SignInScreen(): ReactElement {
     return (
         <Page>
             <View style={styles.brand}>
-                <Image source={require('@/assets/images/icon.png')} alt="" style={styles.icon} />
+                <Image
+                    source={require('@/assets/images/icon.png')}
+                    accessibilityLabel={t('auth.icon')}
+                    style={styles.icon}
+                />
                 <AppText variant="title" centered>
                     {t('common.appName')}
                 </AppText>

@@ -1,4 +1,5 @@
 export const auth = {
+    icon: 'A snare drum',
     tagline: 'Your private practice companion',
     promise: 'No e-mail, no ads, no tracking.',
     username: 'Username',

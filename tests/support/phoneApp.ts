@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { Unreachable } from '@/src/api/errors';
+import type { Call } from '@/src/api/transport';
+import { openDevice } from '@/src/db/device/openDevice';
+import { realHost } from '@/src/db/device/realHost';
+import type { Account } from '@/src/db/openAccount';
+import { completeOnboarding } from '@/src/db/profile';
+import { rowsWritten } from '@/src/db/tables';
+import { createProfile, type Onboarding } from '@/src/domain/profile';
+import type { RowsByKind } from '@/src/domain/sync';
+
+jest.mock('@/src/platform/sounds');
+jest.mock('@/src/platform/files');
+jest.mock('@/src/platform/metronome', () => ({
+    metronome: {
+        start: jest.fn(async () => {}),
+        stop: jest.fn(() => 0),
+        secondsPlayed: jest.fn(() => 0),
+        beat: jest.fn(() => null),
+    },
+}));
+jest.mock('@/src/platform/notifier', () => ({
+    notifier: {
+        schedule: jest.fn(async () => require('node:crypto').randomUUID()),
+        cancel: jest.fn(async () => {}),
+        cancelAll: jest.fn(async () => {}),
+        permission: jest.fn(async () => 'granted'),
+        requestPermission: jest.fn(async () => 'granted'),
+    },
+}));
+jest.mock('react-native-reanimated', () => ({
+    ...require('react-native-reanimated/mock'),
+    useReducedMotion: () => false,
+}));
+
+type Replies = Record<string, (call: Call<unknown>) => unknown>;
+
+/** Answers the calls named as 'METHOD /path'. For every other call the phone is offline. */
+export function answerCalls(replies: Replies = {}): void {
+    realHost.transport = async (call) => {
+        const reply = replies[`${call.method} ${call.path.split('?')[0]}`];
+        if (!reply) throw new Unreachable();
+        return reply(call) as never;
+    };
+}
+
+interface PhoneSetUp extends Partial<RowsByKind> {
+    profile?: Partial<Onboarding>;
+    /** Changes the account before the app starts. */
+    prepare?(account: Account): unknown;
+}
+
+/** Leaves a signed-in, onboarded account in the phone's storage. */
+export async function storeAccount({ profile, prepare, ...rows }: PhoneSetUp = {}): Promise<void> {
+    const answers = { firstName: 'Sam', birthYear: 1990, dailyGoalMin: 20, timeZone: realHost.timeZone(), ...profile };
+    answerCalls({
+        'POST /auth/signin': () => ({ token: 'token', userId: 'user', profile: null, serverTime: Date.now() }),
+        'PUT /profile': () => createProfile('user', answers, Date.now()),
+    });
+    const device = await openDevice(realHost);
+    await device.signIn({ username: 'sam', password: 'paradiddle' });
+    const { account } = device.store.getState().session!;
+    await account.store.dispatch(completeOnboarding(answers));
+    account.store.dispatch(rowsWritten(rows));
+    await prepare?.(account);
+    await device.close();
+    answerCalls();
+}
+
+/** Starts the whole app on what is stored, and waits for `landmark` to appear. */
+export async function startApp(landmark: string | RegExp, initialUrl = '/'): Promise<void> {
+    renderRouter('./app', { initialUrl });
+    await screen.findAllByText(landmark, {}, { timeout: 10_000 });
+}
+
+beforeEach(async () => {
+    jest.useRealTimers();
+    jest.clearAllMocks();
+    answerCalls();
+    await AsyncStorage.clear();
+});
