@@ -10,6 +10,8 @@ const SHIPS_UNTRANSPILED = [
     '@reduxjs',
     'immer',
     'gifted-charts-core',
+    'uuid',
+    '@exodus/bytes',
 ];
 
 const onNode = (displayName, folders) => ({
@@ -17,7 +19,8 @@ const onNode = (displayName, folders) => ({
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
     moduleNameMapper: alias,
-    transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
+    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+    transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
 });
 
 const onPhone = (platform) => ({

@@ -7,15 +7,24 @@ import { celebratedReducer, celebrationQueueReducer } from './celebrations';
 import { draftsReducer } from './drafts';
 import type { StoreLayout } from './persistence/rows';
 import { profileReducer } from './profile';
+import { remindersReducer } from './reminders';
+import { serverCacheReducer } from './serverCache';
 import { statusReducer } from './status';
 import { cursorReducer } from './sync/cursor';
 import { tableReducer } from './tables';
+import { timerReducer } from './timer';
+import { trainerRunReducer } from './trainerRun';
 
+// Each of these is one storage row, and must be an object.
 const storedSlices = {
     cursor: cursorReducer,
     profile: profileReducer,
     drafts: draftsReducer,
     celebrated: celebratedReducer,
+    reminders: remindersReducer,
+    timer: timerReducer,
+    trainerRun: trainerRunReducer,
+    serverCache: serverCacheReducer,
 };
 
 export const accountReducer = combineReducers({
