@@ -19,7 +19,21 @@ export async function startServer(location: DatabaseLocation, options: Partial<A
     const statements: string[] = [];
     const database = await openDatabase(location, ({ query }) => void statements.push(query.sql));
     const log = (line: string) => void logged.push(line);
-    const app = await buildApp({ database, now: () => clock.now, rateLimitScale: 0, log, ...options });
+    const hooks = { beforeQuery: () => {} };
+    const db = database.db.withPlugin({
+        transformQuery({ node }) {
+            hooks.beforeQuery();
+            return node;
+        },
+        transformResult: async ({ result }) => result,
+    });
+    const app = await buildApp({
+        database: { ...database, db },
+        now: () => clock.now,
+        rateLimitScale: 0,
+        log,
+        ...options,
+    });
 
     const call: Call = async (method, url, payload, headers) => {
         const reply = await app.inject({ method, url, payload, headers } as never);
@@ -40,7 +54,7 @@ export async function startServer(location: DatabaseLocation, options: Partial<A
     }
 
     const signUp = (profile?: object | null, username?: string) => signUpWith(call, profile, username);
-    return { app, ...database, location, clock, logged, call, signUp, statementsOf, close };
+    return { app, ...database, location, clock, hooks, logged, call, signUp, statementsOf, close };
 }
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
@@ -52,6 +66,14 @@ export function sharedServer(newDatabase: NewDatabase, options?: Partial<AppOpti
     beforeAll(async () => void Object.assign(server, await startServer(await newDatabase(), options)));
     beforeEach(() => void (server.clock.now = NOON));
     afterAll(() => server.close());
+    return server;
+}
+
+/** A server on a new database for each test. */
+export function serverPerTest(newDatabase: NewDatabase, options?: Partial<AppOptions>): Server {
+    const server = {} as Server;
+    beforeEach(async () => void Object.assign(server, await startServer(await newDatabase(), options)));
+    afterEach(() => server.close());
     return server;
 }
 
@@ -107,4 +129,33 @@ export function challenge(fields: object = {}) {
 /** Matches a refusal, for `toMatchObject`. */
 export function refused(status: number, body: object = {}) {
     return { status, body: { code: expect.any(String), message: expect.any(String), ...body } };
+}
+
+/** Every route of the API, as in "GET /groups/{id}". */
+export function routesOf({ app }: Server): string[] {
+    const paths = Object.entries(app.swagger().paths);
+    return paths.flatMap(([url, methods]) => Object.keys(methods).map((method) => `${method.toUpperCase()} ${url}`));
+}
+
+/** Every row of every table in the live schema, each as text. */
+export async function dump({ db }: Pick<Server, 'db'>): Promise<Record<string, string[]>> {
+    const tables = {};
+    for (const { name } of await db.introspection.getTables()) {
+        const rows = await db.selectFrom(name).selectAll().execute();
+        const asText = (value) => (Buffer.isBuffer(value) ? value.toString('latin1') : String(value));
+        tables[name] = rows.map((row) => Object.values(row).map(asText).join('|')).sort();
+    }
+    return tables;
+}
+
+export function overHttp(origin: string): Call {
+    return async (method, url, body, headers) => {
+        const reply = await fetch(origin + url, {
+            method,
+            headers: { 'content-type': 'application/json', ...headers },
+            body: JSON.stringify(body),
+        });
+        const text = await reply.text();
+        return { status: reply.status, text, body: text && JSON.parse(text) };
+    };
 }

@@ -1,0 +1,129 @@
+import { DAY_MS } from '../../src/domain/calendar';
+import { onBothDatabases } from '../support/databases';
+import { addUsers } from './classes';
+import { attempt, entry, NOON, refused, serverPerTest } from './harness';
+
+const YOUNG = { birthYear: 2011, drumPointsEnabled: true };
+const CLOSED = refused(403, { code: 'not_on_board' });
+const minutes = (count: number, fields = {}) => ({ attempts: [attempt({ seconds: count * 60 + 50, ...fields })] });
+
+onBothDatabases((newDatabase) => {
+    const server = serverPerTest(newDatabase);
+
+    it('credits a run once, rated or not, and whatever becomes of its entry', async () => {
+        const user = await server.signUp(YOUNG);
+        const push = { ...minutes(3, { rating: null }), entries: [entry({ source: 'trainer', minutes: 3 })] };
+        await Promise.all([user.sync(push), user.sync(push)]);
+        const reply = await user.sync({
+            ...push,
+            entries: [{ id: push.entries[0].id, deleted: true, updatedAt: NOON }],
+        });
+        expect(reply.points).toEqual({ year: 2025, points: 3, allTimePoints: 3 });
+    });
+
+    it('gives an adult no points and no switch', async () => {
+        const user = await server.signUp({ birthYear: 2005 });
+        expect(await user.call('PATCH', '/profile', { drumPointsEnabled: true, updatedAt: 1 })).toMatchObject(
+            refused(422, { field: 'drumPointsEnabled' }),
+        );
+        expect((await user.sync(minutes(3))).points.allTimePoints).toBe(0);
+        for (const board of ['yearly', 'allTime', 'worldwide']) {
+            expect(await user.call('GET', `/boards/${board}`)).toMatchObject(CLOSED);
+        }
+    });
+
+    it('follows the switch at the time of practice, whichever arrives first', async () => {
+        const user = await server.signUp({ birthYear: 2011 });
+        server.clock.now += 1000;
+        const flip = (on: boolean, at: number) =>
+            user.ok('PATCH', '/profile', { drumPointsEnabled: on, updatedAt: at });
+        await user.sync(minutes(1, { at: NOON + 50 }));
+        await user.sync(minutes(2, { at: NOON + 150 }));
+        await flip(false, NOON + 200);
+        await flip(true, NOON + 100);
+        await user.sync(minutes(4, { at: NOON + 160 }));
+        expect((await user.sync(minutes(8, { at: NOON + 250 }))).points.points).toBe(6);
+    });
+
+    it('shares ranks on a tie, shows one word of a name, and drops a user who switches off', async () => {
+        const users = [];
+        for (const [firstName, earned] of Object.entries({ 'Ann Smith': 9, Bo: 5, Cy: 5, Di: 2 })) {
+            users.push(await server.signUp({ ...YOUNG, firstName }));
+            await users.at(-1).sync(minutes(earned));
+        }
+        const board = await users[3].ok('GET', '/boards/yearly');
+        expect(board.rows.map(({ rank }) => rank)).toEqual([1, 2, 2, 4]);
+        expect(board.rows[0]).toEqual({ rank: 1, firstName: 'Ann', value: 9, isMe: false });
+        expect(board.me).toEqual({ rank: 4, firstName: 'Di', value: 2, isMe: true });
+
+        await users[0].ok('PATCH', '/profile', { drumPointsEnabled: false, updatedAt: ++server.clock.now });
+        for (const name of ['yearly', 'allTime']) expect((await users[3].ok('GET', `/boards/${name}`)).me.rank).toBe(3);
+        expect(await users[0].call('GET', '/boards/yearly')).toMatchObject(CLOSED);
+        await users[0].ok('PATCH', '/profile', { drumPointsEnabled: true, updatedAt: ++server.clock.now });
+        expect((await users[0].ok('GET', '/boards/allTime')).me).toMatchObject({ rank: 1, value: 9 });
+    });
+
+    it('ranks a viewer who is outside the top 50', async () => {
+        const ids = await addUsers(server, 90);
+        const rows = ids.map((id, index) => ({ user_id: id, board: 'points:all', value: 1 + (index % 9) }));
+        await server.db.insertInto('standings').values(rows).execute();
+        const user = await server.signUp(YOUNG);
+        expect((await user.ok('GET', '/boards/allTime')).me).toBeNull();
+        await user.sync(minutes(2));
+        expect(await user.ok('GET', '/boards/allTime')).toMatchObject({ rows: { length: 50 }, me: { rank: 71 } });
+    });
+
+    it("stops a 16-year-old's earning at their New Year, and counts December for December", async () => {
+        const midnight = Date.parse('2025-01-01T00:00:00+13:00');
+        server.clock.now = midnight - 30 * DAY_MS;
+        const user = await server.signUp({
+            ...YOUNG,
+            birthYear: 2008,
+            firstName: 'Kiri',
+            timeZone: 'Pacific/Auckland',
+        });
+        const viewer = await server.signUp(YOUNG);
+
+        server.clock.now = midnight + 3_600_000;
+        await user.sync(minutes(5, { at: midnight - 60_000 }));
+        expect((await user.sync(minutes(7, { at: midnight }))).points).toEqual({
+            year: 2025,
+            points: 0,
+            allTimePoints: 5,
+        });
+        const kiri = [{ firstName: 'Kiri', value: 5 }];
+        expect(await viewer.ok('GET', '/boards/yearly')).toMatchObject({ year: 2024, rows: kiri });
+
+        server.clock.now += DAY_MS;
+        expect(await viewer.ok('GET', '/boards/yearly')).toMatchObject({ year: 2025, rows: [] });
+        expect(await user.call('GET', '/boards/yearly')).toMatchObject(CLOSED);
+        expect((await user.ok('GET', '/boards/allTime')).rows).toMatchObject(kiri);
+        await user.ok('PATCH', '/profile', { drumPointsEnabled: false, updatedAt: server.clock.now });
+        expect((await viewer.ok('GET', '/boards/allTime')).rows).toEqual([]);
+    });
+
+    it('compares practice days within an age group, and moves up those who were away', async () => {
+        const join = async (firstName: string, birthYear: number, worldwideOptIn = true) => {
+            const user = await server.signUp({ firstName, birthYear, worldwideOptIn });
+            await user.sync({ entries: [entry(), entry(), entry({ date: '2025-01-01' })] });
+            return user;
+        };
+        const [twelve, twenty] = [await join('Twelve', 2013), await join('Twenty', 2005)];
+        await join('Sixteen', 2009);
+        await join('Private', 2005, false);
+        const seenBy = async (viewer) => {
+            const { ageGroup, rows } = await viewer.ok('GET', '/boards/worldwide');
+            return [ageGroup, ...rows.map(({ firstName, value }) => `${firstName} ${value}`).sort()];
+        };
+        expect(await seenBy(twelve)).toEqual(['0-12', 'Twelve 2']);
+        expect(await seenBy(twenty)).toEqual(['17-25', 'Twenty 2']);
+
+        server.clock.now = Date.parse('2026-01-01');
+        expect(await seenBy(twenty)).toEqual(['17-25', 'Sixteen 2', 'Twenty 2']);
+        expect(await seenBy(twelve)).toEqual(['13-16', 'Twelve 2']);
+        await twenty.ok('PATCH', '/profile', { worldwideOptIn: false, updatedAt: server.clock.now });
+
+        server.clock.now = Date.parse('2039-01-01');
+        expect(await seenBy(twelve)).toEqual(['26-40', 'Sixteen 2', 'Twelve 2']);
+    });
+});
