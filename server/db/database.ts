@@ -4,8 +4,10 @@ import { type Dialect, Kysely, type KyselyConfig } from 'kysely';
 
 import { migrate } from './migrate';
 import { connectPostgres } from './postgres';
+import { type Commit, sharedCommits } from './sharedCommits';
 import { connectSqlite } from './sqlite';
 import type { Db, Tables } from './tables';
+import { transact } from './transact';
 
 const ERASE_TRIES = 100;
 const ERASE_PAUSE_MS = 100;
@@ -20,6 +22,8 @@ export interface Connection {
 
 export interface Database {
     db: Db;
+    /** Like `transact`, for the writes that come often. */
+    commit: Commit;
     /** Clears what deleted rows left in SQLite's files. It waits a while for a backup that is under way. */
     erase: () => Promise<void>;
 }
@@ -42,5 +46,5 @@ export async function openDatabase(location: DatabaseLocation, log?: KyselyConfi
         }
         throw Object.assign(new Error('Another process is still reading the database.'), { code: 'SQLITE_BUSY' });
     }
-    return { db, erase };
+    return { db, commit: 'url' in location ? (work) => transact(db, work) : sharedCommits(db), erase };
 }

@@ -15,12 +15,10 @@ import { LruMap } from 'toad-cache';
 
 import type { Connection } from './database';
 import { eraseLeftovers } from './erase';
+import { isWorthPreparing, PREPARED_STATEMENTS } from './precompiled';
 
 export const IN_MEMORY = ':memory:';
 
-const CACHED_STATEMENTS = 300;
-// Longer statements are batches, whose length rarely repeats.
-const LONGEST_CACHED_SQL = 2000;
 const PRAGMAS = `
     pragma journal_mode = WAL;
     pragma synchronous = FULL;
@@ -60,13 +58,13 @@ export function connectSqlite(file: string): Connection {
     // Closing any descriptor of a file drops the process's locks on it, so this one outlives the connection.
     const descriptor = file === IN_MEMORY ? undefined : openPrivateFile(file);
     const sqlite = new Sqlite(file);
-    const statements = new LruMap<Sqlite.Statement>(CACHED_STATEMENTS);
+    const statements = new LruMap<Sqlite.Statement>(PREPARED_STATEMENTS);
     const database = {
         get inTransaction() {
             return sqlite.inTransaction;
         },
         prepare(sql: string) {
-            if (sql.length > LONGEST_CACHED_SQL) return sqlite.prepare(sql);
+            if (!isWorthPreparing(sql)) return sqlite.prepare(sql);
             let statement = statements.get(sql);
             if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
             return statement;

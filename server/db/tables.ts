@@ -43,7 +43,8 @@ export interface Tables {
     tokens: { hash: string; user_id: string | null; revoked: number };
     /** `body` has no note. `date` is null for a deletion. */
     entries: SyncedRow & { date: string | null; receipts: string | null };
-    notes: { user_id: string; entry_id: string; note: string; other_notes: string | null };
+    /** `texts` is JSON: the entry's `note`, and any `otherNotes`. */
+    notes: { user_id: string; entry_id: string; texts: string };
     attempts: SyncedRow & { exercise_id: string };
     progress: SyncedRow;
     milestones: SyncedRow;

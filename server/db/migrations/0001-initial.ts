@@ -61,7 +61,7 @@ const statements = (engine: Engine): string[] => [
     ...syncedTable('entries', 'date text', 'receipts text'),
     'create index entries_by_date on entries (user_id, date)',
     `create table notes (
-        ${OWNER}, entry_id text not null, note text not null, other_notes text, primary key (user_id, entry_id))`,
+        ${OWNER}, entry_id text not null, texts text not null, primary key (user_id, entry_id))`,
     ...syncedTable('attempts', 'exercise_id text not null'),
     'create index attempts_by_exercise on attempts (user_id, exercise_id)',
     ...syncedTable('progress'),

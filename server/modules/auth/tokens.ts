@@ -1,9 +1,14 @@
 import { SESSION_ENDED } from '@/src/domain/apiError';
 
 import type { Api, Context } from '../../context';
+import { precompiled } from '../../db/precompiled';
 import type { Db } from '../../db/tables';
 import { accountDeleted, Refusal } from '../../http/refusal';
 import { hashSecret, newToken } from './secrets';
+
+const selectToken = precompiled((db, hash: string) =>
+    db.selectFrom('tokens').select(['user_id', 'revoked']).where('hash', '=', hash),
+);
 
 export async function issueToken(trx: Db, userId: string): Promise<string> {
     const token = newToken();
@@ -34,11 +39,7 @@ export function requireToken(api: Api, { db }: Context): void {
     api.decorateRequest('tokenHash', '');
     api.addHook('onRequest', async (request) => {
         const hash = hashSecret(/^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
-        const token = await db
-            .selectFrom('tokens')
-            .select(['user_id', 'revoked'])
-            .where('hash', '=', hash)
-            .executeTakeFirst();
+        const [token] = await selectToken(db, hash);
         if (token?.user_id === null) throw accountDeleted();
         if (!token || token.revoked) throw new Refusal(401, { code: SESSION_ENDED, message: 'Please sign in again.' });
         request.userId = token.user_id;

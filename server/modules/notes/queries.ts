@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { type EntryRow, isDeletion } from '@/src/domain/entries';
 
@@ -8,22 +8,13 @@ import { upsert } from '../../db/upsert';
 
 // The only module that names the notes table. Every query here is for one owner.
 
-/** An entry's JSON, and its texts apart. */
-export interface NotedRow {
-    stamp: number;
-    body: string;
-    note: string | null;
-    other_notes: string | null;
-}
+/** Two JSON objects made one. The database joins them as text, because a first pull holds thousands. */
+const WHOLE_ENTRY = sql<string>`coalesce((select rtrim(entries.body, '}') || ',' || substr(texts, 2) from notes
+    where notes.user_id = entries.user_id and notes.entry_id = entries.id), entries.body)`;
 
-export function ownEntries(db: Db, ownerId: string): SelectQueryBuilder<Tables, 'entries', NotedRow> {
-    return db
-        .selectFrom('entries')
-        .leftJoin('notes', (join) =>
-            join.onRef('notes.user_id', '=', 'entries.user_id').onRef('notes.entry_id', '=', 'entries.id'),
-        )
-        .select(['entries.stamp', 'entries.body', 'notes.note', 'notes.other_notes'])
-        .where('entries.user_id', '=', ownerId) as unknown as SelectQueryBuilder<Tables, 'entries', NotedRow>;
+/** Each entry's JSON as it travels, texts included. */
+export function ownEntries(db: Db, ownerId: string): SelectQueryBuilder<Tables, 'entries', { body: string }> {
+    return db.selectFrom('entries').select(WHOLE_ENTRY.as('body')).where('user_id', '=', ownerId);
 }
 
 /** The entry as the entries table holds it. It keeps an empty `note` only when it has no row here. */
@@ -31,12 +22,6 @@ export function withoutTexts(row: EntryRow): object {
     if (isDeletion(row) || !hasTexts(row)) return row;
     const { note: _note, otherNotes: _otherNotes, ...rest } = row;
     return rest;
-}
-
-/** The entry's JSON as it travels, joined as text because a first pull holds thousands. */
-export function withTexts({ body, note, other_notes: otherNotes }: Omit<NotedRow, 'stamp'>): string {
-    if (note === null) return body;
-    return `${body.slice(0, -1)},"note":${JSON.stringify(note)}${otherNotes ? `,"otherNotes":${otherNotes}` : ''}}`;
 }
 
 function hasTexts(row: EntryRow | undefined): boolean {
@@ -50,12 +35,15 @@ export async function saveNotes(trx: Db, ownerId: string, edits: { was?: EntryRo
     }
     const written = edits.flatMap(({ row }) => {
         if (isDeletion(row) || !hasTexts(row)) return [];
-        const otherNotes = row.otherNotes ? JSON.stringify(row.otherNotes) : null;
-        return { user_id: ownerId, entry_id: row.id, note: row.note, other_notes: otherNotes };
+        return {
+            user_id: ownerId,
+            entry_id: row.id,
+            texts: JSON.stringify({ note: row.note, otherNotes: row.otherNotes }),
+        };
     });
     await upsert(trx, 'notes', ['user_id', 'entry_id'], written);
 }
 
 export function countNotes(db: Db, ownerId: string): Promise<number> {
-    return countRows(db.selectFrom('notes').where('user_id', '=', ownerId).where('note', '<>', ''));
+    return countRows(db.selectFrom('notes').where('user_id', '=', ownerId).where('texts', 'not like', '{"note":""%'));
 }

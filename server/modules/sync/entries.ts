@@ -6,12 +6,17 @@ import { type EntryRow, isDeletion } from '@/src/domain/entries';
 import { fingerprint } from '@/src/domain/fingerprint';
 import { mergeEntry } from '@/src/domain/mergeEntry';
 
+import { precompiled } from '../../db/precompiled';
 import { upsert } from '../../db/upsert';
-import { ownEntries, saveNotes, withoutTexts, withTexts } from '../notes/queries';
+import { ownEntries, saveNotes, withoutTexts } from '../notes/queries';
 import type { UserChange } from '../users/change';
 import { clampStamp } from './clamp';
 
 const KEPT_RECEIPTS = 16;
+
+const selectHeld = precompiled((db, userId: string, ...ids: string[]) =>
+    ownEntries(db, userId).select('entries.receipts').where('entries.id', 'in', ids),
+);
 
 interface Held {
     row: EntryRow;
@@ -39,10 +44,10 @@ function take(held: Held | undefined, sent: EntryRow, now: number): Held {
 }
 
 async function readHeld({ trx, user }: UserChange, ids: string[]): Promise<Map<string, Held>> {
-    const rows = await ownEntries(trx, user.id).select('entries.receipts').where('entries.id', 'in', ids).execute();
+    const rows = await selectHeld(trx, user.id, ...ids);
     return new Map(
         rows.map((stored) => {
-            const row: EntryRow = JSON.parse(withTexts(stored));
+            const row: EntryRow = JSON.parse(stored.body);
             return [row.id, { row, receipts: stored.receipts?.split(' ') ?? [] }];
         }),
     );

@@ -47,7 +47,7 @@ function addCorrections(page: string[], sentRows: Row[], heldRows: Row[]): void 
         ({ replacedNotes: _pushOnly, ...sent }) => !isDeepStrictEqual(sent, held.get(sent.id)),
     );
     if (differing.length === 0) return;
-    const listed = new Set(page.map((json) => (JSON.parse(json) as Row).id));
+    const listed = new Set((JSON.parse(`[${page.join(',')}]`) as Row[]).map(({ id }) => id));
     for (const id of new Set(differing.map((row) => row.id))) {
         if (!listed.has(id)) page.push(JSON.stringify(held.get(id)));
     }

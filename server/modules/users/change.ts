@@ -3,7 +3,6 @@ import { countBefore } from '@/src/domain/dayTotals';
 
 import type { Context } from '../../context';
 import type { Db, SyncedRow } from '../../db/tables';
-import { transact } from '../../db/transact';
 import { updateStandings } from '../boards/standings';
 import { updatePracticeMilestones } from '../milestones/store';
 import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from './queries';
@@ -25,11 +24,11 @@ function firstDayAfter({ totals }: UserWithTotals, today: DateKey): DateKey | nu
 
 /** Locks the user, runs `work`, and brings everything that is derived from their log up to date. */
 export function changeUser<Result>(
-    context: Pick<Context, 'db' | 'now'>,
+    context: Pick<Context, 'commit' | 'now'>,
     userId: string,
     work: (change: UserChange) => Promise<Result>,
 ): Promise<{ user: UserWithTotals; result: Result }> {
-    return transact(context.db, async (trx) => {
+    return context.commit(async (trx) => {
         const before = await readUserWithTotals(trx, userId);
         const user = { ...before };
         const change: UserChange = {

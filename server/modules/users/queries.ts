@@ -5,6 +5,7 @@ import { type DayTotals, NO_PRACTICE } from '@/src/domain/dayTotals';
 import type { PointsByYear } from '@/src/domain/points';
 import type { Profile } from '@/src/domain/profile';
 
+import { precompiled } from '../../db/precompiled';
 import type { Db, Tables } from '../../db/tables';
 import { accountDeleted, conflict } from '../../http/refusal';
 import { packTotals, unpackTotals } from './packedTotals';
@@ -26,6 +27,28 @@ export interface UserWithTotals extends User {
 }
 
 const EPOCH = sql<string>`(select value from meta where name = 'epoch')`.as('epoch');
+const COLUMNS = ['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', EPOCH] as const;
+
+const selectUser = precompiled((db, id: string) => db.selectFrom('users').select(COLUMNS).where('id', '=', id));
+const selectUserForChange = precompiled((db, id: string) =>
+    db.selectFrom('users').select(COLUMNS).select('totals').where('id', '=', id).forNoKeyUpdate(),
+);
+const updateUser = precompiled(
+    (
+        db,
+        id: string,
+        stamp: number,
+        profile: string | null,
+        points: string,
+        settledOn: DateKey,
+        pendingOn: DateKey | null,
+        totals: Buffer,
+    ) =>
+        db
+            .updateTable('users')
+            .set({ stamp, profile, points, settled_on: settledOn, pending_on: pendingOn, totals })
+            .where('id', '=', id),
+);
 
 export function parseProfile(json: string | null): Profile | null {
     return json === null ? null : JSON.parse(json);
@@ -56,23 +79,15 @@ export async function insertUser(trx: Db, id: string): Promise<void> {
 }
 
 export async function readUser(db: Db, id: string): Promise<User> {
-    const row = await db
-        .selectFrom('users')
-        .select(['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', EPOCH])
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow(accountDeleted);
+    const [row] = await selectUser(db, id);
+    if (!row) throw accountDeleted();
     return toUser(row);
 }
 
-/** In a transaction, this also locks the user: their changes happen one at a time, on any number of instances. */
+/** Locks the user until the transaction ends, so their changes happen one at a time on any number of instances. */
 export async function readUserWithTotals(db: Db, id: string): Promise<UserWithTotals> {
-    const row = await db
-        .selectFrom('users')
-        .selectAll()
-        .select(EPOCH)
-        .where('id', '=', id)
-        .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
-        .executeTakeFirstOrThrow(accountDeleted);
+    const [row] = await selectUserForChange(db, id);
+    if (!row) throw accountDeleted();
     return { ...toUser(row), totals: unpackTotals(row.totals) };
 }
 
@@ -90,18 +105,9 @@ export async function lockUsers(trx: Db, ids: string[]): Promise<Pick<User, 'id'
 }
 
 export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
-    await trx
-        .updateTable('users')
-        .set({
-            stamp: user.stamp,
-            profile: user.profile && JSON.stringify(user.profile),
-            points: JSON.stringify(user.points),
-            settled_on: user.settledOn,
-            pending_on: user.pendingOn,
-            totals: packTotals(user.totals),
-        })
-        .where('id', '=', user.id)
-        .execute();
+    const { id, stamp, profile, points, settledOn, pendingOn, totals } = user;
+    const profileJson = profile && JSON.stringify(profile);
+    await updateUser(trx, id, stamp, profileJson, JSON.stringify(points), settledOn, pendingOn, packTotals(totals));
 }
 
 /** Nobody reaches a group or a board without a profile. */
