@@ -1,3 +1,5 @@
+import './smallHeap';
+
 import { parseArgs } from 'node:util';
 
 import { version } from '@/package.json';
@@ -13,7 +15,8 @@ Commands:
   serve             Serve the API and the web app (the default)
   backup FILE       Copy the SQLite database to a new file; safe while serving
   restore FILE      Replace the SQLite database with a backup; stop the server first
-  new-epoch         After any other kind of restore: make devices send what the backup lacked
+  new-epoch [URL]   After any other kind of restore: make devices send what the backup lacked.
+                    With the URL of the replaced PostgreSQL database, deleted accounts stay deleted
 
 Options:
   -h, --help        Show this help
@@ -36,12 +39,13 @@ async function main(): Promise<void> {
     if (values.help) return console.log(HELP);
     if (values.version) return console.log(version);
 
-    const [command = 'serve', ...files] = positionals;
+    const [command = 'serve', ...operands] = positionals;
     const settings = readSettings(process.env);
-    if (command === 'serve' && files.length === 0) return serve(settings);
-    if (command === 'backup' && files.length === 1) return console.log(backUp(settings.location, files[0]));
-    if (command === 'restore' && files.length === 1) return console.log(await restore(settings.location, files[0]));
-    if (command === 'new-epoch' && files.length === 0) return console.log(await renewEpoch(settings.location));
+    const { location } = settings;
+    if (command === 'serve' && operands.length === 0) return serve(settings);
+    if (command === 'backup' && operands.length === 1) return console.log(backUp(location, operands[0]));
+    if (command === 'restore' && operands.length === 1) return console.log(await restore(location, operands[0]));
+    if (command === 'new-epoch' && operands.length <= 1) return console.log(await renewEpoch(location, operands[0]));
     throw new Error(`Cannot run "${positionals.join(' ')}". See --help.`);
 }
 

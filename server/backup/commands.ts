@@ -6,7 +6,6 @@ import Sqlite from 'better-sqlite3';
 
 import { type Database, type DatabaseLocation, openDatabase } from '../db/database';
 import { openPrivateFile } from '../db/sqlite';
-import type { Db } from '../db/tables';
 import { errorCode } from '../db/transact';
 import { type Accounts, carryOver, readAccounts } from './carryOver';
 
@@ -55,8 +54,15 @@ function snapshot(sqlite: Sqlite.Database, target: string): void {
     }
 }
 
-async function startEpoch(db: Db): Promise<void> {
-    await db.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+/** A new epoch makes each device send all that it holds. */
+function takeOver(restored: DatabaseLocation, current: Accounts | undefined): Promise<string> {
+    return withDatabase(restored, async ({ db, erase }) => {
+        await db.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+        if (!current) return 'With no database to compare it with, any account deleted since the backup is back.';
+        const deleted = await carryOver(db, current);
+        await erase();
+        return `Accounts deleted since the backup, which stay deleted: ${deleted}`;
+    });
 }
 
 function checkBackup(sqlite: Sqlite.Database): void {
@@ -101,24 +107,18 @@ export async function restore(location: DatabaseLocation, backup: string): Promi
     removeDatabase(staged);
     try {
         withSqlite(backup, (sqlite) => snapshot(sqlite, staged));
-        const deleted = await withDatabase({ file: staged }, async ({ db, erase }) => {
-            await startEpoch(db);
-            const count = current && (await carryOver(db, current));
-            await erase();
-            return count;
-        });
+        const outcome = await takeOver({ file: staged }, current);
         removeDatabase(file, ['-wal', '-shm']);
         renameSync(staged, file);
-        return deleted === undefined
-            ? `Restored ${backup}. There was no readable database to compare with, so any account deleted since the backup is back.`
-            : `Restored ${backup}. Accounts deleted since the backup, which stay deleted: ${deleted}`;
+        return `Restored ${backup}. ${outcome}`;
     } finally {
         removeDatabase(staged);
     }
 }
 
-export async function renewEpoch(location: DatabaseLocation): Promise<string> {
+/** For a database that was restored by other means. `replacedUrl` is the PostgreSQL database that it takes over from. */
+export async function renewEpoch(location: DatabaseLocation, replacedUrl?: string): Promise<string> {
     if ('file' in location && !existsSync(location.file)) throw new Error(`There is no database at ${location.file}.`);
-    await withDatabase(location, ({ db }) => startEpoch(db));
-    return 'Started a new epoch. Each device will send what it holds when it next connects.';
+    const current = replacedUrl ? await withDatabase({ url: replacedUrl }, ({ db }) => readAccounts(db)) : undefined;
+    return `Started a new epoch. ${await takeOver(location, current)}`;
 }

@@ -118,7 +118,7 @@ onBothDatabases((newDatabase) => {
         let step = 0;
         for (; ; step++) {
             let left = step;
-            server.hooks.beforeQuery = () => {
+            server.hooks.afterQuery = () => {
                 if (left-- === 0) throw new Error('Failing row has\n    at Zebedee');
             };
             const { status } = await user.call('DELETE', '/account', CONFIRMED);

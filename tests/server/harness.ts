@@ -19,13 +19,13 @@ export async function startServer(location: DatabaseLocation, options: Partial<A
     const statements: string[] = [];
     const database = await openDatabase(location, ({ query }) => void statements.push(query.sql));
     const log = (line: string) => void logged.push(line);
-    const hooks = { beforeQuery: () => {} };
+    const hooks = { afterQuery: () => {} };
     const db = database.db.withPlugin({
-        transformQuery({ node }) {
-            hooks.beforeQuery();
-            return node;
+        transformQuery: ({ node }) => node,
+        async transformResult({ result }) {
+            hooks.afterQuery();
+            return result;
         },
-        transformResult: async ({ result }) => result,
     });
     const app = await buildApp({
         database: { ...database, db },

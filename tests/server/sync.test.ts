@@ -40,6 +40,17 @@ onBothDatabases((newDatabase) => {
         expect(poll.map((sql) => sql.split(' ')[0])).toEqual(['select', 'select']);
     });
 
+    it('fails only the push that has a fault, of those that arrive together', async () => {
+        const users = [await server.signUp(), await server.signUp(), await server.signUp()];
+        await server.db.updateTable('users').set({ points: 'damaged' }).where('id', '=', users[1].id).execute();
+        const row = entry();
+        const replies = await Promise.all(
+            users.map((user) => user.call('POST', '/sync', { since: 0, entries: [row] })),
+        );
+        expect(replies).toMatchObject([{ body: { entries: [row] } }, refused(500), { body: { entries: [row] } }]);
+        expect((await users[0].ok('GET', '/account')).counts.minutes).toBe(row.minutes);
+    });
+
     it('lets the later write win, and tells the loser', async () => {
         const user = await server.signUp();
         const row = entry({ note: 'gone soon' });

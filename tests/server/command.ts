@@ -1,0 +1,62 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+import type { DatabaseLocation } from '../../server/db/database';
+import { overHttp } from './harness';
+
+const ROOT = path.resolve(__dirname, '../..');
+
+/** The `drum-practice-log` command, bundled for this suite and run as a process of its own. */
+export function bundledCommand() {
+    const folder = mkdtempSync(path.join(tmpdir(), 'drum-command-'));
+    const outfile = path.join(folder, 'server.cjs');
+    const running = new Set<() => Promise<unknown>>();
+
+    beforeAll(() => {
+        const entryPoints = [path.join(ROOT, 'server/main.ts')];
+        buildSync({ entryPoints, outfile, bundle: true, packages: 'external', platform: 'node' });
+    });
+    afterEach(() => Promise.all([...running].map((kill) => kill())));
+    afterAll(() => rmSync(folder, { recursive: true, force: true }));
+
+    const envFor = (location: DatabaseLocation, settings: object = {}) => ({
+        PATH: process.env.PATH,
+        NODE_PATH: path.join(ROOT, 'node_modules'),
+        PORT: '0',
+        ...('url' in location ? { DATABASE_URL: location.url } : { DATA_DIR: path.dirname(location.file) }),
+        ...settings,
+    });
+
+    function run(location: DatabaseLocation, args: string[], settings?: object) {
+        const env = envFor(location, settings);
+        return spawnSync(process.execPath, [outfile, ...args], { env, encoding: 'utf8', timeout: 60_000 });
+    }
+
+    async function serve(location: DatabaseLocation) {
+        const child = spawn(process.execPath, [outfile], { env: envFor(location) });
+        const closed = once(child, 'close');
+        const stop = async (signal: NodeJS.Signals = 'SIGKILL') => {
+            running.delete(stop);
+            child.kill(signal);
+            return (await closed)[0];
+        };
+        running.add(stop);
+        let output = '';
+        child.stderr.on('data', (chunk) => (output += chunk));
+        const url = await new Promise<string>((resolve, reject) => {
+            child.stdout.on('data', (chunk) => {
+                const address = /http:\S+(?=\n)/.exec((output += chunk));
+                if (address) resolve(address[0]);
+            });
+            closed.then(() => reject(new Error(`The server did not start:\n${output}`)), reject);
+        });
+        return { url, call: overHttp(url), stop, output: () => output };
+    }
+
+    return { folder, run, serve };
+}
