@@ -1,4 +1,5 @@
 import { type DateKey, toDay } from './calendar';
+import { byImportance } from './milestones/badges';
 import type { Milestone } from './milestones/derive';
 
 // A milestone that comes back within this many days of its old date was deleted and re-added.
@@ -53,4 +54,22 @@ export function findCelebration(celebrated: Celebrated, before: Standing, after:
     const streak = after.streak > seen.streak ? after.streak : undefined;
     const milestones = after.milestones.filter(isNew);
     return goalMet || streak || milestones.length > 0 ? { goalMet, streak, milestones } : undefined;
+}
+
+export type CelebratedEvent =
+    | { kind: 'level' | 'milestone' | 'tempo'; milestone: Milestone }
+    | { kind: 'goal' }
+    | { kind: 'streak'; days: number };
+
+/** The events of a celebration, biggest first. A streak that is itself a milestone is named once. */
+export function eventsOf({ goalMet, streak, milestones }: Celebration): CelebratedEvent[] {
+    const events = [...milestones].sort(byImportance).map((milestone): CelebratedEvent => {
+        const { type } = milestone;
+        return { kind: type === 'levelUp' ? 'level' : type === 'tempoUnlocked' ? 'tempo' : 'milestone', milestone };
+    });
+    if (goalMet) events.push({ kind: 'goal' });
+    if (streak && !milestones.some(({ type, value }) => type === 'streak' && value === streak)) {
+        events.push({ kind: 'streak', days: streak });
+    }
+    return events;
 }

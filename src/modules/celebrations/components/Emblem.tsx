@@ -1,0 +1,113 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, {
+    Easing,
+    type SharedValue,
+    useAnimatedStyle,
+    useReducedMotion,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+
+import { radius } from '@/src/constants/metrics';
+import type { CelebratedEvent } from '@/src/domain/celebrations';
+import { BadgeArt, Shapes } from '@/src/modules/core/components/badges/BadgeArt';
+import { METALS } from '@/src/modules/core/components/badges/metals';
+import { MOTIFS } from '@/src/modules/core/components/badges/shapes';
+
+import { type Choreography, CHOREOGRAPHIES, type Pose } from '../utils/choreography';
+
+const SIZE = 76;
+const DISC = 64;
+const PLAY_MS = 2000;
+const GOLDEN_RATIO = 0.618;
+
+const { maple, bronze, gold, emerald, sapphire, ruby, amethyst } = METALS;
+const COLOURS = {
+    ripple: [emerald.mid],
+    ember: [gold.mid, bronze.mid],
+    confetti: [gold.mid, emerald.mid, sapphire.mid, ruby.mid, amethyst.mid],
+    beam: [gold.mid, emerald.mid],
+};
+
+interface MoverProps {
+    time: SharedValue<number>;
+    move: Choreography['flight'];
+    place?: number;
+    luck?: number;
+    style?: StyleProp<ViewStyle>;
+    children?: ReactNode;
+}
+
+function Mover({ time, move, place = 0, luck = 0, style, children }: MoverProps): ReactElement {
+    const motion = useAnimatedStyle(() => {
+        const { x = 0, y = 0, turn = 0, scale = 1, width = 1, opacity = 1 }: Pose = move(time.get(), place, luck);
+        return {
+            opacity,
+            transform: [{ translateX: x }, { translateY: y }, { rotate: `${turn}deg` }, { scale }, { scaleX: width }],
+        };
+    });
+    return <Animated.View style={[style, motion]}>{children}</Animated.View>;
+}
+
+/** A goal or a streak day earns no badge, so it gets a plain disc. */
+function Picture({ event }: { event: CelebratedEvent }): ReactElement {
+    if ('milestone' in event) return <BadgeArt badge={event.milestone} size={SIZE} />;
+    const [motif, metal] = event.kind === 'goal' ? [MOTIFS.goalDays, maple] : [MOTIFS.streak, gold];
+    return (
+        <View style={[styles.disc, { backgroundColor: metal.face }]}>
+            <Svg width={DISC} height={DISC} viewBox="-32 -32 64 64">
+                <Shapes shapes={motif} metal={metal} />
+            </Svg>
+        </View>
+    );
+}
+
+/** The picture of an event, moving in that event's own way. With reduced motion it stands still. */
+export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
+    const still = useReducedMotion();
+    const time = useSharedValue(0);
+    useEffect(() => time.set(withTiming(1, { duration: PLAY_MS, easing: Easing.linear })), [time]);
+    const { emblem, particle, flight } = CHOREOGRAPHIES[event.kind];
+    const colours = COLOURS[particle.shape];
+    const paint = particle.shape === 'ripple' ? 'borderColor' : 'backgroundColor';
+
+    return (
+        <View aria-hidden style={styles.stage}>
+            {still ? (
+                <Picture event={event} />
+            ) : (
+                <View testID={`animation-${event.kind}`} style={styles.stage}>
+                    {Array.from({ length: particle.count }, (_, index) => (
+                        <Mover
+                            key={index}
+                            time={time}
+                            move={flight}
+                            place={index / particle.count}
+                            luck={(index * GOLDEN_RATIO) % 1}
+                            style={[
+                                styles.particle,
+                                styles[particle.shape],
+                                { [paint]: colours[index % colours.length] },
+                            ]}
+                        />
+                    ))}
+                    <Mover time={time} move={emblem}>
+                        <Picture event={event} />
+                    </Mover>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stage: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+    disc: { borderRadius: radius.round },
+    particle: { position: 'absolute', borderRadius: radius.round },
+    ripple: { width: DISC, height: DISC, borderWidth: 2 },
+    ember: { width: 7, height: 7 },
+    confetti: { width: 7, height: 12, borderRadius: 2 },
+    beam: { width: 4, height: 24 },
+});
