@@ -21,7 +21,7 @@ const UNUSED = [
     },
     {
         from: /^react-native-reanimated\/.*\/(defaultAnimations\/index|layoutReanimation\/web\/config)\./,
-        part: /^react-native-reanimated\/.*\/(defaultAnimations|web\/animation)\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch)\./,
+        part: /^react-native-reanimated\/.*\/(defaultAnimations|web\/animation)\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)\./,
     },
     {
         from: /^react-native-reanimated\/.*\/defaultTransitions\/index\./,
@@ -30,6 +30,15 @@ const UNUSED = [
     {
         from: /^react-native-reanimated\/(src|lib\/module)\/(animation\/)?index\./,
         part: /^react-native-reanimated\/.*\/(screenTransition\/|PerformanceMonitor\.|animation\/(decay\/|clamp\.))/,
+    },
+    {
+        from: /^react-native-svg\/(src|lib\/module)\/(ReactNativeSVG|elements)\./,
+        part: /^react-native-svg\/.*\/(elements\/filters\/|fabric\/index\.|xml\.|deprecated\.)/,
+    },
+    // Everything that would register the device with a push service.
+    {
+        from: /^expo-notifications\/\w+\/index\./,
+        part: /^expo-notifications\/\w+\/(\w*PushToken|topicSubscription|unregisterForNotifications|TokenEmitter)/,
     },
     // A version check that runs only in development.
     { from: /^react-native-reanimated\//, part: /^react-native-reanimated\/.*\/workletsVersion\./ },
