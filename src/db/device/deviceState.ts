@@ -1,5 +1,6 @@
 import { combineReducers, createAction, createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
 
+import type { ImportReceipt } from '../importLog';
 import type { Account } from '../openAccount';
 import type { StoreLayout } from '../persistence/rows';
 import type { Credentials } from './credentials';
@@ -25,6 +26,10 @@ interface DeviceSettings {
     appearance: Appearance;
     accounts: Record<string, Presence>;
     notice: Notice | null;
+    /** The account whose deletion turned out not to have happened, until its owner has been told. */
+    notDeleted?: string;
+    /** By account: the last import made here, for Undo. */
+    imports?: Record<string, ImportReceipt>;
 }
 
 const initialState: DeviceSettings = { appearance: 'system', accounts: {}, notice: null };
@@ -38,11 +43,27 @@ const slice = createSlice({
             state.accounts[payload.userId] = payload.presence;
             state.notice = payload.notice ?? null;
         },
-        accountForgotten: (state, { payload }: PayloadAction<string>) => void delete state.accounts[payload],
+        accountForgotten(state, { payload: userId }: PayloadAction<string>) {
+            delete state.accounts[userId];
+            delete state.imports?.[userId];
+            if (state.notDeleted === userId) delete state.notDeleted;
+        },
+        deletionFellThrough: (state, { payload }: PayloadAction<string>) => void (state.notDeleted = payload),
+        deletionNewsSeen: (state) => void delete state.notDeleted,
+        importMade(state, { payload }: PayloadAction<{ userId: string; receipt: ImportReceipt }>) {
+            state.imports = { ...state.imports, [payload.userId]: payload.receipt };
+        },
     },
 });
 
-export const { appearanceChosen, presenceChanged, accountForgotten } = slice.actions;
+export const {
+    appearanceChosen,
+    presenceChanged,
+    accountForgotten,
+    deletionFellThrough,
+    deletionNewsSeen,
+    importMade,
+} = slice.actions;
 
 export interface OpenSession extends Credentials {
     account: Account;

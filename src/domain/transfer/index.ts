@@ -4,3 +4,4 @@ export { type ImportPlan, planImport } from './planImport';
 export { readLog } from './readLog';
 export type * from './types';
 export { writeLog } from './writeLog';
+export { isImportId, withImportIds } from './importIds';

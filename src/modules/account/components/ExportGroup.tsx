@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ExportChoice, type PreparedExport, prepareExport } from '@/src/db/exportData';
+import { useAccountDispatch, useDevice, useSession } from '@/src/db/hooks';
+import { Banner } from '@/src/modules/core/components/Banner';
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Question } from '@/src/modules/core/components/Question';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
+import { useTask } from '@/src/modules/core/hooks/useTask';
+import { shareFile } from '@/src/platform/files';
+
+import { afterPaint } from '../utils/afterPaint';
+
+const FORMATS = [
+    { format: 'csv', icon: 'table' },
+    { format: 'json', icon: 'archive' },
+] as const;
+
+export function ExportGroup({ title }: { title: string }): ReactElement {
+    const { t } = useTranslation();
+    const device = useDevice();
+    const dispatch = useAccountDispatch();
+    const { account, username } = useSession();
+    const [run, busy] = useTask();
+    const [withNotes, setWithNotes] = useState(true);
+    const [working, setWorking] = useState<ExportChoice['format']>();
+    const [partial, setPartial] = useState<PreparedExport>();
+    const [made, setMade] = useState<{ message: string; whole: boolean }>();
+
+    async function share({ file, missing }: PreparedExport): Promise<void> {
+        // After a sign-out or a deletion, nothing would ever clear the cached file.
+        if (device.store.getState().session?.account !== account) return;
+        await shareFile(account.userId, file);
+        const gaps = missing.map((gap) => t(`transfer.export.missing.${gap}`));
+        setMade({
+            message: [t('transfer.export.done', { name: file.name }), ...gaps].join(' '),
+            whole: gaps.length === 0,
+        });
+    }
+
+    async function start(format: ExportChoice['format']): Promise<void> {
+        setWorking(format);
+        setMade(undefined);
+        await afterPaint();
+        const prepared = await dispatch(prepareExport({ format, withNotes, username }));
+        if (prepared.missing.includes('history')) setPartial(prepared);
+        else await share(prepared);
+    }
+
+    return (
+        <>
+            <RowGroup title={title}>
+                <SwitchRow
+                    icon="lock"
+                    title={t('transfer.export.withNotes')}
+                    detail={t('transfer.export.withNotesDetail')}
+                    on={withNotes}
+                    disabled={busy}
+                    onChange={setWithNotes}
+                />
+                {FORMATS.map(({ format, icon }) => (
+                    <ListRow
+                        key={format}
+                        icon={icon}
+                        title={t(`transfer.export.${format}.title`)}
+                        detail={t(
+                            busy && working === format ? 'transfer.export.working' : `transfer.export.${format}.detail`,
+                        )}
+                        trailing={<Glyph name="download" tone="accent" />}
+                        disabled={busy}
+                        onPress={() => run(() => start(format))}
+                    />
+                ))}
+            </RowGroup>
+            {made && (
+                <Banner
+                    icon={made.whole ? 'check-circle' : 'info-circle'}
+                    tone={made.whole ? 'good' : 'plain'}
+                    message={made.message}
+                />
+            )}
+            {partial && (
+                <Question
+                    title={t('transfer.export.partial.title')}
+                    message={t('transfer.export.partial.message')}
+                    answers={[
+                        {
+                            label: t('transfer.export.partial.confirm'),
+                            look: 'outline',
+                            onPress: () => run(() => share(partial)),
+                        },
+                    ]}
+                    onClose={() => setPartial(undefined)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { gap } from '@/src/constants/metrics';
+import { type Holdings, selectHoldings } from '@/src/db/holdings';
+import { useAccountState } from '@/src/db/hooks';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Line } from '@/src/modules/core/components/Line';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { minutesText, numberText } from '@/src/modules/core/utils/formatting';
+
+export function WhatGoes({ onServer }: { onServer?: Holdings }): ReactElement {
+    const { t } = useTranslation();
+    const holdings = useAccountState((state) => selectHoldings(state, onServer), shallowEqual);
+    // Only the server knows the memberships.
+    const kinds = (Object.keys(holdings) as (keyof Holdings)[]).filter((kind) => onServer || kind !== 'memberships');
+    return (
+        <RowGroup
+            title={t('account.deletion.whatGoes')}
+            footnote={t(onServer ? 'account.deletion.alsoGoes' : 'account.deletion.onlyHere')}
+        >
+            <Line wrap style={styles.grid}>
+                {kinds.map((kind) => (
+                    <View key={kind} accessible style={styles.cell}>
+                        <AppText variant="detail">{t(`account.deletion.counts.${kind}`)}</AppText>
+                        <AppText variant="strong" testID={`goes-${kind}`}>
+                            {(kind === 'minutes' ? minutesText : numberText)(holdings[kind])}
+                        </AppText>
+                    </View>
+                ))}
+            </Line>
+        </RowGroup>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { alignItems: 'flex-start', gap: 0, padding: gap.small },
+    cell: { width: '50%', padding: gap.small },
+});

@@ -1,0 +1,28 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountState, useDeviceState, useSession } from '@/src/db/hooks';
+import { type ImportReceipt, undoableIds } from '@/src/db/importLog';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+
+/** Offers Undo for as long as the last import has entries in the log, also after a restart. */
+export function LastImport({ onUndo }: { onUndo(receipt: ImportReceipt): void }): ReactElement | null {
+    const { t } = useTranslation();
+    const { account } = useSession();
+    const receipt = useDeviceState((state) => state.settings.imports?.[account.userId]);
+    const entries = useAccountState((state) => state.entries);
+    const count = useMemo(() => (receipt ? undoableIds(entries, receipt).length : 0), [entries, receipt]);
+    if (!receipt || count === 0) return null;
+    return (
+        <RowGroup title={t('transfer.import.last')} footnote={t('transfer.import.undoHint')}>
+            <ListRow
+                icon="undo"
+                title={t('transfer.import.undo')}
+                detail={t('transfer.import.undoDetail', { count })}
+                trailing={null}
+                onPress={() => onUndo(receipt)}
+            />
+        </RowGroup>
+    );
+}

@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '@/src/constants/metrics';
+import type { ImportRow } from '@/src/db/importLog';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Banner } from '@/src/modules/core/components/Banner';
+import { Figure } from '@/src/modules/core/components/Figure';
+import { Line } from '@/src/modules/core/components/Line';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { RowGroup, SectionLabel } from '@/src/modules/core/components/RowGroup';
+import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { dateText, minutesText, numberText } from '@/src/modules/core/utils/formatting';
+
+import type { PreviewStep } from '../../hooks/useImport';
+import { FileName } from './FileName';
+
+const SAMPLE_ROWS = 3;
+const SAMPLE_NAMES = 8;
+
+function Span({ rows }: { rows: readonly ImportRow[] }): ReactElement {
+    const { t } = useTranslation();
+    let [first, last, total] = [rows[0].date, rows[0].date, 0];
+    for (const { date, minutes } of rows) {
+        if (date < first) first = date;
+        if (date > last) last = date;
+        total += minutes;
+    }
+    const values = { time: minutesText(total), first: dateText(first), last: dateText(last) };
+    return (
+        <AppText variant="detail" centered>
+            {t(first === last ? 'transfer.import.spanOneDay' : 'transfer.import.span', values)}
+        </AppText>
+    );
+}
+
+/** Everything in a preview that stands above the list of skipped rows. */
+export const PreviewSummary = memo(function PreviewSummary({ preview }: { preview: PreviewStep }): ReactElement {
+    const { t } = useTranslation();
+    const { fileName, fresh, alreadyLogged, skipped, unknownExercises } = preview;
+    const counts = { fresh: fresh.length, alreadyLogged, skipped: skipped.length };
+    const more = (count: number): string | undefined => (count > 0 ? t('transfer.import.more', { count }) : undefined);
+    const names = [unknownExercises.slice(0, SAMPLE_NAMES).join(', '), more(unknownExercises.length - SAMPLE_NAMES)];
+    return (
+        <View style={styles.column}>
+            <Panel>
+                <FileName name={fileName} />
+                <Line wrap style={styles.figures}>
+                    {(['fresh', 'alreadyLogged', 'skipped'] as const).map((kind) => (
+                        <Figure
+                            key={kind}
+                            label={t(`transfer.import.counts.${kind}`)}
+                            value={numberText(counts[kind])}
+                            testID={`import-${kind}`}
+                        />
+                    ))}
+                </Line>
+                {fresh.length > 0 ? (
+                    <Span rows={fresh} />
+                ) : (
+                    <AppText variant="detail" centered>
+                        {t('transfer.import.nothingNew')}
+                    </AppText>
+                )}
+            </Panel>
+            {fresh.length > 0 && (
+                <RowGroup title={t('transfer.import.fresh')} footnote={more(fresh.length - SAMPLE_ROWS)}>
+                    {fresh.slice(0, SAMPLE_ROWS).map(({ id, date, minutes, note, exerciseIds }) => (
+                        <ListRow
+                            key={id}
+                            title={dateText(date)}
+                            detail={[...exerciseIds.map(exerciseName), note].filter(Boolean).join(' · ') || undefined}
+                            value={minutesText(minutes)}
+                        />
+                    ))}
+                </RowGroup>
+            )}
+            {unknownExercises.length > 0 && (
+                <Banner
+                    icon="info-circle"
+                    message={t('transfer.import.unknownExercises', { names: names.filter(Boolean).join('. ') })}
+                />
+            )}
+            {skipped.length > 0 && (
+                <View style={styles.label}>
+                    <SectionLabel>{t('transfer.import.skipped')}</SectionLabel>
+                    <AppText variant="detail" style={styles.hint}>
+                        {t('transfer.import.skippedHint')}
+                    </AppText>
+                </View>
+            )}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    column: { gap: gap.medium },
+    figures: { gap: 0 },
+    label: { gap: gap.tiny },
+    hint: { marginHorizontal: gap.tiny },
+});

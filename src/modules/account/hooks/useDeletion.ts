@@ -1,0 +1,85 @@
+import { useEffect, useState } from 'react';
+
+import { accountCalls } from '@/src/api/accountCalls';
+import { Unreachable } from '@/src/api/errors';
+import type { DeletionOutcome } from '@/src/db/device/deletion';
+import { deletionNewsSeen } from '@/src/db/device/deviceState';
+import { useAccountState, useDevice, useDeviceState, useSession } from '@/src/db/hooks';
+import type { AccountOverview } from '@/src/domain/account';
+import { useTask } from '@/src/modules/core/hooks/useTask';
+
+export type DeletionProblem = Exclude<DeletionOutcome, 'deleted' | 'unknown'>;
+
+export interface Deletion {
+    /** Undefined until the server has answered. Deleting waits for it. */
+    overview?: AccountOverview;
+    /** Why the server could not be asked. */
+    loadProblem?: DeletionProblem;
+    reload(): void;
+    /** Why the last try deleted nothing. */
+    problem?: DeletionProblem;
+    /** A request went out, and what came of it is not yet known. */
+    inDoubt: boolean;
+    /** One that was in doubt turned out not to have happened. */
+    fellThrough: boolean;
+    groupsConfirmed: boolean;
+    confirmGroups(confirmed: boolean): void;
+    busy: boolean;
+    submit(): void;
+}
+
+export function useDeletion(): Deletion {
+    const device = useDevice();
+    const { account } = useSession();
+    const connection = useAccountState((state) => state.status.connection);
+    const asked = useDeviceState(({ settings }) => settings.accounts[account.userId] === 'deleting');
+    const fellThrough = useDeviceState(({ settings }) => settings.notDeleted === account.userId);
+    const [run, busy] = useTask();
+    const [loads, setLoads] = useState(0);
+    const [loaded, setLoaded] = useState<Pick<Deletion, 'overview' | 'loadProblem'>>({});
+    const [problem, setProblem] = useState<DeletionProblem>();
+    // By id, so that a group which turns up later is not covered by an earlier yes.
+    const [confirmedIds, setConfirmedIds] = useState<string[]>([]);
+    const taughtIds = loaded.overview?.taughtGroups.map(({ id }) => id) ?? [];
+    const reload = (): void => setLoads((count) => count + 1);
+
+    useEffect(() => {
+        void account.sync();
+    }, [account, loads]);
+
+    useEffect(() => {
+        let current = true;
+        account.call(accountCalls.overview()).then(
+            (overview) => current && setLoaded({ overview }),
+            (error) =>
+                current &&
+                setLoaded((old) => ({ ...old, loadProblem: error instanceof Unreachable ? 'offline' : 'failed' })),
+        );
+        return () => void (current = false);
+    }, [account, connection, loads]);
+
+    // The news has been on the screen, and must not come up again after leaving it.
+    useEffect(() => {
+        if (fellThrough) return () => void device.store.dispatch(deletionNewsSeen());
+    }, [device, fellThrough]);
+
+    async function submit(): Promise<void> {
+        setProblem(undefined);
+        device.store.dispatch(deletionNewsSeen());
+        const outcome = await device.deleteAccount(confirmedIds);
+        if (outcome !== 'deleted' && outcome !== 'unknown') setProblem(outcome);
+        if (outcome === 'groupsChanged') reload();
+    }
+
+    return {
+        ...loaded,
+        reload,
+        problem,
+        inDoubt: asked && !busy,
+        fellThrough,
+        groupsConfirmed: taughtIds.every((id) => confirmedIds.includes(id)),
+        confirmGroups: (confirmed) => setConfirmedIds(confirmed ? taughtIds : []),
+        busy,
+        submit: () => void run(submit),
+    };
+}
