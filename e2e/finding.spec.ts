@@ -1,0 +1,71 @@
+import { generateHistory } from '../tests/support/history';
+import { anEntry, createAccount, daysAgo } from './support/accounts';
+import { button, byId, expect, field, openTab, pickDay, saveForm, signIn, test, text } from './support/app';
+
+const entries = () => [
+    anEntry({ date: daysAgo(1), minutes: 25, note: 'Flams für Jörg', source: 'timer' }),
+    anEntry({ date: daysAgo(2), minutes: 10, exerciseIds: ['flam-tap'] }),
+    anEntry({ date: daysAgo(40), minutes: 40, note: 'Brushes', exerciseIds: ['flam-tap'] }),
+    anEntry({ date: daysAgo(41), minutes: 5, note: 'Bossa' }),
+];
+
+test('search ignores case and accents, highlights matches and totals them', async ({ page }) => {
+    await signIn(page, await createAccount({ entries: entries() }));
+    await openTab(page, 'Log');
+    await expect(byId(page, 'day').first()).toHaveText(/Yesterday.*Goal met25 min/);
+    const search = field(page, 'Search notes and exercises');
+    await search.pressSequentially('JORG');
+    await expect(byId(page, 'found')).toHaveText(['Jörg']);
+    await search.fill('flam');
+    await expect(byId(page, 'match-total')).toHaveText('3 entries · 1 h 15 min');
+    await search.fill('.*');
+    await expect(text(page, 'Nothing matches')).toBeVisible();
+    await button(page, 'Clear').click();
+    await expect(byId(page, 'entry')).toHaveCount(4);
+});
+
+test('filters narrow the log by source, exercise and dates', async ({ page }) => {
+    await signIn(page, await createAccount({ entries: entries() }));
+    await openTab(page, 'Log');
+    await button(page, 'Filters').click();
+    await page.getByRole('radio', { name: 'By hand' }).click();
+    await expect(byId(page, 'match-total')).toHaveText('3 entries · 55 min');
+    await button(page, /^Exercise:/).click();
+    await page.getByRole('radio', { name: 'Flam Tap', exact: true }).click();
+    await expect(byId(page, 'match-total')).toHaveText('2 entries · 50 min');
+    await button(page, /^To:/).click();
+    await pickDay(page, daysAgo(40));
+    await expect(byId(page, 'match-total')).toHaveText('1 entry · 40 min');
+    await button(page, /^From:/).click();
+    await pickDay(page, daysAgo(2));
+    await expect(page.getByRole('alert')).toHaveText('This is before the first date.');
+});
+
+test('tapping a day in the calendar shows its entries, or fills it in', async ({ page }) => {
+    await signIn(page, await createAccount({ entries: entries() }));
+    await openTab(page, 'Log');
+    await openTab(page, 'Calendar');
+    await pickDay(page, daysAgo(40));
+    await expect(byId(page, 'entry')).toHaveText([/Brushes/]);
+    await pickDay(page, daysAgo(39), daysAgo(40));
+    await button(page, 'Add practice for this day').click();
+    await field(page, 'Minutes').fill('33');
+    await saveForm(page);
+    await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName(/33 min$/);
+    await expect(byId(page, 'entry')).toHaveText([/33 min/]);
+});
+
+test('a long log draws only the rows near the screen, and scrolls to its end', async ({ page }) => {
+    const history = [
+        anEntry({ date: daysAgo(500), note: 'The very first' }),
+        ...generateHistory({ entries: 300, days: 150, today: daysAgo(0) }),
+    ];
+    await signIn(page, await createAccount({ entries: history }));
+    await openTab(page, 'Log');
+    await page.mouse.move(150, 500);
+    await expect(async () => {
+        await page.mouse.wheel(0, 3000);
+        await expect(text(page, 'The very first')).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [50], timeout: 90_000 });
+    expect(await byId(page, 'entry').count()).toBeLessThan(100);
+});

@@ -1,0 +1,72 @@
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
+
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { Refusal } from '@/src/api/errors';
+import { createProfile } from '@/src/domain/profile';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a child starts an account, is shown a recovery code, and is asked about Drum Points', async () => {
+    const onboard = jest.fn(({ body }) => createProfile('user', body, Date.now()));
+    answerCalls({
+        'POST /auth/signin': ({ body }) => {
+            if (!body.create) throw new Refusal(404, { code: 'unknown_username', message: '' });
+            return { token: 'token', userId: 'user', profile: null, recoveryCode: 'ABCD-EFGH', serverTime: Date.now() };
+        },
+        'PUT /profile': onboard,
+    });
+    await startApp('Sign in');
+    await type('Username', 'mia');
+    await type('Password', 'paradiddle');
+    await press('Sign in');
+    await press('Start a new account');
+    expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
+    await press('I have written it down');
+
+    await type('First name', 'Mia');
+    await type('Year you were born', String(new Date().getFullYear() - 12));
+    await press('Continue');
+    expect(await screen.findByText('Do you turn 12 this year?')).toBeOnTheScreen();
+    await press('Yes, that is right');
+    await press('No, thanks');
+    expect(await screen.findByText('Hi, Mia')).toBeOnTheScreen();
+    expect(onboard.mock.calls[0][0].body).toMatchObject({
+        dailyGoalMin: 20,
+        drumPointsAsked: true,
+        drumPointsEnabled: false,
+    });
+});
+
+test('resetting a password offline says so and keeps the form', async () => {
+    await startApp('Recovery code', '/recover');
+    await type('Username', 'mia');
+    await type('Recovery code', 'ABCD');
+    await type('New password', 'paradiddle');
+    await press('Reset password');
+    expect(await screen.findByText(/Could not reach the server/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue('ABCD');
+});
+
+test('settings change offline, and signing out asks about what is unsent', async () => {
+    await storeAccount();
+    await startApp('Appearance', '/settings');
+    await press(/Daily goal/);
+    await type('Daily goal in minutes', '45');
+    await press('Save');
+    expect(await screen.findByText('45 min')).toBeOnTheScreen();
+    await press('Sign out');
+    expect(await screen.findByText('1 change is not sent yet')).toBeOnTheScreen();
+    await press('Discard them and sign out');
+    expect(await screen.findByText('Forgot your password?')).toBeOnTheScreen();
+});
+
+test('a short new password is refused at its field', async () => {
+    await storeAccount();
+    await startApp('Current password', '/settings/password');
+    await type('Current password', 'paradiddle');
+    await type('New password', 'flam');
+    await press('Save');
+    expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+});
