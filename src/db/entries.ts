@@ -59,7 +59,9 @@ export function entryRow(edit: EntryEdit): AccountThunk<Entry> {
         const stored = findRow(getState().entries, id);
         const updatedAt = dispatch(stampAfter(stored?.updatedAt));
         if (stored && !isDeletion(stored)) return editedEntry(stored, edit, updatedAt);
-        return { id, date, minutes, note, exerciseIds, source, createdAt: updatedAt, updatedAt };
+        const entry = { id, date, minutes, note, exerciseIds, source, createdAt: updatedAt, updatedAt };
+        // An entry brought back after a deletion may meet another device's edit, so its note counts as rewritten.
+        return stored ? { ...entry, replacedNotes: [fingerprint(edit.startingNote ?? '')] } : entry;
     };
 }
 

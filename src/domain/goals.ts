@@ -42,7 +42,7 @@ export function changeGoal(
     updatedAt: number,
 ): GoalPeriod[] {
     const isNewer = (period: GoalPeriod): boolean =>
-        period.updatedAt === updatedAt ? period.minutes >= minutes : period.updatedAt > updatedAt;
+        (period.updatedAt - updatedAt || period.minutes - minutes || toDay(on.date) - toDay(period.from)) >= 0;
     const changes = goals.slice(1);
     if (changes.some((period) => isNewer(period) && period.from <= on.date)) return [...goals];
 
