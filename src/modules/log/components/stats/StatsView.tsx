@@ -1,3 +1,50 @@
-export function StatsView(): null {
-    return null;
+import { router } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountState } from '@/src/db/hooks';
+import { selectTotals } from '@/src/db/logIndex';
+import { selectToday } from '@/src/db/status';
+import { personalBests } from '@/src/domain/stats/bests';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { Banner } from '@/src/modules/core/components/Banner';
+import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
+import { Entrance } from '@/src/modules/core/components/Entrance';
+import { ScrollBody } from '@/src/modules/core/components/Page';
+import { firstWeekday } from '@/src/platform/locale';
+
+import { BestsList } from './BestsList';
+import { ExercisePanel } from './ExercisePanel';
+import { PeriodPanel } from './PeriodPanel';
+import { YearPanel } from './YearPanel';
+
+export function StatsView(): ReactElement {
+    const { t } = useTranslation();
+    const totals = useAccountState(selectTotals);
+    const today = useAccountState(selectToday);
+    const caughtUp = useAccountState((state) => state.cursor.caughtUp);
+    const basis = useMemo(() => ({ totals, today, firstWeekday: firstWeekday() }), [totals, today]);
+    const bests = useMemo(() => personalBests(basis), [basis]);
+
+    return (
+        <ScrollBody>
+            {!caughtUp && <Banner icon="cloud-download" message={t('common.sync.fetching')} />}
+            {bests ? (
+                <>
+                    <Entrance>
+                        <PeriodPanel basis={basis} />
+                    </Entrance>
+                    <Entrance order={1}>
+                        <YearPanel basis={basis} />
+                    </Entrance>
+                    <ExercisePanel today={today} />
+                    <BestsList bests={bests} firstWeekday={basis.firstWeekday} />
+                </>
+            ) : (
+                <EmptyBox icon="bar-chart" message={t('stats.empty')} hint={t('stats.emptyHint')}>
+                    <ActionButton label={t('common.logPractice')} onPress={() => router.navigate('/entry/new')} />
+                </EmptyBox>
+            )}
+        </ScrollBody>
+    );
 }

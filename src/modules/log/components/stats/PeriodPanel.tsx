@@ -1,0 +1,91 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useAccountState } from '@/src/db/hooks';
+import { selectGoals } from '@/src/db/progress';
+import { PERIODS_SHOWN, type PeriodUnit, practiceIn, recentPeriods, type StatsBasis } from '@/src/domain/stats/periods';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { GOAL_DASHES } from '@/src/modules/core/components/charts/GoalBars';
+import { Line } from '@/src/modules/core/components/Line';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { Segments } from '@/src/modules/core/components/Segments';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { minutesText } from '@/src/modules/core/utils/formatting';
+
+import { PeriodChart } from './PeriodChart';
+import { labelled, periodText, practiceText } from './statsText';
+import { Stepper } from './Stepper';
+import { TrendNote } from './TrendNote';
+
+const UNITS = ['week', 'month'] as const;
+const LATEST = PERIODS_SHOWN - 1;
+
+/** The last twelve weeks or months, with the values of one of them and the trend. */
+export function PeriodPanel({ basis }: { basis: StatsBasis }): ReactElement {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const goals = useAccountState(selectGoals);
+    const [{ unit, chosen }, setView] = useState<{ unit: PeriodUnit; chosen: number }>({
+        unit: 'week',
+        chosen: LATEST,
+    });
+    const periods = useMemo(() => recentPeriods(basis, unit, goals), [basis, unit, goals]);
+    const choose = (index: number): void => setView({ unit, chosen: index });
+
+    const period = periods[chosen];
+    const name = [t(`stats.${unit}.current`), t(`stats.${unit}.previous`)][LATEST - chosen] ?? periodText(period, unit);
+    const goalMet = period.minutes >= period.goal;
+    const whole = practiceIn(basis, { first: periods[0].first, last: periods[LATEST].last });
+    const summary = labelled(t(`stats.${unit}.all`), practiceText(whole));
+    return (
+        <Panel>
+            <Segments
+                options={UNITS.map((value) => ({ value, label: t(`stats.${value}.tab`) }))}
+                value={unit}
+                onChange={(next) => setView({ unit: next, chosen: LATEST })}
+            />
+            <Stepper
+                value={chosen}
+                min={0}
+                max={LATEST}
+                onChange={choose}
+                backLabel={t(`stats.${unit}.earlier`)}
+                forwardLabel={t(`stats.${unit}.later`)}
+            >
+                <AppText variant="capitals" centered testID="period-name">
+                    {name}
+                </AppText>
+                <AppText variant="figure" centered testID="period-minutes">
+                    {minutesText(period.minutes)}
+                </AppText>
+                <AppText variant="detail" centered testID="period-days">
+                    {t('stats.daysPractised', { count: period.days })}
+                </AppText>
+            </Stepper>
+            <PeriodChart periods={periods} unit={unit} description={summary} chosen={chosen} onChoose={choose} />
+            <View>
+                <Line style={styles.legend}>
+                    <Svg aria-hidden width={20} height={2}>
+                        <Path d="M0 1h20" stroke={palette.ink} {...GOAL_DASHES} />
+                    </Svg>
+                    <AppText
+                        variant="detail"
+                        tone={goalMet ? 'accent' : 'softInk'}
+                        testID="period-goal"
+                        style={styles.goal}
+                    >
+                        {t(goalMet ? 'stats.goalReached' : 'stats.goal', { time: minutesText(period.goal) })}
+                    </AppText>
+                </Line>
+                <AppText aria-hidden variant="detail" centered>
+                    {summary}
+                </AppText>
+            </View>
+            <TrendNote basis={basis} unit={unit} />
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({ legend: { justifyContent: 'center' }, goal: { flexShrink: 1 } });
