@@ -29,7 +29,7 @@ test('a first practice turns the empty view into charts', async ({ page }) => {
     await logPractice(page, 15);
     await expect(byId(page, 'period-minutes')).toHaveText('15 min');
     await expect(bars(page)).toHaveCount(12);
-    await expect(text(page, 'You are off the mark, with 15 min so far this week.')).toBeVisible();
+    await expect(text(page, 'A good start: 15 min so far this week.')).toBeVisible();
     await inspectScreen(page, 'stats-first');
     await button(page, /^Longest streak/).scrollIntoViewIfNeeded();
     await inspectScreen(page, 'stats-first-foot');

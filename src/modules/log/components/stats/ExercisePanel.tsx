@@ -58,7 +58,7 @@ export function ExercisePanel({ today }: { today: DateKey }): ReactElement {
             <Segments
                 options={RANGES.map((value) => ({ value, label: t(`stats.exercises.ranges.${value}`) }))}
                 value={range}
-                onChange={setRange}
+                onChange={(next: Range) => setRange(next)}
             />
             {exercises.slice(0, showAll ? undefined : SHOWN_AT_FIRST).map(({ id, minutes }) => (
                 <ExerciseBar key={id} name={exerciseName(id)} minutes={minutes} most={exercises[0].minutes} />

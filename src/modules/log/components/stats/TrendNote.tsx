@@ -10,6 +10,7 @@ export function TrendNote({ basis, unit }: { basis: StatsBasis; unit: PeriodUnit
     const { kind, now, before } = trendOf(basis, unit);
     const message = t(`stats.${unit}.${kind}`, {
         now: minutesText(now),
+        before: minutesText(before),
         difference: minutesText(Math.abs(now - before)),
     });
     const rising = now > before;

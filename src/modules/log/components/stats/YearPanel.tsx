@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { gap } from '@/src/constants/metrics';
 import { toDateKey, toDay, yearOf } from '@/src/domain/calendar';
 import { practiceIn, type StatsBasis } from '@/src/domain/stats/periods';
 import { monthsOfYear } from '@/src/domain/stats/year';
@@ -41,7 +42,7 @@ export function YearPanel({ basis }: { basis: StatsBasis }): ReactElement {
                 </AppText>
             </Stepper>
             {Array.from({ length: months.length / across }, (_, row) => (
-                <Line key={row}>
+                <Line key={row} style={styles.months}>
                     {months.slice(row * across, (row + 1) * across).map((month, index) => (
                         <MonthTile key={index} month={month} today={toDay(basis.today)} />
                     ))}
@@ -51,3 +52,5 @@ export function YearPanel({ basis }: { basis: StatsBasis }): ReactElement {
         </Section>
     );
 }
+
+const styles = StyleSheet.create({ months: { gap: gap.snug } });

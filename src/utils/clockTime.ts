@@ -1,0 +1,18 @@
+import moment from 'moment';
+
+import type { DateKey } from '@/src/domain/calendar';
+import type { ClockTime } from '@/src/domain/reminders';
+
+/** When the device's clock shows `time` on `date`. A time that the clocks skip falls an hour later. */
+export function localInstant(date: DateKey, time: ClockTime): number {
+    return moment(`${date}T${time}`).valueOf();
+}
+
+/** `time` on a day without a clock change, for pickers and formatters that want a date. */
+export function timeAsDate(time: ClockTime): Date {
+    return new Date(localInstant('2020-01-15', time));
+}
+
+export function clockTimeOf(date: Date): ClockTime {
+    return moment(date).format('HH:mm');
+}
