@@ -14,6 +14,7 @@ export const settings = {
         leave: 'Remove me from the board',
         leaveDetail: 'Your first name is still on the all-time Drum Points board',
         leaveQuestion: 'You keep your points, but you cannot join the board again.',
+        leaveYes: 'Yes, remove me',
         worldwide: 'Worldwide leaderboard',
         worldwideDetail: 'Show your first name and practice days to drummers in your age group',
     },
