@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { deriveProgress } from '@/src/domain/ladder';
 import { byDateReached, ladderMilestones, practiceMilestones } from '@/src/domain/milestones/derive';
+import { outlookOf } from '@/src/domain/milestones/targets';
 import { summarizeStreaks } from '@/src/domain/streaks';
 
 import type { AccountState } from './accountState';
@@ -29,3 +30,10 @@ export const selectMilestones = createSelector(
     [selectPracticeMilestones, selectLadderMilestones],
     (practice, ladders) => [...practice, ...ladders].sort(byDateReached),
 );
+
+export const selectMilestonesById = createSelector(
+    [selectMilestones],
+    (milestones) => new Map(milestones.map((milestone) => [milestone.id, milestone])),
+);
+
+export const selectOutlook = createSelector([selectTotals, selectGoals, selectStreaks, selectToday], outlookOf);

@@ -21,9 +21,14 @@ export function badgeText(badge: Badge, kind: 'names' | 'howTo' | 'done' | 'shar
     });
 }
 
-export function tierName(badge: Badge): string {
+function tierName(badge: Badge): string {
     const rank = rankOf(badge);
     return rank > TOP_RANK
         ? i18next.t('milestones.laterTier', { number: rank - TOP_RANK + 1 })
         : i18next.t(`milestones.tiers.${TIERS[rank]}`);
+}
+
+/** "Gold badge". */
+export function tierText(badge: Badge): string {
+    return i18next.t('milestones.tierBadge', { tier: tierName(badge) });
 }

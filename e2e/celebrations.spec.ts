@@ -1,0 +1,127 @@
+import type { Page } from '@playwright/test';
+
+import { anEntry, createAccount, daysAgo } from './support/accounts';
+import {
+    button,
+    byId,
+    expect,
+    expectSynced,
+    field,
+    logPractice,
+    openTab,
+    saveForm,
+    signIn,
+    syncNow,
+    test,
+    text,
+} from './support/app';
+
+const celebration = (page: Page) => page.getByTestId('celebration');
+
+/** Waits longer than a celebration takes to appear, and less than it stays. */
+async function expectNoCelebration(page: Page): Promise<void> {
+    await page.waitForTimeout(1200);
+    expect(await celebration(page).count()).toBe(0);
+}
+
+async function expectTimeline(page: Page, names: string[]): Promise<void> {
+    await openTab(page, 'Home');
+    await byId(page, 'milestones-panel').click();
+    await openTab(page, 'Timeline');
+    await expect(byId(page, 'timeline-row')).toContainText(names);
+    await expect(byId(page, 'timeline-row')).toHaveCount(names.length);
+    await button(page, 'Back').click();
+}
+
+async function openFirstEntry(page: Page): Promise<void> {
+    await openTab(page, 'Log');
+    await byId(page, 'entry').first().click();
+}
+
+test('a milestone is celebrated once: not after a reload, on a second device, or when re-added', async ({
+    page,
+    newDevice,
+}) => {
+    const account = await createAccount();
+    const second = await newDevice();
+    await signIn(second, account);
+    await signIn(page, account);
+    await logPractice(page, 60);
+    await expect(celebration(page)).toContainText('First hour');
+    await expect(celebration(page)).toContainText('First goal day · Daily goal reached · Streak started');
+    await expect(celebration(page)).toBeHidden();
+
+    await page.reload();
+    await expect(byId(page, 'milestones-panel')).toContainText('Latest milestone');
+    await expectNoCelebration(page);
+
+    await expectSynced(page);
+    await syncNow(second);
+    await expect(byId(second, 'milestones-panel')).toContainText('Latest milestone');
+    await expectNoCelebration(second);
+
+    await openFirstEntry(page);
+    await button(page, /^Delete/).click();
+    await openTab(page, 'Home');
+    await expect(byId(page, 'milestones-panel')).toContainText('Your first milestones');
+    await logPractice(page, 60);
+    await expect(byId(page, 'milestones-panel')).toContainText('Latest milestone');
+    await expectNoCelebration(page);
+});
+
+test('correcting 600 minutes to 60 withdraws the false milestones on both devices', async ({ page, newDevice }) => {
+    const account = await createAccount({ entries: [anEntry({ minutes: 600 })] });
+    const second = await newDevice();
+    await signIn(second, account);
+    await expectTimeline(second, ['10 hours', '5 hours', 'First goal day', 'First hour']);
+
+    await signIn(page, account);
+    await openFirstEntry(page);
+    await field(page, 'Minutes').fill('60');
+    await saveForm(page);
+    await expectTimeline(page, ['First goal day', 'First hour']);
+    await expectSynced(page);
+    await syncNow(second);
+    await expectTimeline(second, ['First goal day', 'First hour']);
+});
+
+test("raising the goal takes no milestone away, today's included", async ({ page, newDevice }) => {
+    const entries = Array.from({ length: 7 }, (_, days) => anEntry({ date: daysAgo(days), minutes: 20 }));
+    const account = await createAccount({ entries });
+    await signIn(page, account);
+    await openTab(page, 'Settings');
+    await button(page, /Daily goal/).click();
+    await field(page, 'Daily goal in minutes').fill('90');
+    await saveForm(page);
+
+    const earned = ['7 goal days', '7-day streak', 'First hour', '3-day streak', 'First goal day'];
+    await expectTimeline(page, earned);
+    await expectSynced(page);
+    const second = await newDevice();
+    await signIn(second, account);
+    await expect(text(second, 'of 90 minutes')).toBeVisible();
+    await expectTimeline(second, earned);
+});
+
+test('a celebration lets taps through, and covers neither the toast nor the ring', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await signIn(page, await createAccount());
+    await logPractice(page, 25);
+    const ring = page.getByRole('progressbar', { name: '25 of 20 minutes today' });
+    await ring.scrollIntoViewIfNeeded();
+    await expect(celebration(page)).toBeInViewport({ ratio: 1 });
+    const layout = await celebration(page).evaluate((card) => {
+        const { x, y, width, height } = card.getBoundingClientRect();
+        const under = document.elementFromPoint(x + width / 2, y + height / 2);
+        return {
+            top: y,
+            takesTaps: card.contains(under),
+            announced: card.closest('[aria-live=polite]') !== null,
+            moving: card.querySelector('[data-testid^=animation]') !== null,
+        };
+    });
+    expect(layout).toMatchObject({ takesTaps: false, announced: true, moving: false });
+    const { y, height } = (await ring.boundingBox())!;
+    expect(layout.top).toBeGreaterThan(y + height);
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CONTENT_WIDTH, gap, radius } from '@/src/constants/metrics';
+import { useAccountState } from '@/src/db/hooks';
+import { selectMilestonesById } from '@/src/db/progress';
+import type { Badge } from '@/src/domain/milestones/badges';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { badgeText, tierText } from '@/src/modules/core/utils/badgeWording';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Tappable } from '@/src/modules/core/components/Tappable';
+import { BadgeArt } from '@/src/modules/core/components/badges/BadgeArt';
+
+const BADGE_SIZE = 72;
+const TILE_WIDTH = 104;
+
+interface BadgeGridProps {
+    badges: readonly Badge[];
+    caption?(badge: Badge): string;
+    /** The id of the one to highlight. */
+    current?: string;
+    onOpen(badge: Badge): void;
+}
+
+/** Badges in rows, earned ones in colour and the rest in grey. */
+export function BadgeGrid({ badges, caption = badgeText, current, onOpen }: BadgeGridProps): ReactElement {
+    const { t } = useTranslation();
+    const { accentWash } = usePalette();
+    const earned = useAccountState(selectMilestonesById);
+    const { width, fontScale } = useWindowDimensions();
+    const columns = Math.max(2, Math.floor(Math.min(width, CONTENT_WIDTH) / (TILE_WIDTH * Math.max(1, fontScale))));
+    // Rounded down, or the last tile of a row could be pushed to the next.
+    const share = { width: `${Math.floor(1000 / Math.min(columns, Math.max(3, badges.length))) / 10}%` } as const;
+    return (
+        <View style={styles.grid}>
+            {badges.map((badge) => {
+                const locked = !earned.has(badge.id);
+                const state = locked ? t('milestones.collection.locked') : tierText(badge);
+                return (
+                    <Tappable
+                        key={badge.id}
+                        aria-label={t('milestones.collection.tile', { name: badgeText(badge), state })}
+                        onPress={() => onOpen(badge)}
+                        style={[styles.tile, share, badge.id === current && { backgroundColor: accentWash }]}
+                    >
+                        <BadgeArt badge={badge} size={BADGE_SIZE} locked={locked} />
+                        <AppText variant="caption" tone={locked ? 'softInk' : 'ink'} centered>
+                            {caption(badge)}
+                        </AppText>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -gap.tiny },
+    tile: { alignItems: 'center', gap: gap.tiny, paddingVertical: gap.small, borderRadius: radius.control },
+});

@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountState } from '@/src/db/hooks';
+import { selectTotals } from '@/src/db/logIndex';
+import { selectToday } from '@/src/db/status';
+import { type DateKey, toDateKey, yearOf } from '@/src/domain/calendar';
+import { rankOf } from '@/src/domain/milestones/badges';
+import type { Milestone } from '@/src/domain/milestones/derive';
+import { hoursCurve } from '@/src/domain/milestones/timeline';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { metalFor } from '@/src/modules/core/components/badges/metals';
+import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
+import { Line } from '@/src/modules/core/components/Line';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
+
+const YEAR_DAYS = 365;
+
+/** Practice time adding up, with `milestones` marked on it. */
+export const HoursChart = memo(function HoursChart({
+    milestones,
+}: {
+    milestones: readonly Milestone[];
+}): ReactElement | null {
+    const { t } = useTranslation();
+    const curve = hoursCurve(useAccountState(selectTotals), milestones, useAccountState(selectToday));
+    const last = curve.at(-1);
+    if (!last) return null;
+    const time = minutesText(last.minutes);
+    const label = (date: DateKey): string =>
+        last.day - curve[0].day > YEAR_DAYS
+            ? t('milestones.timeline.monthOfYear', { month: dateText(date, 'shortMonth'), year: yearOf(date) })
+            : dateText(date, 'dayAndMonth');
+    return (
+        <Panel>
+            <Line spread wrap>
+                <AppText variant="capitals">{t('milestones.timeline.chart')}</AppText>
+                <AppText variant="strong">{time}</AppText>
+            </Line>
+            <TimeLineChart
+                area
+                points={curve.map(({ day, minutes, milestone }) => ({
+                    x: day,
+                    y: minutes / 60,
+                    mark: milestone && metalFor(rankOf(milestone)).dark,
+                }))}
+                xLabel={(day) => label(toDateKey(day))}
+                description={t('milestones.timeline.chartText', { time, date: dateText(toDateKey(curve[0].day + 1)) })}
+            />
+            {milestones.length > 0 && <AppText variant="caption">{t('milestones.timeline.chartHint')}</AppText>}
+        </Panel>
+    );
+});
