@@ -1,10 +1,6 @@
-import { type DateKey, toDay } from './calendar';
+import type { DateKey } from './calendar';
 import { byImportance } from './milestones/badges';
 import type { Milestone } from './milestones/derive';
-
-// A milestone that comes back within this many days of its old date was deleted and re-added.
-// Further away, the old one was a typing mistake and this one is really earned.
-const SAME_EVENT_DAYS = 7;
 
 /** What a drummer has achieved at one moment. */
 export interface Standing {
@@ -19,7 +15,7 @@ export interface Celebrated {
     today: DateKey;
     goalMet: boolean;
     streak: number;
-    /** The date of each milestone seen, by id. */
+    /** The last day on which each milestone was seen to be held, by id. */
     milestones: Record<string, DateKey>;
 }
 
@@ -35,11 +31,13 @@ export const NOTHING_CELEBRATED: Celebrated = { today: '', goalMet: false, strea
 
 export function remember(celebrated: Celebrated, { today, goalMet, streak, milestones }: Standing): Celebrated {
     const earlier = celebrated.today === today ? celebrated : NOTHING_CELEBRATED;
+    const lastHeld = { ...celebrated.milestones };
+    for (const { id } of milestones) lastHeld[id] = today;
     return {
         today,
         goalMet: goalMet || earlier.goalMet,
         streak: Math.max(streak, earlier.streak),
-        milestones: { ...celebrated.milestones, ...Object.fromEntries(milestones.map(({ id, date }) => [id, date])) },
+        milestones: lastHeld,
     };
 }
 
@@ -47,8 +45,9 @@ export function remember(celebrated: Celebrated, { today, goalMet, streak, miles
 export function findCelebration(celebrated: Celebrated, before: Standing, after: Standing): Celebration | undefined {
     const seen = remember(celebrated, before);
     const held = new Set(before.milestones.map(({ id }) => id));
-    const isNew = ({ id, date }: Milestone): boolean =>
-        !held.has(id) && (!seen.milestones[id] || Math.abs(toDay(date) - toDay(seen.milestones[id])) > SAME_EVENT_DAYS);
+    // One that comes back dated no later than when it was last held was deleted and re-added.
+    // With a later date, the first was a typing mistake and this one is really earned.
+    const isNew = ({ id, date }: Milestone): boolean => !held.has(id) && date > (seen.milestones[id] ?? '');
 
     const goalMet = after.goalMet && !seen.goalMet;
     const streak = after.streak > seen.streak ? after.streak : undefined;

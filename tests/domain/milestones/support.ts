@@ -1,0 +1,26 @@
+import { addDays } from '@/src/domain/calendar';
+import { totalsOf } from '@/src/domain/dayTotals';
+import { firstGoal } from '@/src/domain/goals';
+import { deriveProgress } from '@/src/domain/ladder';
+import { byDateReached, ladderMilestones, practiceMilestones } from '@/src/domain/milestones/derive';
+import { outlookOf } from '@/src/domain/milestones/targets';
+import { summarizeStreaks } from '@/src/domain/streaks';
+
+export const TODAY = '2027-01-06';
+
+export const ago = (days: number): string => addDays(TODAY, -days);
+
+/** The same minutes on every day from `first` days ago to `last` days ago. */
+export const daily = (minutes: number, first: number, last = 0) =>
+    Array.from({ length: first - last + 1 }, (_, index) => ({ date: ago(first - index), minutes }));
+
+export function drummer(entries, attempts = [], goals = firstGoal(20)) {
+    const totals = totalsOf(entries);
+    const ladders = deriveProgress(attempts);
+    return {
+        totals,
+        ladders,
+        milestones: [...practiceMilestones(totals, goals, TODAY), ...ladderMilestones(ladders)].sort(byDateReached),
+        outlook: outlookOf(totals, goals, summarizeStreaks(totals, TODAY), TODAY),
+    };
+}
