@@ -8,7 +8,7 @@ import { draftsReducer } from './drafts';
 import type { StoreLayout } from './persistence/rows';
 import { profileReducer } from './profile';
 import { remindersReducer } from './reminders';
-import { serverCacheReducer } from './serverCache';
+import { serverCacheReducer, serverRepliesReducer } from './serverCache';
 import { statusReducer } from './status';
 import { cursorReducer } from './sync/cursor';
 import { tableReducer } from './tables';
@@ -33,6 +33,7 @@ export const accountReducer = combineReducers({
     attempts: tableReducer('attempts'),
     challenges: tableReducer('challenges'),
     status: statusReducer,
+    serverReplies: serverRepliesReducer,
     celebrationQueue: celebrationQueueReducer,
 });
 

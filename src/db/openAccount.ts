@@ -10,6 +10,7 @@ import type { Host } from './device/host';
 import { persist } from './persistence/persist';
 import { openRows } from './persistence/rows';
 import { changeSettings, selectProfileIfAny } from './profile';
+import { tidyServerCache } from './serverData';
 import { START_STATUS, type Status, statusChanged } from './status';
 import { createScheduler } from './sync/scheduler';
 import { syncAccount } from './sync/syncAccount';
@@ -36,6 +37,7 @@ export async function openAccount(
     const rows = await openRows(host.disk, accountLayout(userId));
     let closed = false;
     let retryRefused = true;
+    let membersChecked = false;
     let midnight: ReturnType<typeof setTimeout> | undefined;
 
     async function call<Reply>(request: Call<Reply>): Promise<Reply> {
@@ -80,6 +82,11 @@ export async function openAccount(
             retryRefused = false;
             report('failure', undefined);
             report('connection', 'online');
+            // The log does not wait for this, and the next sync makes up for a failure.
+            store.dispatch(tidyServerCache(!membersChecked)).then(
+                () => (membersChecked = true),
+                () => undefined,
+            );
             return true;
         } catch (error) {
             report('failure', error instanceof Refusal ? error.message : undefined);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idField, instantField, requiredText, typedNumber } from './fields';
+import { instantField, requiredText, typedNumber } from './fields';
 import { onceId } from './groups';
 
 export const FEED_PAGE_SIZE = 30;
@@ -25,7 +25,7 @@ const titleField = requiredText(MAX_TITLE_LENGTH, 'Enter a title.');
 const presetField = z.enum(CHEER_PRESETS, 'Choose one of the cheers.');
 
 export const newPostSchema = z.object({ id: onceId, text: requiredText(MAX_POST_LENGTH, 'Write something to post.') });
-export const newAwardSchema = z.object({ id: onceId, userId: idField, title: titleField });
+export const newAwardSchema = z.object({ id: onceId, userId: z.guid('Choose a student.'), title: titleField });
 export const newCheerSchema = z.object({ id: onceId, presetId: presetField });
 
 export const newEventSchema = z

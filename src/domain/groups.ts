@@ -63,3 +63,7 @@ export type NewGroup = z.output<typeof newGroupSchema>;
 export type Group = z.output<typeof groupSchema>;
 export type Member = z.output<typeof memberSchema>;
 export type GroupDetail = z.output<typeof groupDetailSchema>;
+
+export function studentsOf({ members }: GroupDetail): Member[] {
+    return members.filter(({ role }) => role === 'student');
+}

@@ -29,7 +29,7 @@ onBothDatabases((newDatabase) => {
         expect(await student.ok('POST', '/groups/join', { code })).toEqual(seen);
         expect(await student.ok('GET', '/groups')).toEqual({ groups: [seen] });
         expect(await student.call('POST', '/groups/join', { code: 'ZZZZZZ' })).toMatchObject(
-            refused(404, { message: 'Code not found' }),
+            refused(404, { message: 'Code not found', field: 'code' }),
         );
     });
 

@@ -14,7 +14,7 @@ import {
 
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';
-import { invalid, limitReached, notFound } from '../../http/refusal';
+import { invalid, limitReached, Refusal } from '../../http/refusal';
 import { randomCode } from '../auth/secrets';
 import { unlinkChallenges } from '../challenges/linked';
 import { lockUsers, profileOf, readUser } from '../users/queries';
@@ -67,7 +67,9 @@ export async function joinGroup(trx: Db, userId: string, code: string, now: numb
         .select('id')
         .where('invite_code', '=', tidyCode(code))
         .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(() => notFound('Code not found', CODE_NOT_FOUND));
+        .executeTakeFirstOrThrow(
+            () => new Refusal(404, { code: CODE_NOT_FOUND, message: 'Code not found', field: 'code' }),
+        );
     await lockNewcomer(trx, userId);
     if (!(await roleIn(trx, id, userId))) await addMember(trx, id, userId, 'student', now);
     return readGroup(trx, userId, id);

@@ -4,10 +4,12 @@ import { idField } from '../fields';
 import { pageOf } from '../groupFeeds';
 import { onceId } from '../groups';
 import { CHALLENGE_STATUSES } from './progress';
-import { challengeTermsSchema } from './schema';
+import { challengeFormSchema, challengeTermsSchema } from './schema';
 
 /** Without `userId`, every current student gets the challenge. It starts on each student's own today. */
 export const newAssignmentSchema = challengeTermsSchema.extend({ id: onceId, userId: idField.nullish() });
+
+export const assignmentFormSchema = challengeFormSchema.extend({ userId: idField.nullable() });
 
 /** Each student's challenge has the assignment's `id`. A student is shown only their own line. */
 export const assignmentSchema = z.object({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { findExercise } from '../catalogue';
-import { dateField, idField, instantField, wholeMinutes, wholeNumber } from '../fields';
+import { dateField, idField, instantField, typedNumber, wholeMinutes, wholeNumber } from '../fields';
 
 export const challengeTermsSchema = z.object({
     exerciseId: z
@@ -11,6 +11,12 @@ export const challengeTermsSchema = z.object({
         .default(null),
     minutesPerDay: wholeMinutes(120),
     days: wholeNumber(1, 90, 'Enter a number of days from 1 to 90.'),
+});
+
+/** The terms as they are typed. */
+export const challengeFormSchema = challengeTermsSchema.extend({
+    minutesPerDay: typedNumber(challengeTermsSchema.shape.minutesPerDay),
+    days: typedNumber(challengeTermsSchema.shape.days),
 });
 
 /** A challenge as it syncs. Its status is derived from the log; only cancelling is stored. */
@@ -25,4 +31,5 @@ export const challengeSchema = challengeTermsSchema.extend({
 });
 
 export type ChallengeTerms = z.output<typeof challengeTermsSchema>;
+export type TypedTerms = z.input<typeof challengeFormSchema>;
 export type Challenge = z.output<typeof challengeSchema>;

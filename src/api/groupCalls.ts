@@ -1,0 +1,102 @@
+import type * as z from 'zod';
+
+import { type Board, type BoardName, boardSchema } from '@/src/domain/boards';
+import { type Assignment, assignmentSchema, type NewAssignment } from '@/src/domain/challenges/assignments';
+import {
+    type Award,
+    awardSchema,
+    type Cheer,
+    cheerSchema,
+    eventListSchema,
+    eventSchema,
+    type FeedPage,
+    type GroupEvent,
+    type NewAward,
+    type NewCheer,
+    type NewEvent,
+    type NewPost,
+    pageOf,
+    type Post,
+    postSchema,
+} from '@/src/domain/groupFeeds';
+import {
+    type Group,
+    type GroupDetail,
+    groupDetailSchema,
+    groupListSchema,
+    groupSchema,
+    type NewGroup,
+} from '@/src/domain/groups';
+
+import type { Call } from './transport';
+
+export interface FeedItems {
+    posts: Post;
+    awards: Award;
+    cheers: Cheer;
+    challenges: Assignment;
+}
+
+interface NewItems {
+    posts: NewPost;
+    awards: NewAward;
+    cheers: NewCheer;
+    challenges: NewAssignment;
+    events: NewEvent;
+}
+
+type Items = FeedItems & { events: GroupEvent };
+
+export type FeedName = keyof FeedItems;
+export type Removable = 'posts' | 'awards' | 'events' | 'members';
+
+const ITEM_SCHEMAS: { [Kind in keyof Items]: z.ZodType<Items[Kind]> } = {
+    posts: postSchema,
+    awards: awardSchema,
+    cheers: cheerSchema,
+    challenges: assignmentSchema,
+    events: eventSchema,
+};
+
+export const GROUPS_PATH = '/groups';
+
+const pathOf = (id: string): string => `${GROUPS_PATH}/${encodeURIComponent(id)}`;
+
+/** The group that a call's path belongs to, if any. */
+export function groupIdIn(path: string): string | undefined {
+    return path.match(/^\/groups\/([^/?]+)/)?.[1];
+}
+
+export const groupCalls = {
+    list: (): Call<{ groups: Group[] }> => ({ method: 'GET', path: GROUPS_PATH, reply: groupListSchema }),
+    create: (body: NewGroup): Call<Group> => ({ method: 'POST', path: GROUPS_PATH, body, reply: groupSchema }),
+    join: (code: string): Call<Group> => ({ method: 'POST', path: '/groups/join', body: { code }, reply: groupSchema }),
+    detail: (id: string): Call<GroupDetail> => ({ method: 'GET', path: pathOf(id), reply: groupDetailSchema }),
+    leave: (id: string): Call<void> => ({ method: 'POST', path: `${pathOf(id)}/leave` }),
+    delete: (id: string): Call<void> => ({ method: 'DELETE', path: pathOf(id) }),
+    newCode: (id: string): Call<Group> => ({ method: 'POST', path: `${pathOf(id)}/code`, reply: groupSchema }),
+    feed: <Feed extends FeedName>(id: string, feed: Feed, before?: number): Call<FeedPage<Items[Feed]>> => ({
+        method: 'GET',
+        path: `${pathOf(id)}/${feed}${before === undefined ? '' : `?before=${before}`}`,
+        reply: pageOf<Items[Feed]>(ITEM_SCHEMAS[feed]),
+    }),
+    events: (id: string, from: number, to: number): Call<{ events: GroupEvent[] }> => ({
+        method: 'GET',
+        path: `${pathOf(id)}/events?from=${from}&to=${to}`,
+        reply: eventListSchema,
+    }),
+    add: <Kind extends keyof Items>(id: string, kind: Kind, body: NewItems[Kind]): Call<Items[Kind]> => ({
+        method: 'POST',
+        path: `${pathOf(id)}/${kind}`,
+        body,
+        reply: ITEM_SCHEMAS[kind],
+    }),
+    remove: (id: string, kind: Removable, itemId: string): Call<void> => ({
+        method: 'DELETE',
+        path: `${pathOf(id)}/${kind}/${itemId}`,
+    }),
+};
+
+export function boardCall(board: BoardName): Call<Board> {
+    return { method: 'GET', path: `/boards/${board}`, reply: boardSchema };
+}

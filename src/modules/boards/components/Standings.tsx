@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type Board, BOARD_SIZE, type BoardName, type BoardPlace } from '@/src/domain/boards';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Banner } from '@/src/modules/core/components/Banner';
+import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
+import { Figure } from '@/src/modules/core/components/Figure';
+import { Line } from '@/src/modules/core/components/Line';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { numberText } from '@/src/modules/core/utils/formatting';
+
+export const measureOf = (name: BoardName): 'days' | 'points' => (name === 'worldwide' ? 'days' : 'points');
+
+function Place({ rank, firstName, value, isMe }: BoardPlace): ReactElement {
+    const { t } = useTranslation();
+    const { accentWash } = usePalette();
+    return (
+        <View accessible testID="place" style={isMe && { backgroundColor: accentWash }}>
+            <ListRow
+                leading={
+                    <AppText variant="strong" tone="accent" centered style={styles.rank}>
+                        {rank}
+                    </AppText>
+                }
+                title={isMe ? t('groups.you', { name: firstName }) : firstName}
+                value={numberText(value)}
+            />
+        </View>
+    );
+}
+
+export function Standings({ name, board }: { name: BoardName; board: Board }): ReactElement {
+    const { t } = useTranslation();
+    const { rows, me, year, ageGroup } = board;
+    const measure = measureOf(name);
+    const heading = t(`boards.headings.${name}`, { year, ages: ageGroup && t(`boards.ages.${ageGroup}`) });
+    if (rows.length === 0) {
+        return <EmptyBox icon="trophy" message={t('boards.empty')} hint={t(`boards.${measure}.unranked`)} />;
+    }
+    return (
+        <>
+            {me ? (
+                <Panel>
+                    <Line>
+                        <Figure label={t('boards.rank')} value={numberText(me.rank)} testID="my-rank" />
+                        <Figure label={t(`boards.${measure}.value`)} value={numberText(me.value)} testID="my-value" />
+                    </Line>
+                </Panel>
+            ) : (
+                <Banner icon="info-circle" message={t(`boards.${measure}.unranked`)} />
+            )}
+            <RowGroup title={heading} footnote={t('boards.footnote', { size: BOARD_SIZE })}>
+                {rows.map((place, index) => (
+                    <Place key={index} {...place} />
+                ))}
+            </RowGroup>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 24 } });

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { cancelChallenge, type TrackedChallenge } from '@/src/db/challenges';
+import { useAccountDispatch, useAccountState } from '@/src/db/hooks';
+import { selectToday } from '@/src/db/status';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Line } from '@/src/modules/core/components/Line';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { Question } from '@/src/modules/core/components/Question';
+import { challengeSubject, challengeTitle, daysMetText, todayText } from '@/src/modules/core/utils/challengeWording';
+import { dateText } from '@/src/modules/core/utils/formatting';
+import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
+
+import { CheckOff } from './CheckOff';
+
+export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAccountDispatch();
+    const today = useAccountState(selectToday);
+    const [asking, setAsking] = useState(false);
+    const { id, status, checkOff, daysMet, days, startDate, assignedBy } = challenge;
+    const active = status === 'active';
+    const firstMissed = status === 'failed' && checkOff.find(({ state }) => state === 'missed');
+    const about = [
+        challengeSubject(challenge),
+        assignedBy && t('challenges.fromTeacher'),
+        !active && t('challenges.started', { date: dateText(startDate) }),
+    ];
+    const cancel = (): void =>
+        void dispatch(cancelChallenge(id)).then(() => toastDone(t('challenges.cancel.done')), toastFailure);
+
+    return (
+        <Panel testID={`challenge-${status}`}>
+            <View>
+                <AppText variant="heading">{challengeTitle(challenge)}</AppText>
+                <AppText variant="detail">{about.filter(Boolean).join(' · ')}</AppText>
+            </View>
+            {status !== 'cancelled' && <CheckOff days={checkOff} today={active ? today : undefined} />}
+            <Line spread wrap>
+                <AppText variant="label">
+                    {status === 'cancelled' ? t('challenges.status.cancelled') : daysMetText(daysMet, days)}
+                </AppText>
+                {active && <AppText variant="detail">{todayText(challenge, today)}</AppText>}
+            </Line>
+            {firstMissed && (
+                <AppText variant="detail">
+                    {t('challenges.failedHint', { date: dateText(firstMissed.date, 'weekdayAndDate') })}
+                </AppText>
+            )}
+            {active && (
+                <ActionButton
+                    look="quietDanger"
+                    label={t('challenges.cancel.action')}
+                    onPress={() => setAsking(true)}
+                />
+            )}
+            {asking && (
+                <Question
+                    title={t('challenges.cancel.title')}
+                    message={t(assignedBy ? 'challenges.cancel.assignedMessage' : 'challenges.cancel.message')}
+                    answers={[{ label: t('challenges.cancel.confirm'), look: 'danger', onPress: cancel }]}
+                    onClose={() => setAsking(false)}
+                />
+            )}
+        </Panel>
+    );
+}

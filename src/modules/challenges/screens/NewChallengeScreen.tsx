@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { startChallenge } from '@/src/db/challenges';
+import { useAccountDispatch } from '@/src/db/hooks';
+import { challengeFormSchema } from '@/src/domain/challenges/schema';
+import { ChallengeFields, STARTING_TERMS } from '@/src/modules/core/components/ChallengeFields';
+import { FormPage } from '@/src/modules/core/components/FormPage';
+import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
+import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
+import { goBack } from '@/src/modules/core/utils/navigation';
+import { toastDone } from '@/src/modules/core/utils/toasts';
+
+export default function NewChallengeScreen(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAccountDispatch();
+    const withId = useOnceId();
+    const form = useSchemaForm(challengeFormSchema, STARTING_TERMS, async (terms) => {
+        await dispatch(startChallenge(withId(terms)));
+        toastDone(t('challenges.created'));
+    });
+    return (
+        <FormPage
+            worksOffline
+            title={t('challenges.new')}
+            form={form}
+            submitLabel={t('challenges.start')}
+            onSent={() => goBack('/challenges')}
+        >
+            <ChallengeFields control={form.control} />
+        </FormPage>
+    );
+}

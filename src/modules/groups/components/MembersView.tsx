@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groupCalls } from '@/src/api/groupCalls';
+import { useSession } from '@/src/db/hooks';
+import type { GroupDetail, Member } from '@/src/domain/groups';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { minutesText } from '@/src/modules/core/utils/formatting';
+
+import { useLeaving } from '../hooks/useLeaving';
+import { AskFirst } from './AskFirst';
+import { InviteCode } from './InviteCode';
+
+export function MemberRow({ member, trailing }: { member: Member; trailing?: ReactNode }): ReactElement {
+    const { t } = useTranslation();
+    const { userId, firstName, role, streak, minutesLast7Days } = member;
+    const isMe = useSession().account.userId === userId;
+    return (
+        <ListRow
+            testID="member"
+            icon={role === 'teacher' ? 'graduation-cap' : 'user'}
+            title={isMe ? t('groups.you', { name: firstName }) : firstName}
+            detail={t('groups.members.figures', {
+                streak: streak > 0 ? t('groups.members.streak', { count: streak }) : t('groups.members.noStreak'),
+                time: minutesText(minutesLast7Days),
+            })}
+            value={role === 'teacher' ? t('groups.roles.teacher') : undefined}
+            trailing={trailing}
+        />
+    );
+}
+
+export function MembersView({ group }: { group: GroupDetail }): ReactElement {
+    const { t } = useTranslation();
+    const leave = useLeaving();
+    return (
+        <>
+            {group.members.length === 1 && <InviteCode group={group} />}
+            <RowGroup footnote={t('groups.members.footnote')}>
+                {group.members.map((member) => (
+                    <MemberRow key={member.userId} member={member} />
+                ))}
+            </RowGroup>
+            {group.role === 'student' && (
+                <AskFirst
+                    title={t('groups.leave.title', { name: group.name })}
+                    message={t('groups.leave.message')}
+                    answers={[{ label: t('groups.leave.confirm'), task: () => leave(groupCalls.leave(group.id)) }]}
+                    doneMessage={t('groups.leave.done')}
+                >
+                    {(control) => <ActionButton look="quietDanger" label={t('groups.leave.action')} {...control} />}
+                </AskFirst>
+            )}
+        </>
+    );
+}
