@@ -103,7 +103,7 @@ test("raising the goal takes no milestone away, today's included", async ({ page
     await expectTimeline(second, earned);
 });
 
-test('a celebration lets taps through, and covers neither the toast nor the ring', async ({ page }) => {
+test('a celebration lets taps through, is clear of the ring, and respects reduced motion', async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await signIn(page, await createAccount());
@@ -111,6 +111,7 @@ test('a celebration lets taps through, and covers neither the toast nor the ring
     const ring = page.getByRole('progressbar', { name: '25 of 20 minutes today' });
     await ring.scrollIntoViewIfNeeded();
     await expect(celebration(page)).toBeInViewport({ ratio: 1 });
+    await page.waitForTimeout(300);
     const layout = await celebration(page).evaluate((card) => {
         const { x, y, width, height } = card.getBoundingClientRect();
         const under = document.elementFromPoint(x + width / 2, y + height / 2);
@@ -118,10 +119,13 @@ test('a celebration lets taps through, and covers neither the toast nor the ring
             top: y,
             takesTaps: card.contains(under),
             announced: card.closest('[aria-live=polite]') !== null,
-            moving: card.querySelector('[data-testid^=animation]') !== null,
+            drawnParts: [...card.querySelectorAll('[data-testid^=animation] > *')].filter(
+                (part) => getComputedStyle(part).opacity !== '0',
+            ).length,
         };
     });
-    expect(layout).toMatchObject({ takesTaps: false, announced: true, moving: false });
+    // With reduced motion there is only the badge, and no confetti.
+    expect(layout).toMatchObject({ takesTaps: false, announced: true, drawnParts: 1 });
     const { y, height } = (await ring.boundingBox())!;
     expect(layout.top).toBeGreaterThan(y + height);
 });

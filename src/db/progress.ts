@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { deriveProgress } from '@/src/domain/ladder';
+import type { Attempt } from '@/src/domain/attempts';
+import { type LadderProgress, progressOf, recordAttempts, type RungRecords } from '@/src/domain/ladder';
 import { byDateReached, ladderMilestones, practiceMilestones } from '@/src/domain/milestones/derive';
 import { outlookOf } from '@/src/domain/milestones/targets';
 import { summarizeStreaks } from '@/src/domain/streaks';
@@ -9,7 +10,7 @@ import type { AccountState } from './accountState';
 import { selectTotals } from './logIndex';
 import { selectProfile } from './profile';
 import { selectToday } from './status';
-import { allRows } from './tables';
+import { allRows, type Table } from './tables';
 
 // Everything here is derived from the log, the attempts and the goal history. None of it is stored.
 
@@ -19,7 +20,28 @@ export const selectGoals = createSelector([selectProfile], (profile) => profile.
 
 export const selectAttempts = createSelector([(state: AccountState) => state.attempts], allRows);
 
-export const selectLadders = createSelector([selectAttempts], deriveProgress);
+/** Whether every attempt of `before` is still in its place, as it is until the account changes. */
+function onlyGrew(before: Table<Attempt>, after: Table<Attempt>): boolean {
+    return Object.keys(before).every(
+        (key) => before[key] === after[key] || before[key].every(({ id }, index) => after[key]?.[index]?.id === id),
+    );
+}
+
+let recordedTable: Table<Attempt> = {};
+let records: RungRecords = new Map();
+let ladders = progressOf(records);
+
+/** An attempt never changes, so only those added since the last call are read. */
+export function selectLadders({ attempts }: AccountState): Map<string, LadderProgress> {
+    if (attempts === recordedTable) return ladders;
+    const startsOver = !onlyGrew(recordedTable, attempts);
+    if (startsOver) [recordedTable, records] = [{}, new Map()];
+    const grown = Object.keys(attempts).filter((key) => attempts[key].length > (recordedTable[key]?.length ?? 0));
+    for (const key of grown) recordAttempts(records, attempts[key].slice(recordedTable[key]?.length));
+    if (startsOver || grown.length > 0) ladders = progressOf(records);
+    recordedTable = attempts;
+    return ladders;
+}
 
 const selectLadderMilestones = createSelector([selectLadders], ladderMilestones);
 

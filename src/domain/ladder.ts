@@ -41,18 +41,30 @@ function climb(exerciseId: string, rungs: RungRecord[]): LadderProgress {
     return { exerciseId, unlockedIndex: unlockDates.length, masteredIndexes, unlockDates };
 }
 
-/** Progress on every exercise that has an attempt, whatever order the attempts come in. */
-export function deriveProgress(attempts: Iterable<LadderAttempt>): Map<string, LadderProgress> {
-    const records = new Map<string, RungRecord[]>();
+/** What the attempts so far amount to, rung by rung for each exercise. */
+export type RungRecords = Map<string, RungRecord[]>;
+
+/** Adds attempts to `records`, in place. Each must be added once, in any order. */
+export function recordAttempts(records: RungRecords, attempts: Iterable<LadderAttempt>): RungRecords {
     for (const attempt of attempts) {
-        const ladder = findExercise(attempt.exerciseId)?.ladder ?? [];
-        const index = ladder.indexOf(attempt.bpm);
-        if (index < 0) continue;
-        const rungs = records.get(attempt.exerciseId) ?? ladder.map((): RungRecord => ({ easyRatings: 0 }));
-        records.set(attempt.exerciseId, rungs);
+        const { exerciseId, date } = attempt;
+        const ladder = findExercise(exerciseId)?.ladder;
+        const index = ladder ? ladder.indexOf(attempt.bpm) : -1;
+        if (!ladder || index < 0) continue;
+        let rungs = records.get(exerciseId);
+        if (!rungs) records.set(exerciseId, (rungs = ladder.map((): RungRecord => ({ easyRatings: 0 }))));
         const rung = rungs[index];
         if (attempt.rating === 'easy') rung.easyRatings++;
-        if (passesRung(attempt) && (!rung.firstPass || attempt.date < rung.firstPass)) rung.firstPass = attempt.date;
+        if ((!rung.firstPass || date < rung.firstPass) && passesRung(attempt)) rung.firstPass = date;
     }
+    return records;
+}
+
+export function progressOf(records: RungRecords): Map<string, LadderProgress> {
     return new Map([...records].map(([exerciseId, rungs]) => [exerciseId, climb(exerciseId, rungs)]));
+}
+
+/** Progress on every exercise that has an attempt, whatever order the attempts come in. */
+export function deriveProgress(attempts: Iterable<LadderAttempt>): Map<string, LadderProgress> {
+    return progressOf(recordAttempts(new Map(), attempts));
 }

@@ -105,3 +105,12 @@ test('a goal met and then raised while offline stays met, on the server too', as
     expect(datesById(selectMilestones(phone.state))).toEqual(earned);
     expect(await serversList(phone)).toEqual(earned);
 });
+
+test('one account never sees the tempos of the account before it', async () => {
+    const [first] = await signedInDevices(1);
+    const [second] = await signedInDevices(1);
+    await first.dispatch(commitPractice([rowsWritten({ attempts: [passAt('flam', 0, first.state.status.today)] })]));
+    expect(selectMilestones(first.state)).toHaveLength(1);
+    expect(selectMilestones(second.state)).toEqual([]);
+    expect(selectMilestones(first.state)).toHaveLength(1);
+});

@@ -5,6 +5,8 @@ import type { Milestone } from './derive';
 
 /** The hours curve has about this many points, besides those that are marked. */
 const CURVE_POINTS = 60;
+/** More marks than this would run together and hide the curve. */
+const MOST_MARKS = 20;
 
 export type TimelineRow = { key: string } & (
     | { kind: 'year'; year: number; count: number }
@@ -66,8 +68,8 @@ export interface CurvePoint {
 }
 
 /**
- * Practice time adding up, from the day before the first practice to today. It is cut into even
- * stretches, and the biggest milestone of each is marked, so ten years cost no more to draw than two months.
+ * Practice time adding up, from the day before the first practice to today. Where milestones
+ * crowd, only the biggest is marked, so ten years cost no more to draw than two months.
  */
 export function hoursCurve(totals: DayTotals, milestones: readonly Milestone[], date: DateKey): CurvePoint[] {
     const today = toDay(date);
@@ -79,7 +81,7 @@ export function hoursCurve(totals: DayTotals, milestones: readonly Milestone[], 
     const marks = new Map<number, Milestone>();
     for (const milestone of milestones) {
         const day = toDay(milestone.date);
-        const index = Math.floor((day - start) / stretch);
+        const index = Math.ceil(((day - start) * MOST_MARKS) / (today - start));
         const rival = marks.get(index);
         if (day > start && day <= today && (!rival || byImportance(milestone, rival) < 0)) marks.set(index, milestone);
     }

@@ -68,7 +68,7 @@ test('the latest milestone is the biggest of its day', () => {
 
 test('the hours curve is exact at every point, and small for ten years', () => {
     const curve = hoursCurve(veteran.totals, veteran.milestones, TODAY);
-    expect(curve.length).toBeLessThan(125);
+    expect(curve.length).toBeLessThan(85);
     expect(curve.at(-1).day).toBe(toDay(TODAY));
     for (const { day, minutes, milestone } of curve) {
         expect(minutes).toBe((day - toDay(ago(3650))) * 45);

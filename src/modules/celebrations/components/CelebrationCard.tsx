@@ -16,7 +16,7 @@ const DROP = 360;
 const LARGEST_TEXT = 1.4;
 
 export function CelebrationCard({ lead, words, leaving }: Showing): ReactElement {
-    const { fill } = usePalette();
+    const { fill, accentWash } = usePalette();
     const drop = useSharedValue(DROP);
     useEffect(() => {
         const easing = leaving ? Easing.in(Easing.cubic) : Easing.out(Easing.cubic);
@@ -26,7 +26,7 @@ export function CelebrationCard({ lead, words, leaving }: Showing): ReactElement
 
     return (
         <Animated.View style={[styles.frame, motion]}>
-            <Panel testID="celebration" style={[styles.card, { borderColor: fill }]}>
+            <Panel testID="celebration" style={[styles.card, { borderColor: fill, backgroundColor: accentWash }]}>
                 <Emblem event={lead} />
                 <Fill>
                     <AppText variant="capitals" tone="accent" maxFontSizeMultiplier={LARGEST_TEXT}>
@@ -46,5 +46,11 @@ export function CelebrationCard({ lead, words, leaving }: Showing): ReactElement
 
 const styles = StyleSheet.create({
     frame: { width: '100%', maxWidth: 420 },
-    card: { flexDirection: 'row', alignItems: 'center', padding: gap.snug, boxShadow: '0 6px 24px rgba(0,0,0,0.3)' },
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        padding: gap.snug,
+        borderWidth: 2,
+        boxShadow: '0 6px 24px rgba(0,0,0,0.3)',
+    },
 });

@@ -4,7 +4,6 @@ import Animated, {
     Easing,
     type SharedValue,
     useAnimatedStyle,
-    useReducedMotion,
     useSharedValue,
     withTiming,
 } from 'react-native-reanimated';
@@ -64,9 +63,8 @@ function Picture({ event }: { event: CelebratedEvent }): ReactElement {
     );
 }
 
-/** The picture of an event, moving in that event's own way. With reduced motion it stands still. */
+/** The picture of an event, moving in that event's own way. With reduced motion, time jumps to its end. */
 export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
-    const still = useReducedMotion();
     const time = useSharedValue(0);
     useEffect(() => time.set(withTiming(1, { duration: PLAY_MS, easing: Easing.linear })), [time]);
     const { emblem, particle, flight } = CHOREOGRAPHIES[event.kind];
@@ -74,30 +72,20 @@ export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
     const paint = particle.shape === 'ripple' ? 'borderColor' : 'backgroundColor';
 
     return (
-        <View aria-hidden style={styles.stage}>
-            {still ? (
+        <View aria-hidden testID={`animation-${event.kind}`} style={styles.stage}>
+            {Array.from({ length: particle.count }, (_, index) => (
+                <Mover
+                    key={index}
+                    time={time}
+                    move={flight}
+                    place={index / particle.count}
+                    luck={(index * GOLDEN_RATIO) % 1}
+                    style={[styles.particle, styles[particle.shape], { [paint]: colours[index % colours.length] }]}
+                />
+            ))}
+            <Mover time={time} move={emblem}>
                 <Picture event={event} />
-            ) : (
-                <View testID={`animation-${event.kind}`} style={styles.stage}>
-                    {Array.from({ length: particle.count }, (_, index) => (
-                        <Mover
-                            key={index}
-                            time={time}
-                            move={flight}
-                            place={index / particle.count}
-                            luck={(index * GOLDEN_RATIO) % 1}
-                            style={[
-                                styles.particle,
-                                styles[particle.shape],
-                                { [paint]: colours[index % colours.length] },
-                            ]}
-                        />
-                    ))}
-                    <Mover time={time} move={emblem}>
-                        <Picture event={event} />
-                    </Mover>
-                </View>
-            )}
+            </Mover>
         </View>
     );
 }

@@ -57,5 +57,11 @@ export function BadgeGrid({ badges, caption = badgeText, current, onOpen }: Badg
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -gap.tiny },
-    tile: { alignItems: 'center', gap: gap.tiny, paddingVertical: gap.small, borderRadius: radius.control },
+    tile: {
+        alignItems: 'center',
+        gap: gap.tiny,
+        paddingVertical: gap.small,
+        paddingHorizontal: gap.tiny,
+        borderRadius: radius.control,
+    },
 });

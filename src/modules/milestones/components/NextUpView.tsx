@@ -20,10 +20,14 @@ import { adviceText } from '@/src/modules/core/utils/targetWording';
 import { openBadge } from '../utils/openBadge';
 import { RisingBadge } from './RisingBadge';
 
+// From 100 hours on, a decimal would not fit a small phone.
+const TENTHS_BELOW_MINUTES = 6000;
+
 export function NextUpView(): ReactElement {
     const { t } = useTranslation();
     const outlook = useAccountState(selectOutlook);
     const targets = nextTargets(outlook, useAccountState(selectLadders));
+    const minutes = outlook.totalMinutes.total;
     const earned = useAccountState(selectMilestones).length;
     return (
         <ScrollBody>
@@ -34,7 +38,11 @@ export function NextUpView(): ReactElement {
                             <Figure testID="badges" label={t('milestones.summary.earned')} value={numberText(earned)} />
                             <Figure
                                 label={t('milestones.summary.hours')}
-                                value={numberText(Math.floor(outlook.totalMinutes.total / 6) / 10)}
+                                value={numberText(
+                                    minutes < TENTHS_BELOW_MINUTES
+                                        ? Math.floor(minutes / 6) / 10
+                                        : Math.floor(minutes / 60),
+                                )}
                             />
                             <Figure label={t('milestones.summary.best')} value={numberText(outlook.bestStreak)} />
                         </Line>
