@@ -28,6 +28,7 @@ test.each([
     [[0, 10, 10, 100], [0, 0.1, 0.1, 1]],
     [[7], [0.5]],
 ])('a time line places %j by time, inside its width', (xs, shares) => {
+    jest.useFakeTimers();
     const points = xs.map((x) => ({ x, y: 60, mark: 'green' }));
     render(createElement(TimeLineChart, { points, description: 'Tempos', xLabel: String }));
     layOut('Tempos');

@@ -31,6 +31,8 @@ export function axisLook(palette: Palette, axis: ValueAxis, plotWidth: number): 
         height: PLOT_HEIGHT,
         endSpacing: 0,
         disableScroll: true,
+        // The library runs its entrance animations, unseen, even on a chart that is not animated.
+        animationDuration: 0,
         maxValue: axis.step * axis.sections,
         noOfSections: axis.sections,
         rulesType: 'solid',
