@@ -1,7 +1,10 @@
 import { createAccount } from './support/accounts';
 import { button, expect, inspectScreen, openTab, signIn, test, text } from './support/app';
 
-test('a reminder time chosen on the web is kept for the phone, and shown by each clock', async ({ page, newDevice }) => {
+test('a reminder time chosen on the web is kept for the phone, and shown by each clock', async ({
+    page,
+    newDevice,
+}) => {
     const account = await createAccount();
     const stored = async () => (await account.call('GET', '/profile')).reminderTime;
     const reminder = page.getByRole('switch', { name: /Daily reminder/ });

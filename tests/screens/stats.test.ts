@@ -2,7 +2,7 @@ import { startApp, storeAccount } from '../support/phoneApp';
 
 import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { Circle } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
 import { minutesText } from '@/src/modules/core/utils/formatting';
@@ -10,7 +10,8 @@ import { localDate } from '@/src/utils/localDate';
 
 import { generateHistory } from '../support/history';
 
-const layOut = (name) => fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });
+const layOut = (name) =>
+    fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });
 
 test('the bars draw on a phone, and each can be chosen', async () => {
     const entries = generateHistory({ entries: 1, days: 1, today: localDate(Date.now()) });
@@ -25,7 +26,10 @@ test('the bars draw on a phone, and each can be chosen', async () => {
 });
 
 test.each([
-    [[0, 10, 10, 100], [0, 0.1, 0.1, 1]],
+    [
+        [0, 10, 10, 100],
+        [0, 0.1, 0.1, 1],
+    ],
     [[7], [0.5]],
 ])('a time line places %j by time, inside its width', (xs, shares) => {
     jest.useFakeTimers();
@@ -36,4 +40,15 @@ test.each([
     expect(screen.UNSAFE_getAllByType(Circle).map(({ props }) => props.cx)).toEqual(
         shares.map((share) => expect.closeTo(left + share * (right - left))),
     );
+});
+
+test('the area under a time line closes below its last point', () => {
+    jest.useFakeTimers();
+    const points = [0, 1, 100].map((x) => ({ x, y: 60 }));
+    render(createElement(TimeLineChart, { points, area: true, description: 'Hours', xLabel: String }));
+    layOut('Hours');
+    const { d } = screen.UNSAFE_getAllByType(Path).find(({ props }) => props.fill?.startsWith('url')).props;
+    const [lastPoint, corner] = [...d.matchAll(/L\s*([\d.]+)/g)].slice(-3).map(([, x]) => Number(x));
+    expect(corner).toBeCloseTo(lastPoint);
+    expect(corner).toBeGreaterThan(250);
 });

@@ -59,7 +59,8 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
                 <LineChart
                     {...axisLook(palette, axis, plotWidth)}
                     data={data}
-                    spacing={0}
+                    // The library closes the area as if the points were evenly spaced, so it is given their average.
+                    spacing={(span * perUnit) / Math.max(1, points.length - 1)}
                     initialSpacing={span > 0 ? INSET : plotWidth / 2}
                     color={palette.fill}
                     thickness={2}
