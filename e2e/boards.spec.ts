@@ -6,6 +6,7 @@ import { startServer } from './support/server';
 
 // Boards span all accounts, so these tests have a server to themselves.
 const withOwnServer = test.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     baseURL: async ({}, provide) => {
         const server = await startServer();
         await provide(server.origin);
@@ -37,25 +38,30 @@ withOwnServer('the Drum Points boards show rank, first name and points', async (
     await expect(byId(page, 'place')).toHaveCount(3);
 });
 
-withOwnServer('the worldwide board is off by default, and switching off removes the user at once', async ({ page, baseURL }) => {
-    const rival = await createAccount({ origin: baseURL, firstName: 'Ravi', entries: [anEntry()] });
-    await rival.call('PATCH', '/profile', { worldwideOptIn: true, updatedAt: Date.now() });
-    const entries = [anEntry(), anEntry({ date: daysAgo(5) })];
-    await openBoards(page, await createAccount({ origin: baseURL, entries }));
-    await expect(text(page, 'You are not on the worldwide leaderboard')).toBeVisible();
-    await expect(page.getByRole('tab', { name: 'This year' })).toBeHidden();
-    await inspectScreen(page, 'boards-off');
+withOwnServer(
+    'the worldwide board is off by default, and switching off removes the user at once',
+    async ({ page, baseURL }) => {
+        const rival = await createAccount({ origin: baseURL, firstName: 'Ravi', entries: [anEntry()] });
+        await rival.call('PATCH', '/profile', { worldwideOptIn: true, updatedAt: Date.now() });
+        const entries = [anEntry(), anEntry({ date: daysAgo(5) })];
+        await openBoards(page, await createAccount({ origin: baseURL, entries }));
+        await expect(text(page, 'You are not on the worldwide leaderboard')).toBeVisible();
+        await expect(page.getByRole('tab', { name: 'This year' })).toBeHidden();
+        await inspectScreen(page, 'boards-off');
 
-    const toggle = page.getByRole('switch', { name: /^Worldwide leaderboard/ });
-    await button(page, 'Open Settings').click();
-    await toggle.click();
-    await openTab(page, 'Groups');
-    await expect(text(page, 'Practice days, ages 26 to 40')).toBeVisible();
-    await expect(byId(page, 'place')).toHaveText(['1Sam (you)2', '2Ravi1']);
+        const toggle = page.getByRole('switch', { name: /^Worldwide leaderboard/ });
+        await button(page, 'Open Settings').click();
+        await toggle.click();
+        await openTab(page, 'Groups');
+        await expect(text(page, 'Practice days, ages 26 to 40')).toBeVisible();
+        await expect(byId(page, 'place')).toHaveText(['1Sam (you)2', '2Ravi1']);
 
-    await openTab(page, 'Settings');
-    await toggle.click();
-    await expect.poll(async () => (await rival.call('GET', '/boards/worldwide')).rows).toMatchObject([{ rank: 1, firstName: 'Ravi' }]);
-    await openTab(page, 'Groups');
-    await expect(text(page, 'You are not on the worldwide leaderboard')).toBeVisible();
-});
+        await openTab(page, 'Settings');
+        await toggle.click();
+        await expect
+            .poll(async () => (await rival.call('GET', '/boards/worldwide')).rows)
+            .toMatchObject([{ rank: 1, firstName: 'Ravi' }]);
+        await openTab(page, 'Groups');
+        await expect(text(page, 'You are not on the worldwide leaderboard')).toBeVisible();
+    },
+);

@@ -6,7 +6,10 @@ import { button, byId, expect, field, inspectScreen, logPractice, openTab, signI
 const day = (page, name) => page.getByRole('img', { name, exact: true });
 const aChallenge = (terms) => ({ id: randomUUID(), minutesPerDay: 10, updatedAt: Date.now(), ...terms });
 
-test('acceptance 10: 3 minutes today checks day 1 of a 7-day challenge, which stays active', async ({ page, context }) => {
+test('acceptance 10: 3 minutes today checks day 1 of a 7-day challenge, which stays active', async ({
+    page,
+    context,
+}) => {
     const account = await createAccount();
     await signIn(page, account);
     await context.setOffline(true);
@@ -32,12 +35,19 @@ test('acceptance 10: 3 minutes today checks day 1 of a 7-day challenge, which st
     await expect(day(page, 'Day 2: to do')).toBeVisible();
 
     await context.setOffline(false);
-    await expect.poll(async () => (await account.call('POST', '/sync', { since: 0 })).challenges).toMatchObject([{ minutesPerDay: 3, days: 7, startDate: daysAgo(0) }]);
+    await expect
+        .poll(async () => (await account.call('POST', '/sync', { since: 0 })).challenges)
+        .toMatchObject([{ minutesPerDay: 3, days: 7, startDate: daysAgo(0) }]);
 });
 
-test('challenges are listed by status, a filled-in day undoes a failure, and cancelling asks first', async ({ page }) => {
+test('challenges are listed by status, a filled-in day undoes a failure, and cancelling asks first', async ({
+    page,
+}) => {
     const account = await createAccount({ entries: [0, 2, 3].map((ago) => anEntry({ date: daysAgo(ago) })) });
-    await account.upload([aChallenge({ days: 2, startDate: daysAgo(3) }), aChallenge({ days: 30, startDate: daysAgo(3) })], 'challenges');
+    await account.upload(
+        [aChallenge({ days: 2, startDate: daysAgo(3) }), aChallenge({ days: 30, startDate: daysAgo(3) })],
+        'challenges',
+    );
     await signIn(page, account);
     await button(page, /^Set yourself a challenge/).click();
     await openTab(page, 'Completed');

@@ -1,5 +1,19 @@
 import { anEntry, createAccount, daysAgo } from './support/accounts';
-import { awaitOfflineCopy, button, byId, expect, field, inspectScreen, logPractice, openTab, pickDay, signIn, syncNow, test, text } from './support/app';
+import {
+    awaitOfflineCopy,
+    button,
+    byId,
+    expect,
+    field,
+    inspectScreen,
+    logPractice,
+    openTab,
+    pickDay,
+    signIn,
+    syncNow,
+    test,
+    text,
+} from './support/app';
 import { createClass, GROUP_NAME, openGroup } from './support/groups';
 
 const LONG_NAME = 'Maximiliana-Josephine Featherb';
@@ -14,7 +28,10 @@ async function join(page, code) {
     await button(page, 'Join').click();
 }
 
-test('acceptance 8: the teacher sees the first name and streak of a student who joined, and no notes', async ({ page, newDevice }) => {
+test('acceptance 8: the teacher sees the first name and streak of a student who joined, and no notes', async ({
+    page,
+    newDevice,
+}) => {
     const replies: Promise<string>[] = [];
     page.on('response', (response) => {
         if (response.request().resourceType() === 'fetch') replies.push(response.text().catch(() => ''));
@@ -30,7 +47,11 @@ test('acceptance 8: the teacher sees the first name and streak of a student who 
     const code = await byId(page, 'invite-code').innerText();
     await inspectScreen(page, 'group-new');
 
-    const student = await createAccount({ firstName: 'Mia', age: 11, entries: [anEntry({ date: daysAgo(1), note: SECRET })] });
+    const student = await createAccount({
+        firstName: 'Mia',
+        age: 11,
+        entries: [anEntry({ date: daysAgo(1), note: SECRET })],
+    });
     const phone = await newDevice();
     await signIn(phone, student);
     await logPractice(phone, 5, { note: SECRET });
@@ -149,10 +170,11 @@ test('the teacher adds and removes an event, which members see in their own zone
 });
 
 test('the teacher assigns challenges, follows them and fills the Hall of Fame', async ({ page, newDevice }) => {
-    const { teacher, addStudent } = await createClass();
+    const name = 'Wednesday evening advanced snare drummer';
+    const { teacher, addStudent } = await createClass(name);
     const mia = await addStudent({ firstName: 'Mia', entries: [anEntry({ minutes: 12 })] });
     await addStudent({ firstName: LONG_NAME });
-    await openGroup(page, teacher);
+    await openGroup(page, teacher, name);
     await expect(byId(page, 'member')).toHaveCount(3);
     await inspectScreen(page, 'group-members');
     await button(page, 'Group admin').click();
@@ -183,7 +205,7 @@ test('the teacher assigns challenges, follows them and fills the Hall of Fame', 
     await inspectScreen(page, 'group-challenges');
 
     const phone = await newDevice();
-    await openGroup(phone, mia);
+    await openGroup(phone, mia, name);
     await openTab(phone, 'Challenges');
     await expect(byId(phone, 'assignment')).toHaveCount(2);
     await expect(text(phone, LONG_NAME)).toBeHidden();
@@ -252,7 +274,10 @@ test('a student cheers with a preset, pages through the feed and leaves', async 
     await expect(text(page, 'You are not in a group yet')).toBeVisible();
 });
 
-test('offline, cached groups show under the banner with joining and sending off, until the reconnect', async ({ page, context }) => {
+test('offline, cached groups show under the banner with joining and sending off, until the reconnect', async ({
+    page,
+    context,
+}) => {
     const { teacher, path, addStudent } = await createClass();
     await teacher.call('POST', `${path}/posts`, { text: 'Bring sticks' });
     await openGroup(page, await addStudent({ firstName: 'Mia' }));
@@ -284,7 +309,10 @@ test('offline, cached groups show under the banner with joining and sending off,
     await expect(text(page, /^Offline\./)).toBeHidden();
 });
 
-test('when a teacher deletes their account, a student loses the group and its challenge, and keeps the log', async ({ page, context }) => {
+test('when a teacher deletes their account, a student loses the group and its challenge, and keeps the log', async ({
+    page,
+    context,
+}) => {
     const { teacher, path, addStudent } = await createClass();
     const mia = await addStudent({ entries: [anEntry({ note: SECRET })] });
     await teacher.call('POST', `${path}/challenges`, { minutesPerDay: 5, days: 7 });

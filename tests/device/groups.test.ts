@@ -178,5 +178,9 @@ test('an own challenge is started and cancelled offline, and reaches the server 
     student.online = true;
     await student.account.sync();
     const tablet = await new TestDevice(server.url).signIn(student.session.username);
-    expect(selectChallenges(tablet.state).map(({ status }) => status).sort()).toEqual(['active', 'cancelled']);
+    expect(
+        selectChallenges(tablet.state)
+            .map(({ status }) => status)
+            .sort(),
+    ).toEqual(['active', 'cancelled']);
 });

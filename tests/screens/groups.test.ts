@@ -7,7 +7,10 @@ import { repliesChanged } from '@/src/db/serverCache';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const openView = (name) => fireEvent.press(screen.getByRole('tab', { name }));
-const pageOf = (item) => ({ items: [{ id: 'item', groupId: 'g', firstName: 'Mia', at: Date.now(), ...item }], next: null });
+const pageOf = (item) => ({
+    items: [{ id: 'item', groupId: 'g', firstName: 'Mia', at: Date.now(), ...item }],
+    next: null,
+});
 
 const GROUP = {
     id: 'g',

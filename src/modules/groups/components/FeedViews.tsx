@@ -26,9 +26,8 @@ export const CHEER_ICONS: Record<CheerPreset, GlyphName> = {
 };
 
 function useByline(): (item: { firstName: string; at: number }) => string {
-    const { t } = useTranslation();
     const today = useAccountState(selectToday);
-    return ({ firstName, at }) => t('groups.byline', { name: firstName, when: whenText(at, today) });
+    return ({ firstName, at }) => `${firstName} · ${whenText(at, today)}`;
 }
 
 export function BoardView({ group }: { group: GroupDetail }): ReactElement {

@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { gap } from '@/src/constants/metrics';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Segments } from '@/src/modules/core/components/Segments';
 
@@ -22,6 +24,8 @@ const VIEWS = {
 };
 
 const VIEW_NAMES = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
+// Six labels do not fit across a phone.
+const VIEW_ROWS = [VIEW_NAMES.slice(0, 3), VIEW_NAMES.slice(3)];
 
 export default function GroupScreen(): ReactElement {
     const { t } = useTranslation();
@@ -40,14 +44,21 @@ export default function GroupScreen(): ReactElement {
         <GroupPage title={known?.name ?? t('groups.lost.title')} headerRight={() => adminButton}>
             {(group) => (
                 <>
-                    <Segments
-                        options={VIEW_NAMES.map((value) => ({ value, label: t(`groups.views.${value}`) }))}
-                        value={view}
-                        onChange={(next) => router.setParams({ view: next })}
-                    />
+                    <View style={styles.switcher}>
+                        {VIEW_ROWS.map((row) => (
+                            <Segments
+                                key={row[0]}
+                                options={row.map((value) => ({ value, label: t(`groups.views.${value}`) }))}
+                                value={view}
+                                onChange={(next) => router.setParams({ view: next })}
+                            />
+                        ))}
+                    </View>
                     <Shown group={group} />
                 </>
             )}
         </GroupPage>
     );
 }
+
+const styles = StyleSheet.create({ switcher: { gap: gap.tiny } });

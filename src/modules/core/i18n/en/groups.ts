@@ -44,7 +44,6 @@ export const groups = {
         cheers: 'Cheers',
     },
     older: 'Show older',
-    byline: '{{name}} · {{when}}',
     when: '{{day}}, {{time}}',
     remove: 'Remove',
     removed: 'Removed',
