@@ -5,6 +5,8 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Refusal } from '@/src/api/errors';
 import { repliesChanged } from '@/src/db/serverCache';
 
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
+
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const openView = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 const pageOf = (item) => ({
