@@ -55,9 +55,10 @@ export function DeletionForm({ onKeep }: { onKeep(): void }): ReactElement {
         <>
             <FailureBanner message={deletion.fellThrough ? t('account.deletion.notDeleted.banner') : undefined} />
             {loadProblem && !problem && (
-                <Banner icon="wifi" message={t(`account.deletion.outcomes.${loadProblem}`)}>
-                    <ActionButton look="quiet" label={t('common.retry')} onPress={deletion.reload} />
-                </Banner>
+                <>
+                    <Banner icon="wifi" message={t(`account.deletion.outcomes.${loadProblem}`)} />
+                    <ActionButton look="outline" label={t('common.retry')} onPress={deletion.reload} />
+                </>
             )}
             <Panel>
                 <AppText variant="heading">{t('account.deletion.heading', { username })}</AppText>

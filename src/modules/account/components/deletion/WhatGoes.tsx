@@ -14,8 +14,9 @@ import { minutesText, numberText } from '@/src/modules/core/utils/formatting';
 export function WhatGoes({ onServer }: { onServer?: Holdings }): ReactElement {
     const { t } = useTranslation();
     const holdings = useAccountState((state) => selectHoldings(state, onServer), shallowEqual);
-    // Only the server knows the memberships.
-    const kinds = (Object.keys(holdings) as (keyof Holdings)[]).filter((kind) => onServer || kind !== 'memberships');
+    // Only the server knows the memberships, and most drummers are too old for points.
+    const hidden: Partial<Record<keyof Holdings, boolean>> = { memberships: !onServer, points: holdings.points === 0 };
+    const kinds = (Object.keys(holdings) as (keyof Holdings)[]).filter((kind) => !hidden[kind]);
     return (
         <RowGroup
             title={t('account.deletion.whatGoes')}

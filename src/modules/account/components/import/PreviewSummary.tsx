@@ -6,8 +6,8 @@ import { gap } from '@/src/constants/metrics';
 import type { ImportRow } from '@/src/db/importLog';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
-import { Figure } from '@/src/modules/core/components/Figure';
-import { Line } from '@/src/modules/core/components/Line';
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup, SectionLabel } from '@/src/modules/core/components/RowGroup';
@@ -20,6 +20,12 @@ import { FileName } from './FileName';
 const SAMPLE_ROWS = 3;
 const SAMPLE_NAMES = 8;
 
+const COUNTS = [
+    { kind: 'fresh', icon: 'plus-circle', tone: 'accent' },
+    { kind: 'alreadyLogged', icon: 'check-circle', tone: 'softInk' },
+    { kind: 'skipped', icon: 'exclamation-circle', tone: 'danger' },
+] as const;
+
 function Span({ rows }: { rows: readonly ImportRow[] }): ReactElement {
     const { t } = useTranslation();
     let [first, last, total] = [rows[0].date, rows[0].date, 0];
@@ -30,7 +36,7 @@ function Span({ rows }: { rows: readonly ImportRow[] }): ReactElement {
     }
     const values = { time: minutesText(total), first: dateText(first), last: dateText(last) };
     return (
-        <AppText variant="detail" centered>
+        <AppText variant="detail">
             {t(first === last ? 'transfer.import.spanOneDay' : 'transfer.import.span', values)}
         </AppText>
     );
@@ -47,22 +53,21 @@ export const PreviewSummary = memo(function PreviewSummary({ preview }: { previe
         <View style={styles.column}>
             <Panel>
                 <FileName name={fileName} />
-                <Line wrap style={styles.figures}>
-                    {(['fresh', 'alreadyLogged', 'skipped'] as const).map((kind) => (
-                        <Figure
-                            key={kind}
-                            label={t(`transfer.import.counts.${kind}`)}
-                            value={numberText(counts[kind])}
-                            testID={`import-${kind}`}
-                        />
-                    ))}
-                </Line>
+                {COUNTS.map(({ kind, icon, tone }) => (
+                    <Line key={kind} accessible>
+                        <Glyph name={icon} tone={counts[kind] > 0 ? tone : 'softInk'} />
+                        <Fill>
+                            <AppText>{t(`transfer.import.counts.${kind}`)}</AppText>
+                        </Fill>
+                        <AppText variant="strong" testID={`import-${kind}`}>
+                            {numberText(counts[kind])}
+                        </AppText>
+                    </Line>
+                ))}
                 {fresh.length > 0 ? (
                     <Span rows={fresh} />
                 ) : (
-                    <AppText variant="detail" centered>
-                        {t('transfer.import.nothingNew')}
-                    </AppText>
+                    <AppText variant="detail">{t('transfer.import.nothingNew')}</AppText>
                 )}
             </Panel>
             {fresh.length > 0 && (
@@ -97,7 +102,6 @@ export const PreviewSummary = memo(function PreviewSummary({ preview }: { previe
 
 const styles = StyleSheet.create({
     column: { gap: gap.medium },
-    figures: { gap: 0 },
     label: { gap: gap.tiny },
     hint: { marginHorizontal: gap.tiny },
 });

@@ -3,10 +3,10 @@ export const account = {
         title: 'Who can see what',
         footnote:
             'Everything is kept on this device and on the server. Whoever runs the server can read what is there. There are no ads and no tracking.',
-        notes: { title: 'Your notes', detail: 'Only you. Never a teacher or a group.' },
+        notes: { title: 'Your notes', detail: 'Only you and whoever runs the server. Never a teacher or a group.' },
         log: {
             title: 'Your log and progress',
-            detail: 'Only you: entries, trainer attempts, milestones and your own challenges.',
+            detail: 'No other drummer sees your entries, trainer attempts, milestones or own challenges.',
         },
         groups: {
             title: 'In your groups',
@@ -18,7 +18,7 @@ export const account = {
         },
         details: {
             title: 'Your details',
-            detail: 'Only you: username, birth year, time zone and settings. Your password is stored scrambled, so nobody can read it.',
+            detail: 'No other drummer sees your username, birth year, time zone or settings. Your password is stored scrambled, so nobody can read it.',
         },
     },
     yourData: 'Your data',
