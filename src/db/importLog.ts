@@ -78,27 +78,40 @@ export function importRows(
     };
 }
 
-/** What Undo would remove. An entry that was edited since is its owner's work, and stays. */
-export function undoableIds(entries: AccountState['entries'], { from, at }: ImportReceipt): string[] {
-    const ids: string[] = [];
-    for (const bucket of Object.values(entries)) {
-        for (const row of bucket) {
-            if (!isDeletion(row) && row.createdAt >= from && row.updatedAt <= at && isImportId(row.id))
-                ids.push(row.id);
-        }
-    }
-    return ids;
+const undoableInBucket = new WeakMap<object, { receipt: ImportReceipt; ids: string[] }>();
+
+/**
+ * What Undo would remove, by bucket. An entry that was edited since is its owner's work, and stays.
+ * Only changed buckets are scanned, as the count is on screen through every push of a long upload.
+ */
+function undoableIds(entries: AccountState['entries'], receipt: ImportReceipt): string[][] {
+    return Object.values(entries).map((bucket) => {
+        const known = undoableInBucket.get(bucket);
+        if (known?.receipt === receipt) return known.ids;
+        const ids = bucket
+            .filter((row) => !isDeletion(row) && row.createdAt >= receipt.from && row.updatedAt <= receipt.at)
+            .map(({ id }) => id)
+            .filter(isImportId);
+        undoableInBucket.set(bucket, { receipt, ids });
+        return ids;
+    });
+}
+
+export function countUndoable({ entries }: AccountState, receipt: ImportReceipt): number {
+    return undoableIds(entries, receipt).reduce((sum, ids) => sum + ids.length, 0);
 }
 
 /** Resolves to how many entries were removed. */
 export function undoImport(receipt: ImportReceipt): AccountThunk<Promise<number>> {
     return async (dispatch, getState) => {
         const updatedAt = dispatch(stampAfter(receipt.at));
-        const entries = undoableIds(getState().entries, receipt).map((id): Deletion => ({
-            id,
-            deleted: true,
-            updatedAt,
-        }));
+        const entries = undoableIds(getState().entries, receipt)
+            .flat()
+            .map((id): Deletion => ({
+                id,
+                deleted: true,
+                updatedAt,
+            }));
         await dispatch(commitPractice([rowsWritten({ entries })], { quiet: true }));
         return entries.length;
     };

@@ -1,8 +1,8 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountState, useDeviceState, useSession } from '@/src/db/hooks';
-import { type ImportReceipt, undoableIds } from '@/src/db/importLog';
+import { countUndoable, type ImportReceipt } from '@/src/db/importLog';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 
@@ -11,8 +11,7 @@ export function LastImport({ onUndo }: { onUndo(receipt: ImportReceipt): void })
     const { t } = useTranslation();
     const { account } = useSession();
     const receipt = useDeviceState((state) => state.settings.imports?.[account.userId]);
-    const entries = useAccountState((state) => state.entries);
-    const count = useMemo(() => (receipt ? undoableIds(entries, receipt).length : 0), [entries, receipt]);
+    const count = useAccountState((state) => (receipt ? countUndoable(state, receipt) : 0));
     if (!receipt || count === 0) return null;
     return (
         <RowGroup title={t('transfer.import.last')} footnote={t('transfer.import.undoHint')}>
