@@ -1,1 +1,33 @@
-export const timer = {};
+export const timer = {
+    title: 'Timer',
+    open: 'Start a timer',
+    modes: { stopwatch: 'Stopwatch', countdown: 'Countdown' },
+    hints: {
+        stopwatch: 'Times your whole practice. It keeps going while you use the Trainer or leave the app.',
+        countdown: 'Rings when the time is up. It keeps going while you use the Trainer or leave the app.',
+    },
+    length: 'Minutes to count down',
+    lengthHint: 'From 1 to {{max}}',
+    start: 'Start',
+    finish: 'Finish',
+    phases: { running: 'Timer running', over: 'Time is up', stopped: 'Timer stopped' },
+    left: 'left of {{time}}',
+    played: 'played',
+    startedAt: 'Started at {{time}}',
+    startedOn: '{{day}}, started at {{time}}',
+    toLog: '{{time}} to log',
+    alarm: 'Time is up. Well played!',
+    discard: {
+        action: 'Discard',
+        title: 'Discard this timer?',
+        message: 'Its time will not be added to your log.',
+        tooShort: 'It has run for less than a minute, so there is nothing to log yet.',
+        yes: 'Discard timer',
+    },
+    form: {
+        tooLong: 'The timer ran for {{time}}. Enter the minutes that you really played, up to {{max}}.',
+        overlap: 'The Trainer has already logged {{time}} of this.',
+        subtract: 'Subtract',
+        allLogged: 'The Trainer has already logged all of this time.',
+    },
+};

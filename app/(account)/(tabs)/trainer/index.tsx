@@ -1,0 +1,1 @@
+export { default } from '@/src/modules/trainer/screens/TrainerScreen';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountDispatch, useAccountState } from '@/src/db/hooks';
+import { selectToday } from '@/src/db/status';
+import { stopTimer } from '@/src/db/timer';
+import { readTimer, type SessionTimer } from '@/src/domain/sessionTimer';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { DiscardTimerQuestion } from '@/src/modules/core/components/DiscardTimerQuestion';
+import { Page } from '@/src/modules/core/components/Page';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { useTimerReading } from '@/src/modules/core/hooks/useTimerReading';
+import { dayName, minutesText, timeText } from '@/src/modules/core/utils/formatting';
+import { toastFailure } from '@/src/modules/core/utils/toasts';
+
+import { TimerFace } from './TimerFace';
+
+export function StartedTimer({ timer }: { timer: SessionTimer }): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAccountDispatch();
+    const today = useAccountState(selectToday);
+    const { phase, shownSeconds } = useTimerReading(timer);
+    const [question, setQuestion] = useState<'message' | 'tooShort'>();
+    const { countdownMinutes, date, startedAt } = timer;
+
+    function finish(): void {
+        if (readTimer(timer, Date.now()).minutes === 0) return setQuestion('tooShort');
+        dispatch(stopTimer).catch(toastFailure);
+        router.replace('/entry/timer');
+    }
+
+    const running = phase === 'running';
+    const face =
+        running && countdownMinutes
+            ? {
+                  caption: t('timer.left', { time: minutesText(countdownMinutes) }),
+                  share: shownSeconds / (countdownMinutes * 60),
+              }
+            : { caption: t('timer.played'), share: running ? (shownSeconds % 60) / 60 : 1 };
+    const actions = (
+        <>
+            <ActionButton icon="check" label={t('timer.finish')} onPress={finish} />
+            <ActionButton look="quietDanger" label={t('timer.discard.action')} onPress={() => setQuestion('message')} />
+        </>
+    );
+    return (
+        <Page title={t('timer.title')} footer={actions}>
+            <Panel>
+                <AppText variant="heading" centered aria-live="polite">
+                    {t(`timer.phases.${phase}`)}
+                </AppText>
+                <TimerFace seconds={shownSeconds} {...face} />
+                <AppText variant="detail" centered>
+                    {t(date === today ? 'timer.startedAt' : 'timer.startedOn', {
+                        day: dayName(date, today),
+                        time: timeText(startedAt),
+                    })}
+                </AppText>
+            </Panel>
+            {question && (
+                <DiscardTimerQuestion
+                    timer={timer}
+                    message={t(`timer.discard.${question}`)}
+                    onClose={() => setQuestion(undefined)}
+                />
+            )}
+        </Page>
+    );
+}

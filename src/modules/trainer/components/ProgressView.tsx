@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { gap } from '@/src/constants/metrics';
+import { useAccountState } from '@/src/db/hooks';
+import { selectToday } from '@/src/db/status';
+import { RATINGS } from '@/src/domain/attempts';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
+import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { Line } from '@/src/modules/core/components/Line';
+import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { dateText, dayName } from '@/src/modules/core/utils/formatting';
+import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
+import { localDate } from '@/src/utils/localDate';
+
+import { type RatedAttempt, useRatedAttempts } from '../hooks/useRatedAttempts';
+
+const CHARTED = 200;
+const LISTED = 10;
+const TONES = { hard: 'danger', ok: 'softInk', easy: 'fill' } as const;
+
+function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const charted = attempts.slice(-CHARTED);
+    const tempos = charted.map(({ bpm }) => bpm);
+    return (
+        <Panel>
+            <AppText variant="heading">{t('trainer.progress.chart')}</AppText>
+            {attempts.length > CHARTED && (
+                <AppText variant="detail">{t('trainer.progress.latestOnly', { count: CHARTED })}</AppText>
+            )}
+            <TimeLineChart
+                zoomed
+                points={charted.map(({ at, bpm, rating }) => ({ x: at, y: bpm, mark: palette[TONES[rating]] }))}
+                xLabel={(at) => dateText(localDate(at), 'dayAndMonth')}
+                description={t('trainer.progress.chartText', {
+                    count: charted.length,
+                    date: dateText(charted[0].date),
+                    slowest: Math.min(...tempos),
+                    fastest: Math.max(...tempos),
+                })}
+            />
+            <Line wrap style={styles.legend}>
+                {RATINGS.map((rating) => (
+                    <Line key={rating}>
+                        <Glyph name="circle" size={10} tone={TONES[rating]} />
+                        <AppText variant="detail">
+                            {t('trainer.progress.tally', {
+                                rating: t(`trainer.rating.${rating}`),
+                                count: charted.filter((attempt) => attempt.rating === rating).length,
+                            })}
+                        </AppText>
+                    </Line>
+                ))}
+            </Line>
+        </Panel>
+    );
+}
+
+export const ProgressView = memo(function ProgressView({ exerciseId }: { exerciseId: string }): ReactElement {
+    const { t } = useTranslation();
+    const today = useAccountState(selectToday);
+    const attempts = useRatedAttempts(exerciseId);
+    if (attempts.length === 0) {
+        return (
+            <EmptyBox icon="line-chart" message={t('trainer.progress.empty')} hint={t('trainer.progress.emptyHint')} />
+        );
+    }
+    const latest = attempts.slice(-LISTED).reverse();
+    return (
+        <>
+            <TempoChart attempts={attempts} />
+            <RowGroup title={t('trainer.progress.recent')}>
+                {latest.map(({ id, bpm, date, seconds, rating }) => (
+                    <ListRow
+                        key={id}
+                        leading={<Glyph name="circle" size={10} tone={TONES[rating]} />}
+                        title={t('trainer.bpm', { bpm })}
+                        detail={t('trainer.progress.attempt', {
+                            day: dayName(date, today),
+                            time: stopwatchText(seconds),
+                        })}
+                        value={t(`trainer.rating.${rating}`)}
+                    />
+                ))}
+            </RowGroup>
+        </>
+    );
+});
+
+const styles = StyleSheet.create({ legend: { justifyContent: 'center', columnGap: gap.medium } });

@@ -1,0 +1,73 @@
+import i18next from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '@/src/constants/metrics';
+import type { Exercise, Stroke } from '@/src/domain/catalogue';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Line } from '@/src/modules/core/components/Line';
+
+const MARKS = ['accent', 'grace', 'buzz'] as const;
+
+function spoken({ hand, grace, accent, buzz }: Stroke): string {
+    let stroke = i18next.t(`trainer.sticking.hands.${hand}`);
+    if (grace) stroke = i18next.t(grace.length === 1 ? 'trainer.sticking.flam' : 'trainer.sticking.drag', { stroke });
+    if (buzz) stroke = i18next.t('trainer.sticking.buzz', { stroke });
+    return accent ? i18next.t('trainer.sticking.accented', { stroke }) : stroke;
+}
+
+function StrokeLetters({ hand, grace, accent, buzz }: Stroke): ReactElement {
+    return (
+        <View style={styles.stroke}>
+            {grace !== '' && <AppText variant="detail">{grace}</AppText>}
+            <View>
+                {accent && (
+                    <AppText variant="label" tone="accent" centered style={styles.accent}>
+                        {'>'}
+                    </AppText>
+                )}
+                <AppText variant="heading" role="none" tone={accent ? 'accent' : 'ink'}>
+                    {hand}
+                </AppText>
+            </View>
+            {buzz && <AppText variant="detail">z</AppText>}
+        </View>
+    );
+}
+
+/** The hands beat by beat, and a key to the marks that this exercise uses. */
+export function Sticking({ groups }: { groups: Exercise['strokeGroups'] }): ReactElement {
+    const { t } = useTranslation();
+    const strokes = groups.flat();
+    const marks = MARKS.filter((mark) => strokes.some((stroke) => stroke[mark]));
+    return (
+        <>
+            <View
+                accessible
+                role="img"
+                aria-label={t('trainer.sticking.spoken', { strokes: strokes.map(spoken).join(', ') })}
+            >
+                <Line aria-hidden wrap style={styles.beats}>
+                    {groups.map((group, beat) => (
+                        <View key={beat} style={styles.beat}>
+                            {group.map((stroke, index) => (
+                                <StrokeLetters key={index} {...stroke} />
+                            ))}
+                        </View>
+                    ))}
+                </Line>
+            </View>
+            <AppText variant="caption" centered>
+                {(['hands', ...marks] as const).map((mark) => t(`trainer.sticking.key.${mark}`)).join(' ')}
+            </AppText>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    beats: { alignItems: 'flex-end', justifyContent: 'center', columnGap: gap.medium, rowGap: gap.tiny },
+    beat: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+    stroke: { flexDirection: 'row', alignItems: 'flex-end' },
+    accent: { marginBottom: -6 },
+});

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { useAccountState } from '@/src/db/hooks';
+import { selectAttempts } from '@/src/db/progress';
+import type { Attempt, Rating } from '@/src/domain/attempts';
+
+export type RatedAttempt = Attempt & { rating: Rating };
+
+/** Oldest first. */
+export function useRatedAttempts(exerciseId: string): RatedAttempt[] {
+    const attempts = useAccountState(selectAttempts);
+    return useMemo(
+        () =>
+            attempts
+                .filter((attempt): attempt is RatedAttempt => attempt.exerciseId === exerciseId && !!attempt.rating)
+                .sort((a, b) => a.at - b.at),
+        [attempts, exerciseId],
+    );
+}
