@@ -50,7 +50,7 @@ export function TimerSetUp(): ReactElement {
             <Segments
                 options={MODES.map((value) => ({ value, label: t(`timer.modes.${value}`) }))}
                 value={mode}
-                onChange={setMode}
+                onChange={(chosen) => setMode(chosen)}
             />
             {countdown && (
                 <FormField

@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+    type SharedValue,
+    useAnimatedStyle,
+    useReducedMotion,
+    useSharedValue,
+} from 'react-native-reanimated';
 
 import { radius } from '@/src/constants/metrics';
 import { Line } from '@/src/modules/core/components/Line';

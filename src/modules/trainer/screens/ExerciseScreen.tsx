@@ -37,7 +37,7 @@ function ExercisePage({ exercise }: { exercise: Exercise }): ReactElement {
             <Segments
                 options={VIEWS.map((value) => ({ value, label: t(`trainer.views.${value}`) }))}
                 value={view}
-                onChange={setView}
+                onChange={(chosen) => setView(chosen)}
             />
             {view === 'exercise' ? (
                 <>

@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount } from './support/accounts';
+import { button, byId, expect, field, inspectScreen, openTab, saveForm, signIn, test, text } from './support/app';
+import { openExercise, playAndRate, soundsPlayed, watchAudio } from './support/trainer';
+
+const alarms = async (page: Page) => (await soundsPlayed(page)).filter((sound) => sound.includes('timerEnd'));
+
+async function startCountdown(page: Page, minutes: number): Promise<void> {
+    await openTab(page, 'Countdown');
+    await field(page, 'Minutes to count down').fill(String(minutes));
+    await button(page, 'Start').click();
+}
+
+test.beforeEach(async ({ page, context }) => {
+    await watchAudio(page);
+    await page.clock.install();
+    await signIn(page, await createAccount());
+    // With no server to compare it with, the moved clock is taken as true.
+    await context.route('**/sync', (route) => route.abort());
+    await button(page, 'Start a timer').click();
+});
+
+test('an 8-minute countdown left for 20 minutes is finished, and prefills 8', async ({ page }) => {
+    await startCountdown(page, 181);
+    await expect(text(page, 'Enter whole minutes from 1 to 180.')).toBeVisible();
+    await inspectScreen(page, 'timer-error');
+    await startCountdown(page, 8);
+    await expect(text(page, 'left of 8 min')).toBeVisible();
+    await page.clock.fastForward('02:30');
+    await expect(page.getByRole('timer')).toContainText('5:');
+    await inspectScreen(page, 'countdown');
+    await page.clock.fastForward('17:30');
+    await expect(text(page, /^Time is up$/)).toBeVisible();
+    expect(await alarms(page)).toEqual([]);
+    await button(page, 'Finish').click();
+    await expect(field(page, 'Minutes')).toHaveValue('8');
+    await saveForm(page);
+    await expect(button(page, 'Start a timer')).toBeVisible();
+    await openTab(page, 'Log');
+    await expect(byId(page, 'entry')).toHaveText([/^8 min.*Timer/]);
+});
+
+test('a countdown rings once, on whatever screen is open', async ({ page }) => {
+    await startCountdown(page, 1);
+    await button(page, 'Back').click();
+    await openTab(page, 'Settings');
+    await page.clock.runFor('01:00');
+    await expect.poll(() => alarms(page)).toHaveLength(1);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await openTab(page, 'Home');
+    await expect(button(page, /^Time is up 1 min to log/)).toBeVisible();
+    expect(await alarms(page)).toHaveLength(1);
+});
+
+test('a stopwatch shows on Home, outlives a restart, and offers to subtract the trainer', async ({ page }) => {
+    await inspectScreen(page, 'timer');
+    await button(page, 'Start').click();
+    await button(page, 'Back').click();
+    await openExercise(page);
+    await playAndRate(page, 190, 'Skip');
+    await expect(text(page, '3 min added to your log')).toBeVisible();
+    await page.clock.fastForward('12:00');
+    await page.goto('/app/');
+    await expect(page.getByRole('timer')).toContainText('12:');
+    await inspectScreen(page, 'home-timer');
+    await button(page, /^Timer running/).click();
+    await button(page, 'Finish').click();
+    await expect(field(page, 'Minutes')).toHaveValue('12');
+    await inspectScreen(page, 'timer-entry');
+    await button(page, 'Subtract').click();
+    await expect(field(page, 'Minutes')).toHaveValue('9');
+    await saveForm(page);
+    await expect(page.getByLabel('12 of 20 minutes today')).toBeVisible();
+});
