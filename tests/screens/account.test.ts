@@ -1,0 +1,101 @@
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { Refusal } from '@/src/api/errors';
+import { clearExportFiles, pickFile, shareFile } from '@/src/platform/files';
+import { notifier } from '@/src/platform/notifier';
+import { localDate } from '@/src/utils/localDate';
+
+import { generateHistory } from '../support/history';
+
+// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+    const nodeBuffer = globalThis.Buffer;
+    nodeBuffer.TYPED_ARRAY_SUPPORT = true;
+    const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
+    delete nodeBuffer.TYPED_ARRAY_SUPPORT;
+    return decoder;
+});
+
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
+const history = (entries) => generateHistory({ entries, days: 5, today: localDate(Date.now()) });
+const overview = (taughtGroups = []) => ({
+    username: 'sam',
+    counts: { entries: 1, memberships: taughtGroups.length },
+    taughtGroups,
+});
+
+test('deleting clears the phone and leaves Sign-in alone on the stack', async () => {
+    await storeAccount({ entries: history(3) });
+    const deletion = jest.fn();
+    answerCalls({
+        'GET /account': () => overview([{ id: 'g', name: 'Monday', memberCount: 4 }]),
+        'DELETE /account': deletion,
+    });
+    await startApp('Signed in as sam', '/settings');
+    await press('Delete account');
+    expect(await screen.findByText('4 members, including you')).toBeOnTheScreen();
+    expect(screen.getByTestId('goes-entries')).toHaveTextContent('3');
+
+    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delete ');
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+    fireEvent.press(screen.getByRole('switch', { name: 'Delete this group too' }));
+    await press('Delete my account');
+    expect(await screen.findByText(/Your account is deleted/)).toBeOnTheScreen();
+    expect(deletion.mock.calls).toMatchObject([[{ body: { confirm: 'DELETE', deleteGroups: true } }]]);
+    expect(router.canGoBack()).toBe(false);
+    await waitFor(async () =>
+        expect((await AsyncStorage.getAllKeys()).filter((key) => !key.startsWith('device/'))).toEqual([]),
+    );
+    expect(clearExportFiles).toHaveBeenCalledWith('user');
+    expect(notifier.cancelAll).toHaveBeenCalled();
+});
+
+test('a session that ends at the last moment is not taken for a deletion', async () => {
+    await storeAccount();
+    answerCalls({
+        'GET /account': () => overview(),
+        'DELETE /account': () =>
+            Promise.reject(new Refusal(401, { code: 'unauthorized', message: 'Please sign in again.' })),
+    });
+    await startApp('Groups you are in', '/delete-account');
+    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+    await press('Delete my account');
+    expect(await screen.findByText('You were signed out, so your account was not deleted.')).toBeOnTheScreen();
+});
+
+test('Your data hands the log to the share sheet, without notes if asked', async () => {
+    await storeAccount({ entries: history(1).map((entry) => ({ ...entry, note: 'private' })) });
+    await startApp('Who can see what', '/settings/your-data');
+    fireEvent.press(screen.getByRole('switch', { name: /Include my notes/ }));
+    await press(/Export my log/);
+    expect(await screen.findByText(/^Made practice-log-.*-without-notes\.csv/)).toBeOnTheScreen();
+    const [[userId, { text }]] = jest.mocked(shareFile).mock.calls;
+    expect([userId, text.trim().split('\r\n').length, text.includes('private')]).toEqual(['user', 2, false]);
+});
+
+test('an import is previewed, added and undone', async () => {
+    await storeAccount();
+    const bytes = new TextEncoder().encode('Date,Minutes\n03/04/2024,60\n04/04/2024,0\n');
+    jest.mocked(pickFile)
+        .mockResolvedValueOnce(null)
+        .mockResolvedValueOnce({ name: 'huge.csv', bytes: null })
+        .mockResolvedValueOnce({ name: 'log.csv', bytes });
+    await startApp('What the file needs', '/import');
+    await press('Choose a file');
+    await waitFor(() => expect(pickFile).toHaveBeenCalledTimes(1));
+    await press('Choose a file');
+    expect(await screen.findByText(/This file is over 50 MB/)).toBeOnTheScreen();
+    await press('Choose another file');
+    await press('Day, month, year');
+    expect(await screen.findByText('Row 3')).toBeOnTheScreen();
+    await press('Import 1 entry');
+    expect(await screen.findByText('That practice earned you 2 milestones.')).toBeOnTheScreen();
+    await press(/Undo this import/);
+    expect(await screen.findByText('Removed 1 entry')).toBeOnTheScreen();
+});
