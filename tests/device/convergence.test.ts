@@ -130,7 +130,7 @@ onBothDatabases((newDatabase, engine) => {
                         );
                 })
                 .afterEach(closeDevices),
-            { seed, numRuns: 12 },
+            { seed, numRuns: 12, endOnFailure: true },
         );
 
     test('three devices with skewed clocks converge, and a change is lost only to a later one', () =>

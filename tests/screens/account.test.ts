@@ -11,17 +11,6 @@ import { localDate } from '@/src/utils/localDate';
 
 import { generateHistory } from '../support/history';
 
-// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-    const nodeBuffer = globalThis.Buffer;
-    nodeBuffer.TYPED_ARRAY_SUPPORT = true;
-    const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
-    delete nodeBuffer.TYPED_ARRAY_SUPPORT;
-    return decoder;
-});
-
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const history = (entries) => generateHistory({ entries, days: 5, today: localDate(Date.now()) });
 const overview = (taughtGroups = []) => ({

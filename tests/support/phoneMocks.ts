@@ -14,3 +14,12 @@ jest.mock('expo-secure-store', () => {
         deleteItemAsync: async (key) => void values.delete(key),
     };
 });
+// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+    const nodeBuffer = globalThis.Buffer;
+    nodeBuffer.TYPED_ARRAY_SUPPORT = true;
+    const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
+    delete nodeBuffer.TYPED_ARRAY_SUPPORT;
+    return decoder;
+});
+jest.mock('@react-native-community/datetimepicker', () => ({}));
