@@ -74,7 +74,7 @@ onBothDatabases((newDatabase, engine) => {
         for (const device of devices) {
             await device.signIn(username);
             for (const id of device === devices[0] ? ids : []) {
-                const content = { id, note: '' };
+                const content = { id, note: '', date: '2026-01-01' };
                 await device.log(content);
                 writes.get(id).push({ content });
             }
