@@ -9,6 +9,8 @@ export const ROOT = path.resolve(__dirname, '../..');
 
 export interface RunningServer {
     origin: string;
+    pid: number | undefined;
+    dataDir: string;
     /** Sends SIGTERM, removes the temporary data, and answers the exit code. */
     stop(): Promise<number | null>;
 }
@@ -47,6 +49,8 @@ export async function startServer({
     });
     return {
         origin,
+        pid: child.pid,
+        dataDir,
         stop() {
             child.kill('SIGTERM');
             return exited;
