@@ -90,17 +90,3 @@ export function tableReducer<Kind extends SyncedKind>(kind: Kind): Reducer<Table
         return upsert<Row>(answered, pulled[kind], (row, stored) => (stored?.unsent ? stored : row));
     };
 }
-
-const unsentInBucket = new WeakMap<object, readonly unknown[]>();
-
-/** Only buckets that changed since the last call are scanned. */
-export function unsentRows<Row>(table: Table<Row>): Stored<Row>[] {
-    return Object.values(table).flatMap((bucket) => {
-        if (!unsentInBucket.has(bucket))
-            unsentInBucket.set(
-                bucket,
-                bucket.filter((row) => row.unsent),
-            );
-        return unsentInBucket.get(bucket) as Stored<Row>[];
-    });
-}

@@ -3,45 +3,64 @@ import { createSelector } from '@reduxjs/toolkit';
 import { MAX_PUSH_ROWS, type RowsByKind } from '@/src/domain/sync';
 
 import type { AccountState } from '../accountState';
-import { type Stored, unsentRows, withoutMarks } from '../tables';
+import { type Stored, type SyncMarks, type Table, withoutMarks } from '../tables';
 
-const selectUnsentRows = createSelector(
+interface Counts {
+    unsent: number;
+    refused: number;
+}
+
+const countsByBucket = new WeakMap<object, Counts>();
+
+/** A bucket is counted once, so a push costs the same however long the queue behind it is. */
+function countsOf(bucket: readonly SyncMarks[]): Counts {
+    let counts = countsByBucket.get(bucket);
+    if (!counts) {
+        const unsent = bucket.filter((row) => row.unsent);
+        counts = { unsent: unsent.length, refused: unsent.filter((row) => row.refused).length };
+        countsByBucket.set(bucket, counts);
+    }
+    return counts;
+}
+
+const selectCounts = createSelector(
     [
         (state: AccountState) => state.entries,
         (state: AccountState) => state.attempts,
         (state: AccountState) => state.challenges,
     ],
-    (entries, attempts, challenges) => ({
-        entries: unsentRows(entries),
-        attempts: unsentRows(attempts),
-        challenges: unsentRows(challenges),
-    }),
+    (...tables: Table<object>[]): Counts => {
+        const total = { unsent: 0, refused: 0 };
+        for (const bucket of tables.flatMap((table) => Object.values(table))) {
+            const { unsent, refused } = countsOf(bucket);
+            total.unsent += unsent;
+            total.refused += refused;
+        }
+        return total;
+    },
 );
 
 /** Changes that the server does not have, refused ones included. */
 export function selectUnsentCount(state: AccountState): number {
-    return Object.values(selectUnsentRows(state)).reduce(
-        (sum, rows) => sum + rows.length,
-        state.profile.pending.length,
-    );
+    return selectCounts(state).unsent + state.profile.pending.length;
 }
 
-export const selectRefusedCount = createSelector(
-    [selectUnsentRows],
-    (unsent) =>
-        Object.values(unsent)
-            .flat()
-            .filter((row) => row.refused).length,
-);
+export function selectRefusedCount(state: AccountState): number {
+    return selectCounts(state).refused;
+}
 
 /** The rows for one push. Refused rows wait for their owner, unless `retryRefused` is set. */
-export function nextBatch(state: AccountState, retryRefused: boolean): RowsByKind {
+export function nextBatch({ entries, attempts, challenges }: AccountState, retryRefused: boolean): RowsByKind {
     let room = MAX_PUSH_ROWS;
-    function take<Row>(rows: Stored<Row>[]): Row[] {
-        const taken = rows.filter((row) => retryRefused || !row.refused).slice(0, room);
+    const isDue = (row: SyncMarks): boolean => Boolean(row.unsent) && (retryRefused || !row.refused);
+    function take<Row>(table: Table<Row>): Row[] {
+        const taken: Stored<Row>[] = [];
+        for (const bucket of Object.values(table)) {
+            if (taken.length >= room) break;
+            if (countsOf(bucket).unsent > 0) taken.push(...bucket.filter(isDue).slice(0, room - taken.length));
+        }
         room -= taken.length;
         return taken.map(withoutMarks);
     }
-    const { entries, attempts, challenges } = selectUnsentRows(state);
     return { attempts: take(attempts), challenges: take(challenges), entries: take(entries) };
 }
