@@ -75,14 +75,14 @@ export const groupCalls = {
     leave: (id: string): Call<void> => ({ method: 'POST', path: `${pathOf(id)}/leave` }),
     delete: (id: string): Call<void> => ({ method: 'DELETE', path: pathOf(id) }),
     newCode: (id: string): Call<Group> => ({ method: 'POST', path: `${pathOf(id)}/code`, reply: groupSchema }),
-    feed: <Feed extends FeedName>(id: string, feed: Feed, before?: number): Call<FeedPage<Items[Feed]>> => ({
+    feed: <Feed extends FeedName>(id: string, feed: Feed, before?: number): Call<FeedPage<FeedItems[Feed]>> => ({
         method: 'GET',
         path: `${pathOf(id)}/${feed}${before === undefined ? '' : `?before=${before}`}`,
         reply: pageOf<Items[Feed]>(ITEM_SCHEMAS[feed]),
     }),
-    events: (id: string, from: number, to: number): Call<{ events: GroupEvent[] }> => ({
+    events: (id: string, span?: { from: number; to: number }): Call<{ events: GroupEvent[] }> => ({
         method: 'GET',
-        path: `${pathOf(id)}/events?from=${from}&to=${to}`,
+        path: `${pathOf(id)}/events${span ? `?from=${span.from}&to=${span.to}` : ''}`,
         reply: eventListSchema,
     }),
     add: <Kind extends keyof Items>(id: string, kind: Kind, body: NewItems[Kind]): Call<Items[Kind]> => ({

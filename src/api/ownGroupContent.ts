@@ -1,20 +1,8 @@
-import type * as z from 'zod';
+import type { Assignment } from '@/src/domain/challenges/assignments';
+import type { Award, Cheer, FeedPage, GroupEvent, Post } from '@/src/domain/groupFeeds';
+import type { Group } from '@/src/domain/groups';
 
-import { type Assignment, assignmentSchema } from '@/src/domain/challenges/assignments';
-import {
-    type Award,
-    awardSchema,
-    type Cheer,
-    cheerSchema,
-    eventListSchema,
-    type FeedPage,
-    type GroupEvent,
-    pageOf,
-    type Post,
-    postSchema,
-} from '@/src/domain/groupFeeds';
-import { type Group, groupListSchema } from '@/src/domain/groups';
-
+import { type FeedItems, type FeedName, groupCalls } from './groupCalls';
 import type { Call } from './transport';
 
 type Caller = <Reply>(call: Call<Reply>) => Promise<Reply>;
@@ -29,27 +17,23 @@ export interface OwnGroupContent extends Pick<Group, 'id' | 'name' | 'role'> {
 }
 
 async function readOwn(call: Caller, userId: string, { id, name, role }: Group): Promise<OwnGroupContent> {
-    async function everyPage<Item>(feed: string, item: z.ZodType<Item>): Promise<Item[]> {
-        const items: Item[] = [];
-        for (let query = ''; ;) {
-            const page: FeedPage<Item> = await call({
-                method: 'GET',
-                path: `/groups/${id}/${feed}${query}`,
-                reply: pageOf(item),
-            });
+    async function everyPage<Feed extends FeedName>(feed: Feed): Promise<FeedItems[Feed][]> {
+        const items: FeedItems[Feed][] = [];
+        for (let before: number | undefined; ;) {
+            const page: FeedPage<FeedItems[Feed]> = await call(groupCalls.feed(id, feed, before));
             items.push(...page.items);
             if (page.next === null) return items;
-            query = `?before=${page.next}`;
+            before = page.next;
         }
     }
 
     const teaches = role === 'teacher';
     const [cheers, awards, posts, assignments, calendar] = await Promise.all([
-        everyPage('cheers', cheerSchema),
-        everyPage('awards', awardSchema),
-        teaches ? everyPage('posts', postSchema) : [],
-        teaches ? everyPage('challenges', assignmentSchema) : [],
-        teaches ? call({ method: 'GET', path: `/groups/${id}/events`, reply: eventListSchema }) : { events: [] },
+        everyPage('cheers'),
+        everyPage('awards'),
+        teaches ? everyPage('posts') : [],
+        teaches ? everyPage('challenges') : [],
+        teaches ? call(groupCalls.events(id)) : { events: [] },
     ]);
     return {
         id,
@@ -64,7 +48,7 @@ async function readOwn(call: Caller, userId: string, { id, name, role }: Group):
 }
 
 export async function fetchOwnGroupContent(call: Caller, userId: string): Promise<OwnGroupContent[]> {
-    const { groups } = await call({ method: 'GET', path: '/groups', reply: groupListSchema });
+    const { groups } = await call(groupCalls.list());
     const content: OwnGroupContent[] = [];
     for (const group of groups) content.push(await readOwn(call, userId, group));
     return content;

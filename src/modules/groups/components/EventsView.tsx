@@ -30,7 +30,7 @@ export function EventsView({ group }: { group: GroupDetail }): ReactElement {
     const [{ month, day }, show] = useState<{ month: DateKey; day?: DateKey }>({ month: today });
     const startOf = (monthsLater: number): number =>
         Math.max(0, localInstant(toDateKey(monthStart(month, monthsLater)), '00:00'));
-    const call = groupCalls.events(group.id, startOf(0), startOf(1));
+    const call = groupCalls.events(group.id, { from: startOf(0), to: startOf(1) });
     const held = useAccountState((state) => selectReply(state, call));
     const spans = held?.events.map((event) => ({ event, ...eventDays(event) })) ?? [];
     const teaches = group.role === 'teacher';
