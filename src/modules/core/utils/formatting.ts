@@ -2,6 +2,9 @@ import i18next from 'i18next';
 
 import { type DateKey, toDay, yearOf } from '@/src/domain/calendar';
 import { deviceLocale } from '@/src/platform/locale';
+import { clockTimeOf } from '@/src/utils/clockTime';
+
+import { clockText } from './clockText';
 
 const DATE_STYLES = {
     /** Wednesday, 6 January 2027 */
@@ -43,7 +46,7 @@ export function dayName(date: DateKey, today: DateKey): string {
 
 /** The time of day of an instant, in the device's zone. */
 export function timeText(instant: number): string {
-    return new Date(instant).toLocaleTimeString(deviceLocale(), { hour: 'numeric', minute: '2-digit' });
+    return clockText(clockTimeOf(new Date(instant)));
 }
 
 export function numberText(value: number): string {

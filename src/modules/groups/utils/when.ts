@@ -2,22 +2,18 @@ import i18next from 'i18next';
 
 import type { DateKey } from '@/src/domain/calendar';
 import type { GroupEvent } from '@/src/domain/groupFeeds';
-import { clockText } from '@/src/modules/core/utils/clockText';
-import { dayName } from '@/src/modules/core/utils/formatting';
-import { clockTimeOf } from '@/src/utils/clockTime';
+import { dayName, timeText } from '@/src/modules/core/utils/formatting';
 import { localDate } from '@/src/utils/localDate';
-
-const clockAt = (instant: number): string => clockText(clockTimeOf(new Date(instant)));
 
 /** "Today, 17:30", in the device's zone. */
 export function whenText(instant: number, today: DateKey): string {
-    return i18next.t('groups.when', { day: dayName(localDate(instant), today), time: clockAt(instant) });
+    return i18next.t('groups.when', { day: dayName(localDate(instant), today), time: timeText(instant) });
 }
 
 export function eventTimeText({ startsAt, endsAt }: GroupEvent, today: DateKey): string {
     const start = whenText(startsAt, today);
     if (endsAt === null) return start;
-    const end = localDate(endsAt) === localDate(startsAt) ? clockAt(endsAt) : whenText(endsAt, today);
+    const end = localDate(endsAt) === localDate(startsAt) ? timeText(endsAt) : whenText(endsAt, today);
     return i18next.t('groups.events.span', { start, end });
 }
 
