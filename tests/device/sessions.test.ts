@@ -51,6 +51,17 @@ test.each([200, 204, 302, 401, 511])(
     },
 );
 
+test.each(['parked', 'leaving'])(
+    'a start cancels the reminders of a %s account whose sign-out was cut short',
+    async (presence) => {
+        tablet.host.cancelNotifications.mockRejectedValueOnce(new Error('The app was killed here.'));
+        await expect(tablet.device.setPresence(presence)).rejects.toThrow();
+        tablet.host.cancelNotifications.mockClear();
+        await tablet.start();
+        expect(tablet.host.cancelNotifications).toHaveBeenCalled();
+    },
+);
+
 test('a full disk on the server is explained, and the queue keeps the change', async () => {
     const lift = server.refuse(507, 'storage_full');
     await tablet.log();

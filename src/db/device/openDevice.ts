@@ -200,7 +200,6 @@ export async function openDevice(host: Host): Promise<Device> {
         if (presence === 'deleted') {
             await forget(userId).catch(ignore); // Every wake-up tries again.
         } else if (presence === 'leaving') {
-            if (!Object.values(store.getState().settings.accounts).some(isSignedIn)) await host.cancelNotifications();
             await eraseData(userId);
         } else if (isSignedIn(presence)) {
             const credentials = await readCredentials(host, userId);
@@ -208,6 +207,8 @@ export async function openDevice(host: Host): Promise<Device> {
             else await record(userId, 'parked', 'sessionEnded');
         }
     }
+    // A sign-out that was cut short may have left its reminders behind.
+    if (!store.getState().session) await host.cancelNotifications().catch(ignore);
 
     return {
         store,
