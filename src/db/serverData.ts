@@ -114,15 +114,17 @@ export const refreshServerData: AccountThunk<Promise<boolean>> = (dispatch, _get
 
 /**
  * Drops what the user may no longer see: lost groups, former members and boards that they have left.
- * A group's members are read again when their number has changed, or with `everyGroup` in any case.
+ * A group's members are read again when their number has changed. With `everything`, all groups and boards are.
  */
-export function tidyServerCache(everyGroup: boolean): AccountThunk<Promise<void>> {
+export function tidyServerCache(everything: boolean): AccountThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const profile = selectProfileIfAny(getState());
         for (const board of BOARD_NAMES) {
             const closed = !profile || !canViewBoard(board, profile, selectToday(getState()));
             const request = boardCall(board);
-            if (closed && selectReply(getState(), request)) dispatch(repliesChanged({ [request.path]: undefined }));
+            if (!selectReply(getState(), request)) continue;
+            if (closed) dispatch(repliesChanged({ [request.path]: undefined }));
+            else if (everything) await dispatch(fetchAndKeep(request));
         }
 
         const opened = selectOpenedGroupIds(getState());
@@ -131,7 +133,7 @@ export function tidyServerCache(everyGroup: boolean): AccountThunk<Promise<void>
         for (const { id, memberCount } of selectListed(getState())) {
             const request = groupCalls.detail(id);
             const changed = selectReply(getState(), request)?.memberCount !== memberCount;
-            if (opened.has(id) && (everyGroup || changed)) await dispatch(fetchAndKeep(request));
+            if (opened.has(id) && (everything || changed)) await dispatch(fetchAndKeep(request));
         }
     };
 }

@@ -149,6 +149,20 @@ test('signing out with unsent changes kept leaves nothing of any group', async (
     expect([...student.rows].join()).not.toMatch(/Tess|Tuesday|Bring sticks/);
 });
 
+test('a deleted drummer leaves a board that another device holds, at its next start', async () => {
+    for (const phone of [teacher, student]) {
+        await phone.log();
+        await phone.dispatch(changeSettings({ worldwideOptIn: true }));
+        await phone.account.sync();
+    }
+    await student.dispatch(changeSettings({ firstName: 'Zebedee' }));
+    await student.account.sync();
+    await read(teacher, boardCall('worldwide'));
+    await teacher.account.flush();
+    await student.device.deleteAccount([]);
+    await expectGoneAfterSync(await teacher.start(), /Zebedee/);
+});
+
 test('the stored cache keeps the list and the latest replies that fit, and a huge one still shows', async () => {
     await openEverything(student);
     student.online = false;
