@@ -47,6 +47,12 @@ function standingOf(state: AccountState): Standing {
     };
 }
 
+/** Before another device's changes are applied: what they withdraw is no news if it is added again here. */
+export const rememberStanding: AccountThunk<void> = (dispatch, getState) => {
+    const state = getState();
+    if (state.profile.confirmed) dispatch(remembered(remember(state.celebrated, standingOf(state))));
+};
+
 /**
  * Commits a change to the log or the attempts, and queues one celebration for whatever it achieved.
  * With `quiet`, as for an import, nothing is queued. Resolves to what was achieved.

@@ -97,6 +97,17 @@ test('what a sync brings is not celebrated, then or at the next save', async () 
     expect(played(tablet)).toEqual([]);
 });
 
+test('what another device earned and deleted is not celebrated when it is added again here', async () => {
+    const tablet = await new TestDevice(server.url, () => now).signIn(username);
+    const handOver = () => phone.account.sync().then(tablet.account.sync);
+    const id = await phone.log({ minutes: 60 });
+    await handOver();
+    await phone.dispatch(deleteEntries([id]));
+    await handOver();
+    await tablet.log({ minutes: 60 });
+    expect(played(tablet)).toEqual([]);
+});
+
 test('a quiet save, as an import is, reports its milestones on their true dates and queues nothing', async () => {
     const entries = generateHistory({ entries: 1, days: 1, today: ago(400) }).map((row) => ({ ...row, minutes: 60 }));
     const achieved = await phone.dispatch(commitPractice([rowsWritten({ entries })], { quiet: true }));

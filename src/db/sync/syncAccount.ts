@@ -3,6 +3,7 @@ import { syncCalls } from '@/src/api/syncCalls';
 import { MAX_PULL_ROWS, type RowsByKind } from '@/src/domain/sync';
 
 import type { AccountThunk } from '../accountState';
+import { rememberStanding } from '../celebrations';
 import { changeAnswered } from '../profile';
 import { resendRequested, syncReplied } from './events';
 import { nextBatch } from './queue';
@@ -31,10 +32,11 @@ export function syncAccount(retryRefused: boolean): AccountThunk<Promise<void>> 
         let unfinished = true;
         while (unfinished) {
             await dispatch(sendProfileChanges);
-            const { since, epoch } = getState().cursor;
+            const { since, epoch, caughtUp } = getState().cursor;
             const reply = await call(syncCalls.sync({ since, epoch, limit: MAX_PULL_ROWS, ...pushed }));
             const clockOffset = reply.serverTime - now();
             if (reply.resend) dispatch(resendRequested());
+            if (reply.entries.length > 0 && caughtUp) dispatch(rememberStanding);
             dispatch(syncReplied({ pushed: reply.resend ? NOTHING : pushed, reply, clockOffset }));
             pushed = nextBatch(getState(), false);
             unfinished = reply.more || !isEmpty(pushed) || getState().profile.pending.length > 0;
