@@ -43,6 +43,10 @@ export const byId = (page: Page, id: string): Locator => shown(page.getByTestId(
 export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
 export const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
 
+export async function choose(page: Page, name: string): Promise<void> {
+    await page.getByRole('radio', { name, exact: true }).click();
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
     await page.getByRole('tab', { name, exact: true }).click();
 }
