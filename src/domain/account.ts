@@ -32,4 +32,3 @@ export const accountDeletionSchema = z.object({
 
 export type TaughtGroup = z.output<typeof taughtGroupSchema>;
 export type AccountOverview = z.output<typeof accountSchema>;
-export type AccountDeletion = z.output<typeof accountDeletionSchema>;

@@ -8,8 +8,6 @@ export type Level = (typeof LEVELS)[number];
 /** One label for each rung of every ladder, slowest first. These are keys for the app to translate. */
 export const RUNG_LABELS = ['beginner', 'novice', 'steady', 'skilled', 'advanced', 'expert', 'legend'] as const;
 
-export type RungLabel = (typeof RUNG_LABELS)[number];
-
 /** An exercise as it is written down. Everything else about it is derived. */
 export interface ExerciseSource {
     /** Permanent: entries, attempts and milestones refer to it. */
