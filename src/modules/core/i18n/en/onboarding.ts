@@ -1,7 +1,7 @@
 export const onboarding = {
     title: 'Welcome',
     intro: 'Three quick things, and you are ready to play.',
-    nameHint: 'Only people in groups that you join will see it.',
+    nameHint: 'Others see it only in a group or on a board that you join.',
     birthYear: 'Year you were born',
     birthYearHint: 'It decides which boards you can choose to join.',
     goalHint: 'Small and steady wins. You can change it later.',
