@@ -13,8 +13,12 @@ export function toDay(date: DateKey): Day {
     return Date.parse(date) / DAY_MS;
 }
 
+const padded = (value: number, length: number): string => String(value).padStart(length, '0');
+
+/** `toISOString` takes several times as long, and milestones and challenges call this by the thousand. */
 export function toDateKey(day: Day): DateKey {
-    return new Date(day * DAY_MS).toISOString().slice(0, 10);
+    const date = new Date(day * DAY_MS);
+    return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1, 2)}-${padded(date.getUTCDate(), 2)}`;
 }
 
 export function addDays(date: DateKey, count: number): DateKey {
