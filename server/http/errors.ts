@@ -39,7 +39,9 @@ export function describeFault(error: unknown): string {
 export function answerErrors(app: Api, { report }: Context): void {
     app.setErrorHandler((error: FastifyError, request, reply) => {
         const { status, body, headers } = toRefusal(error);
-        if (status >= 500) report(`${request.method} ${request.routeOptions.url}`, error);
+        // A client that hangs up cuts short the stream of its reply, which is no fault of the server's.
+        const hungUp = errorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
+        if (status >= 500 && !hungUp) report(`${request.method} ${request.routeOptions.url}`, error);
         return reply.code(status).headers(headers).send(body);
     });
     app.setNotFoundHandler((_request, reply) =>

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { IN_MEMORY } from '../../server/db/sqlite';
 import { startStandIn } from '../support/standIn';
-import { entry, overHttp, refused, sharedServer, signUpWith } from './harness';
+import { addStudents, startClass } from './classes';
+import { entry, overHttp, refused, sharedServer, signUpWith, withToken } from './harness';
 
 const inMemory = async () => ({ file: IN_MEMORY });
 
@@ -58,6 +59,19 @@ describe('the API alone', () => {
         expect(fieldsOf(post.requestBody)).toContain('since');
         expect(fieldsOf(post.responses[200])).toContain('milestones');
         expect(fieldsOf(post.responses.default)).toEqual(['code', 'message', 'field']);
+    });
+
+    it('logs nothing when a client hangs up before a long reply is sent', async () => {
+        const { teacher, group, path: url } = await startClass(server);
+        await addStudents(server, group.id, 200);
+        const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+        server.app.server.once('request', (call) => call.once('end', () => call.socket.destroy()));
+        const overSocket = withToken(overHttp(origin), teacher.token);
+        await expect(overSocket.call('POST', `${url}/challenges`, { minutesPerDay: 5, days: 5 })).rejects.toThrow();
+        const { items } = await overSocket.ok('GET', `${url}/challenges`);
+        server.app.server.closeAllConnections();
+        expect(items).toHaveLength(1);
+        expect(server.logged).toEqual([]);
     });
 
     it('lets a development build on another origin call it', async () => {
