@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { version } from '../../package.json';
-import { onSqlite } from '../support/databases';
+import { onBothDatabases, onSqlite } from '../support/databases';
 import { bundledCommand } from './command';
 import { entry, signUpWith, withToken } from './harness';
 
@@ -21,7 +21,9 @@ onSqlite((newDatabase) => {
         const { port } = new URL((await serve(await newDatabase())).url);
         expect(run(location, [], { PORT: port })).toMatchObject(failure('Set PORT'));
     });
+});
 
+onBothDatabases((newDatabase) => {
     it('finishes a call that is under way at SIGTERM, having printed no name or note', async () => {
         const server = await serve(await newDatabase());
         const { token } = await signUpWith(server.call, { firstName: 'Zebedee' }, 'Zebedee');
