@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyReply } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -6,6 +5,7 @@ import * as z from 'zod';
 
 import type { Api, Context } from './context';
 import type { Database } from './db/database';
+import { compressReplies } from './http/compression';
 import { answerErrors, describeFault, toRefusal } from './http/errors';
 import { describeApi, PUBLIC } from './http/openApi';
 import { createRateLimits } from './http/rateLimits';
@@ -82,12 +82,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
 
     // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
     await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-    await app.register(compress, {
-        encodings: ['gzip'],
-        threshold: 8192,
-        zlibOptions: { level: 1, chunkSize: 64 * 1024 },
-        globalDecompression: false,
-    });
+    await compressReplies(app);
     await describeApi(app);
 
     app.register(async (api: Api) => {

@@ -1,6 +1,11 @@
-import type { Kysely } from 'kysely';
+import type { GeneratedAlways, Kysely } from 'kysely';
 
-/** A row that devices pull. `body` is its JSON as it travels, so a pull parses nothing. */
+/** The tables of rows that devices pull. */
+export const PULLED_KINDS = ['entries', 'attempts', 'challenges', 'progress', 'milestones'] as const;
+
+export type PulledKind = (typeof PULLED_KINDS)[number];
+
+/** `body` is the row's JSON as it travels, so a pull parses nothing. */
 export interface SyncedRow {
     user_id: string;
     id: string;
@@ -31,6 +36,8 @@ export interface Tables {
         /** The first practice day after `settled_on`, which counts once it arrives. */
         pending_on: string | null;
         totals: Buffer;
+        /** Of changes to the profile. */
+        receipts: string | null;
     };
     credentials: {
         user_id: string;
@@ -45,7 +52,7 @@ export interface Tables {
     entries: SyncedRow & { date: string | null; receipts: string | null };
     /** `texts` is JSON: the entry's `note`, and any `otherNotes`. */
     notes: { user_id: string; entry_id: string; texts: string };
-    attempts: SyncedRow & { exercise_id: string };
+    attempts: SyncedRow & { exercise_id: string; at: GeneratedAlways<number> };
     progress: SyncedRow;
     milestones: SyncedRow;
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };

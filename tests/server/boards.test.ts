@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import { DAY_MS } from '../../src/domain/calendar';
+import { creditPoints } from '../../src/domain/points';
 import { onBothDatabases } from '../support/databases';
 import { addUsers } from './classes';
 import { attempt, entry, NOON, refused, serverPerTest } from './harness';
@@ -43,6 +46,25 @@ onBothDatabases((newDatabase) => {
         await flip(true, NOON + 100);
         await user.sync(minutes(4, { at: NOON + 160 }));
         expect((await user.sync(minutes(8, { at: NOON + 250 }))).points.points).toBe(6);
+    });
+
+    it('holds the points that all runs give under the final switches, in whatever order they arrive', async () => {
+        const moment = fc.integer({ min: -3, max: 12 }).map((step) => NOON + step * 30 * DAY_MS);
+        const event = fc.record({ at: moment, on: fc.option(fc.boolean(), { freq: 2 }) });
+        for (const events of fc.sample(fc.array(event, { minLength: 14, maxLength: 14 }), { seed: 3, numRuns: 8 })) {
+            server.clock.now = NOON;
+            const user = await server.signUp(YOUNG);
+            server.clock.now += 365 * DAY_MS;
+            for (const [index, { at, on }] of events.entries()) {
+                if (on === null) await user.sync(minutes(1 + index, { at }));
+                else await user.ok('PATCH', '/profile', { drumPointsEnabled: on, updatedAt: at });
+            }
+            const { attempts, profile } = await user.sync();
+            const stored = server.db.selectFrom('users').select('points').where('id', '=', user.id);
+            expect(JSON.parse((await stored.executeTakeFirstOrThrow()).points)).toEqual(
+                creditPoints(attempts, profile),
+            );
+        }
     });
 
     it('shares ranks on a tie, shows one word of a name, and drops a user who switches off', async () => {

@@ -59,6 +59,21 @@ onBothDatabases((newDatabase) => {
         expect(profile.firstName).toBe('Later');
     });
 
+    it.each([
+        ['while its stamp is still in the future', 365 * DAY_MS],
+        ['once its stamp has passed', 30_000],
+    ])('knows the replay of a change from a fast clock %s', async (_when, lead) => {
+        const user = await server.signUp({ birthYear: 2012 });
+        const fast = { worldwideOptIn: true, drumPointsEnabled: true, dailyGoalMin: 45, updatedAt: NOON + lead };
+        await user.ok('PATCH', '/profile', fast);
+        const later = { worldwideOptIn: false, drumPointsEnabled: false, dailyGoalMin: 10 };
+        const profile = await user.ok('PATCH', '/profile', { ...later, updatedAt: (server.clock.now += 10) });
+        expect(profile).toMatchObject(later);
+        server.clock.now += 60_000;
+        expect(await user.ok('PATCH', '/profile', fast)).toEqual(profile);
+        expect(await user.ok('PATCH', '/profile', { ...fast, dailyGoalMin: 50 })).toMatchObject({ dailyGoalMin: 50 });
+    });
+
     it('keeps days met when the goal rises', async () => {
         const user = await server.signUp();
         const { since } = await user.sync({ entries: [entry({ minutes: 20 })] });

@@ -7,7 +7,8 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 
 import { openDatabase } from '../../server/db/database';
-import { onBothDatabases, onPostgres, onSqlite } from '../support/databases';
+import { onBothDatabases, onPostgres } from '../support/databases';
+import { runSql } from '../support/postgres';
 import { entry, NOON, PASSWORD, refused, serverPerTest, startServer, withToken } from './harness';
 
 const DISK = {
@@ -39,13 +40,15 @@ onBothDatabases((newDatabase, engine) => {
         await server.db.insertInto('kysely_migration').values(later).execute();
         await expect(openDatabase(server.location)).rejects.toThrow('newer version');
     });
-});
 
-onSqlite((newDatabase) => {
     it('opens a database of the first release', async () => {
         const location = await newDatabase();
-        mkdirSync(path.dirname(location.file));
-        new Sqlite(location.file).exec(readFileSync(path.join(__dirname, 'fixtures/0001-initial.sql'), 'utf8')).close();
+        const script = readFileSync(path.join(__dirname, `fixtures/0001-initial.${engine}.sql`), 'utf8');
+        if ('url' in location) await runSql(location.url, script);
+        else {
+            mkdirSync(path.dirname(location.file));
+            new Sqlite(location.file).exec(script).close();
+        }
         const server = await startServer(location);
         try {
             const { body } = await server.call('POST', '/auth/signin', { username: 'Student', password: PASSWORD });
@@ -60,6 +63,7 @@ onSqlite((newDatabase) => {
             expect((await student.ok('GET', '/boards/allTime')).me).toMatchObject({ rank: 1, value: 3 });
             const next = await student.sync({ since, entries: [entry({ minutes: 225 })] });
             expect(next.milestones).toMatchObject([{ id: 'totalMinutes:300' }]);
+            expect(await server.db.selectFrom('attempts').select('at').execute()).toEqual([{ at: NOON }]);
         } finally {
             await server.close();
         }

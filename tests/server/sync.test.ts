@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 
 import { syncReplySchema } from '../../server/modules/sync/replySchema';
 import { addDays, DAY_MS } from '../../src/domain/calendar';
@@ -80,6 +81,54 @@ onBothDatabases((newDatabase) => {
         const { since } = await user.sync({ entries: [edit] });
         server.clock.now += 60_000;
         expect(await user.sync({ since, entries: [fast] })).toMatchObject({ since, entries: [edit] });
+    });
+
+    it('lets no replay from a fast clock undo a restored entry or a cancelled challenge', async () => {
+        const user = await server.signUp();
+        const [row, own] = [entry(), challenge({ updatedAt: FUTURE })];
+        const fast = { entries: [{ id: row.id, deleted: true, updatedAt: FUTURE }], challenges: [own] };
+        await user.sync(fast);
+        const later = {
+            entries: [{ ...row, updatedAt: NOON + 1 }],
+            challenges: [{ ...own, cancelled: true, updatedAt: NOON + 1 }],
+        };
+        const { since } = await user.sync(later);
+        server.clock.now += 60_000;
+        expect(await user.sync({ since, ...fast })).toMatchObject({ since, ...later });
+    });
+
+    it('answers a push from an up-to-date device as a pull would, without reading it back', async () => {
+        const user = await server.signUp();
+        const { since } = await user.sync({ entries: [entry({ minutes: 5 })] });
+        const entries = [entry({ note: '}{"note":"}{', otherNotes: ['}{'], replacedNotes: [7] }), entry()];
+        let reply;
+        const statements = await server.statementsOf(async () => {
+            reply = await user.sync({ since, entries, attempts: [attempt()], challenges: [challenge()] });
+        });
+        expect(statements.at(-1)).toBe('commit');
+        expect(reply).toEqual(await user.sync({ since }));
+        expect(await user.sync({ since: reply.since, limit: 1, entries: [entry(), entry()] })).toMatchObject({
+            since: reply.since + 1,
+            more: true,
+            entries: { length: 1 },
+        });
+    });
+
+    it('compresses a long reply for a client that accepts it', async () => {
+        const user = await server.signUp();
+        const entries = () => Array.from({ length: 400 }, () => entry({ note: 'Café 🥁' }));
+        for (let push = 0; push < 3; push++) await user.sync({ entries: entries() });
+        const pull = (encodings: string) =>
+            server.app.inject({
+                method: 'POST',
+                url: '/sync',
+                payload: { since: 0, limit: 10_000 },
+                headers: { authorization: `Bearer ${user.token}`, 'accept-encoding': encodings },
+            });
+        const [packed, plain] = [await pull('br, gzip'), await pull('gzip;q=0')];
+        expect([packed.headers['content-encoding'], plain.headers['content-encoding']]).toEqual(['gzip', undefined]);
+        expect(String(gunzipSync(packed.rawPayload))).toBe(plain.body);
+        expect(plain.json().entries).toHaveLength(1200);
     });
 
     it('keeps the losing text of a conflict, and does not bring it back once dismissed', async () => {

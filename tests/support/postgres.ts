@@ -40,7 +40,7 @@ export function hasPostgres(): boolean {
     return Boolean(process.env.TEST_DATABASE_URL || findPostgres());
 }
 
-async function run(url: string, statement: string): Promise<void> {
+export async function runSql(url: string, statement: string): Promise<void> {
     const client = new Client(url);
     await client.connect();
     await client.query(statement).finally(() => client.end());
@@ -91,13 +91,13 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
     return {
         async createDatabase() {
             const name = `drum_test_${randomUUID().replaceAll('-', '')}`;
-            await run(adminUrl, `create database ${name}`);
+            await runSql(adminUrl, `create database ${name}`);
             names.push(name);
             return Object.assign(new URL(adminUrl), { pathname: name }).href;
         },
         async stop() {
             if (cluster) return cluster.stop();
-            for (const name of names) await run(adminUrl, `drop database ${name} with (force)`);
+            for (const name of names) await runSql(adminUrl, `drop database ${name} with (force)`);
         },
     };
 }

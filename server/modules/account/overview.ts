@@ -1,10 +1,12 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import type { AccountOverview, TaughtGroup } from '@/src/domain/account';
 import { practiceBetween } from '@/src/domain/dayTotals';
 import type { Group } from '@/src/domain/groups';
 import { allTimePoints } from '@/src/domain/points';
 
 import { countRows } from '../../db/count';
-import type { Db } from '../../db/tables';
+import type { Db, PulledKind, Tables } from '../../db/tables';
 import { accountDeleted } from '../../http/refusal';
 import { groupsOf } from '../groups/queries';
 import { countNotes } from '../notes/queries';
@@ -24,15 +26,15 @@ export async function readOverview(db: Db, userId: string): Promise<AccountOverv
         .select('username')
         .where('user_id', '=', userId)
         .executeTakeFirstOrThrow(accountDeleted);
-    const countLive = (table: 'entries' | 'milestones' | 'attempts' | 'challenges'): Promise<number> =>
-        countRows(db.selectFrom(table).where('user_id', '=', userId).where('body', 'not like', '%"deleted":true%'));
+    const own = (table: PulledKind): SelectQueryBuilder<Tables, PulledKind, object> =>
+        db.selectFrom(table).where('user_id', '=', userId);
     const counts = {
-        entries: await countLive('entries'),
+        entries: await countRows(own('entries').where('date', 'is not', null)),
         notes: await countNotes(db, userId),
         minutes: practiceBetween(totals, -Infinity, Infinity).minutes,
-        milestones: await countLive('milestones'),
-        attempts: await countLive('attempts'),
-        challenges: await countLive('challenges'),
+        milestones: await countRows(own('milestones').where('body', 'not like', '%"deleted":true%')),
+        attempts: await countRows(own('attempts')),
+        challenges: await countRows(own('challenges')),
         points: allTimePoints(points),
         memberships: groups.length,
     };

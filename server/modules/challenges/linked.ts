@@ -88,11 +88,18 @@ export async function unlinkChallenges(trx: Db, groupId: string, studentIds: str
         challenge: JSON.parse(body),
         assignedAt: null,
     }));
-    const unlinked = (await withProgress(trx, linked, now)).map(({ challenge, status, ...row }) => ({
+    // Only these can be active, which spares reading the log back to the first challenge ever given.
+    const running = linked.filter(
+        ({ student, challenge }) => lastChallengeDate(challenge) >= localDate(student.profile, now),
+    );
+    const active = new Set(
+        (await withProgress(trx, running, now)).flatMap((row) => (row.status === 'active' ? row.challenge : [])),
+    );
+    const unlinked = linked.map(({ challenge, ...row }) => ({
         ...row,
         challenge: {
             ...challenge,
-            cancelled: challenge.cancelled || status === 'active',
+            cancelled: challenge.cancelled || active.has(challenge),
             assignedBy: null,
             groupId: null,
             updatedAt: Math.max(now, challenge.updatedAt + 1),

@@ -2,7 +2,6 @@ import { firstGoal } from '@/src/domain/goals';
 import { type Milestone, practiceMilestones } from '@/src/domain/milestones/derive';
 import { DEFAULT_GOAL_MINUTES } from '@/src/domain/profile';
 
-import { upsert } from '../../db/upsert';
 import type { UserChange } from '../users/change';
 import type { UserWithTotals } from '../users/queries';
 
@@ -10,16 +9,18 @@ const GOALS_BEFORE_ONBOARDING = firstGoal(DEFAULT_GOAL_MINUTES);
 
 /** Writes only what was earned, moved to another day, or withdrawn. */
 export async function saveMilestoneChanges(change: UserChange, before: Milestone[], after: Milestone[]): Promise<void> {
-    const { trx, stamped, now: updatedAt } = change;
+    const { now: updatedAt } = change;
     const withdrawn = new Map(before.map(({ id, date }) => [id, date]));
     const rows = [];
     for (const milestone of after) {
-        if (withdrawn.get(milestone.id) !== milestone.date)
-            rows.push(stamped(milestone.id, { ...milestone, updatedAt }));
+        if (withdrawn.get(milestone.id) !== milestone.date) rows.push({ ...milestone, updatedAt });
         withdrawn.delete(milestone.id);
     }
-    for (const id of withdrawn.keys()) rows.push(stamped(id, { id, deleted: true, updatedAt }));
-    await upsert(trx, 'milestones', ['user_id', 'id'], rows);
+    for (const id of withdrawn.keys()) rows.push({ id, deleted: true, updatedAt });
+    await change.save(
+        'milestones',
+        rows.map((row) => ({ id: row.id, row })),
+    );
 }
 
 /** The stored rows are what `before` derives, so they need not be read. */

@@ -8,9 +8,12 @@ import { upsert } from '../../db/upsert';
 
 // The only module that names the notes table. Every query here is for one owner.
 
-/** Two JSON objects made one. The database joins them as text, because a first pull holds thousands. */
-const WHOLE_ENTRY = sql<string>`coalesce((select rtrim(entries.body, '}') || ',' || substr(texts, 2) from notes
-    where notes.user_id = entries.user_id and notes.entry_id = entries.id), entries.body)`;
+/**
+ * Two JSON objects made one. The database joins them as text, because a first pull holds thousands. The seam
+ * cannot occur within a note, where every quote is escaped.
+ */
+const WHOLE_ENTRY = sql<string>`replace(entries.body || coalesce((select texts from notes
+    where notes.user_id = entries.user_id and notes.entry_id = entries.id), ''), '}{"note":', ',"note":')`;
 
 /** Each entry's JSON as it travels, texts included. */
 export function ownEntries(db: Db, ownerId: string): SelectQueryBuilder<Tables, 'entries', { body: string }> {

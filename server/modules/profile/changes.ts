@@ -1,6 +1,5 @@
 import { latestToday, toDay } from '@/src/domain/calendar';
 import { minutesOn } from '@/src/domain/dayTotals';
-import { creditPoints } from '@/src/domain/points';
 import {
     applyProfileChange,
     createProfile,
@@ -13,8 +12,8 @@ import {
 } from '@/src/domain/profile';
 
 import { invalid } from '../../http/refusal';
-import { clampStamp } from '../sync/clamp';
-import { readAttempts } from '../trainer/progress';
+import { clampStamp, hasReceipt, receiptFor, withReceipt } from '../sync/stamps';
+import { pointsUnder } from '../trainer/points';
 import type { UserChange } from '../users/change';
 import { profileOf } from '../users/queries';
 import { isKnownZone, localDate } from '../users/zones';
@@ -30,27 +29,35 @@ function checkPointsAge(profile: Profile, switchedOnAt: number): void {
 }
 
 export async function replaceProfile(change: UserChange, profile: Profile): Promise<Profile> {
-    const { user } = change;
-    // A switch may arrive after runs that it came before.
-    if (JSON.stringify(profile.pointsSwitches) !== JSON.stringify(user.profile?.pointsSwitches ?? [])) {
-        user.points = creditPoints(await readAttempts(change), profile);
-    }
-    user.profile = profile;
+    change.user.points = await pointsUnder(change, profile);
+    change.user.profile = profile;
     return profile;
 }
 
-export async function editProfile(change: UserChange, edit: ProfileChange): Promise<Profile> {
+function stampFor({ user, now }: UserChange, edit: ProfileChange): number {
+    const replaced = SETTING_NAMES.map((name) => (edit[name] === undefined ? -1 : (user.profile?.stamps[name] ?? -1)));
+    return clampStamp(edit.updatedAt, now, Math.max(...replaced));
+}
+
+async function applyEdit(change: UserChange, edit: ProfileChange): Promise<Profile> {
     const { user, now } = change;
     const profile = profileOf(user);
     checkZone(edit);
-    const replaced = SETTING_NAMES.map((name) => (edit[name] === undefined ? -1 : (profile.stamps[name] ?? -1)));
-    const updatedAt = clampStamp(edit.updatedAt, now, Math.max(...replaced));
+    const updatedAt = stampFor(change, edit);
     if (edit.drumPointsEnabled && !profile.drumPointsEnabled) checkPointsAge(profile, updatedAt);
 
     const today = localDate({ timeZone: edit.timeZone ?? profile.timeZone }, now);
     const goalDay = edit.goalDay && edit.goalDay.date <= latestToday(now) ? edit.goalDay : undefined;
     const ownGoalDay = { date: today, minutes: minutesOn(user.totals, toDay(today)) };
     return replaceProfile(change, applyProfileChange(profile, { ...edit, updatedAt, goalDay }, ownGoalDay));
+}
+
+export async function editProfile(change: UserChange, edit: ProfileChange): Promise<Profile> {
+    const { user } = change;
+    const receipt = receiptFor(edit.updatedAt, edit);
+    if (hasReceipt(user.receipts, receipt)) return profileOf(user);
+    if (stampFor(change, edit) !== edit.updatedAt) user.receipts = withReceipt(user.receipts, receipt);
+    return applyEdit(change, edit);
 }
 
 /** Sent again, the answers count as an edit of the settings that differ. */
@@ -61,7 +68,7 @@ export async function completeOnboarding(change: UserChange, answers: Onboarding
         if (answers.birthYear !== existing.birthYear) throw invalid('birthYear', 'The birth year cannot be changed.');
         const differing = SETTING_NAMES.filter((name) => answers[name] !== existing[name]);
         const settings = Object.fromEntries(differing.map((name) => [name, answers[name]]));
-        return editProfile(change, { ...settings, updatedAt: Number.MAX_SAFE_INTEGER });
+        return applyEdit(change, { ...settings, updatedAt: Number.MAX_SAFE_INTEGER });
     }
     checkZone(answers);
     const profile = createProfile(user.id, answers, now);

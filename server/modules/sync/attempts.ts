@@ -3,18 +3,17 @@ import type * as z from 'zod';
 import type { Attempt, attemptSchema } from '@/src/domain/attempts';
 import { creditPoints } from '@/src/domain/points';
 
-import { upsert } from '../../db/upsert';
 import { updateLadders } from '../trainer/progress';
 import type { UserChange } from '../users/change';
 import { localDate } from '../users/zones';
-import { clampStamp } from './clamp';
+import { clampStamp } from './stamps';
 import { readStored } from './stored';
 
 export type SentAttempt = z.output<typeof attemptSchema>;
 
 /** Adds the attempts that are new, and gives the version that the server holds of each. */
 export async function pushAttempts(change: UserChange, sentRows: SentAttempt[]): Promise<Attempt[]> {
-    const { trx, user, now, stamped } = change;
+    const { user, now } = change;
     const held = await readStored<Attempt>(change, 'attempts', sentRows);
     const added: Attempt[] = [];
     for (const sent of sentRows) {
@@ -26,8 +25,10 @@ export async function pushAttempts(change: UserChange, sentRows: SentAttempt[]):
         added.push(attempt);
     }
     if (added.length > 0) {
-        const rows = added.map((attempt) => ({ ...stamped(attempt.id, attempt), exercise_id: attempt.exerciseId }));
-        await upsert(trx, 'attempts', ['user_id', 'id'], rows);
+        await change.save(
+            'attempts',
+            added.map((row) => ({ id: row.id, row, exercise_id: row.exerciseId })),
+        );
         await updateLadders(change, [...new Set(added.map(({ exerciseId }) => exerciseId))]);
         if (user.profile) user.points = creditPoints(added, user.profile, user.points);
     }

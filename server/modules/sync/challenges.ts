@@ -1,8 +1,7 @@
 import type { Challenge } from '@/src/domain/challenges/schema';
 
-import { upsert } from '../../db/upsert';
 import type { UserChange } from '../users/change';
-import { clampStamp } from './clamp';
+import { clampStamp } from './stamps';
 import { readStored } from './stored';
 
 /** A device can add a challenge of its own, or cancel one. Nothing else that it sends is taken. */
@@ -18,7 +17,10 @@ export async function pushChallenges(change: UserChange, sentRows: Challenge[]):
     const before = await readStored<Challenge>(change, 'challenges', sentRows);
     const after = new Map(before);
     for (const sent of sentRows) after.set(sent.id, take(after.get(sent.id), sent, change.now));
-    const rows = [...after].filter(([id, row]) => row !== before.get(id)).map(([id, row]) => change.stamped(id, row));
-    await upsert(change.trx, 'challenges', ['user_id', 'id'], rows);
+    const changed = [...after].filter(([id, row]) => row !== before.get(id));
+    await change.save(
+        'challenges',
+        changed.map(([id, row]) => ({ id, row })),
+    );
     return [...after.values()];
 }

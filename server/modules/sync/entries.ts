@@ -3,16 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Day, toDay } from '@/src/domain/calendar';
 import { shiftTotals } from '@/src/domain/dayTotals';
 import { type EntryRow, isDeletion } from '@/src/domain/entries';
-import { fingerprint } from '@/src/domain/fingerprint';
 import { mergeEntry } from '@/src/domain/mergeEntry';
 
 import { precompiled } from '../../db/precompiled';
-import { upsert } from '../../db/upsert';
 import { ownEntries, saveNotes, withoutTexts } from '../notes/queries';
 import type { UserChange } from '../users/change';
-import { clampStamp } from './clamp';
-
-const KEPT_RECEIPTS = 16;
+import { clampStamp, hasReceipt, receiptFor, type Receipts, withReceipt } from './stamps';
 
 const selectHeld = precompiled((db, userId: string, ...ids: string[]) =>
     ownEntries(db, userId).select('entries.receipts').where('entries.id', 'in', ids),
@@ -20,26 +16,22 @@ const selectHeld = precompiled((db, userId: string, ...ids: string[]) =>
 
 interface Held {
     row: EntryRow;
-    receipts: string[];
-}
-
-/**
- * Most pushes can safely be merged twice. One that was clamped would win again, and one that replaced
- * a note would raise a false conflict, so those leave a receipt, by which a replay is known.
- */
-function receiptFor(sent: EntryRow): string {
-    const content = isDeletion(sent) ? [] : [sent.date, sent.minutes, sent.note, sent.exerciseIds];
-    return `${sent.updatedAt}:${fingerprint(JSON.stringify(content))}`;
+    receipts: Receipts;
 }
 
 function take(held: Held | undefined, sent: EntryRow, now: number): Held {
-    const receipt = receiptFor(sent);
-    if (held?.receipts.includes(receipt)) return held;
+    const receipt = receiptFor(
+        sent.updatedAt,
+        isDeletion(sent) ? [] : [sent.date, sent.minutes, sent.note, sent.exerciseIds],
+    );
+    const receipts = held?.receipts ?? null;
+    if (held && hasReceipt(receipts, receipt)) return held;
     const updatedAt = clampStamp(sent.updatedAt, now, held?.row.updatedAt);
+    // An edit that replaced a note needs one too, as its replay would raise a false conflict.
     const needsReceipt = updatedAt !== sent.updatedAt || (!isDeletion(sent) && !!sent.replacedNotes?.length);
     return {
         row: mergeEntry(held?.row, { ...sent, updatedAt }),
-        receipts: [...(held?.receipts ?? []), ...(needsReceipt ? [receipt] : [])].slice(-KEPT_RECEIPTS),
+        receipts: needsReceipt ? withReceipt(receipts, receipt) : receipts,
     };
 }
 
@@ -48,7 +40,7 @@ async function readHeld({ trx, user }: UserChange, ids: string[]): Promise<Map<s
     return new Map(
         rows.map((stored) => {
             const row: EntryRow = JSON.parse(stored.body);
-            return [row.id, { row, receipts: stored.receipts?.split(' ') ?? [] }];
+            return [row.id, { row, receipts: stored.receipts }];
         }),
     );
 }
@@ -70,7 +62,7 @@ function minutesMoved(edits: { was?: EntryRow; row: EntryRow }[]): Map<Day, numb
 /** Merges pushed entries, and gives the version that the server now holds of each. */
 export async function pushEntries(change: UserChange, sentRows: EntryRow[]): Promise<EntryRow[]> {
     if (sentRows.length === 0) return [];
-    const { trx, user, now, stamped } = change;
+    const { trx, user, now } = change;
     const before = await readHeld(
         change,
         sentRows.map(({ id }) => id),
@@ -83,11 +75,13 @@ export async function pushEntries(change: UserChange, sentRows: EntryRow[]): Pro
         .map(([id, held]) => ({ ...held, was: before.get(id)?.row }));
     if (edits.length > 0) {
         const rows = edits.map(({ row, receipts }) => ({
-            ...stamped(row.id, withoutTexts(row)),
+            id: row.id,
+            row,
+            stored: withoutTexts(row),
             date: isDeletion(row) ? null : row.date,
-            receipts: receipts.join(' ') || null,
+            receipts,
         }));
-        await upsert(trx, 'entries', ['user_id', 'id'], rows);
+        await change.save('entries', rows);
         await saveNotes(trx, user.id, edits);
         user.totals = shiftTotals(user.totals, minutesMoved(edits));
     }

@@ -1,6 +1,7 @@
 import { syncRequestSchema } from '@/src/domain/sync';
 
 import type { Api, Context } from '../../context';
+import { sendInParts } from '../../http/compression';
 import { exchange } from './exchange';
 import { syncReplySchema } from './replySchema';
 
@@ -12,6 +13,7 @@ export function syncRoutes(api: Api, context: Context): void {
         '/sync',
         {
             bodyLimit: SYNC_BODY_LIMIT,
+            compress: false,
             schema: {
                 summary: 'Push changed rows, and pull those changed since a stamp',
                 description: 'Pushed rows have the shapes of the rows in the reply, and are checked one by one.',
@@ -19,8 +21,6 @@ export function syncRoutes(api: Api, context: Context): void {
                 response: { 200: syncReplySchema },
             },
         },
-        // Fastify sends JSON text as it is, without the schema's check.
-        async ({ userId, body }, reply) =>
-            reply.type('application/json; charset=utf-8').send((await exchange(context, userId, body)) as never),
+        ({ userId, body }, reply) => sendInParts(reply, (write) => exchange(context, userId, body, write)),
     );
 }

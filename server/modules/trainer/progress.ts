@@ -2,13 +2,18 @@ import type { Attempt } from '@/src/domain/attempts';
 import { deriveProgress, type LadderProgress } from '@/src/domain/ladder';
 import { ladderMilestones } from '@/src/domain/milestones/derive';
 
-import { upsert } from '../../db/upsert';
 import { saveMilestoneChanges } from '../milestones/store';
 import type { UserChange } from '../users/change';
 
-export async function readAttempts({ trx, user }: UserChange, exerciseIds?: string[]): Promise<Attempt[]> {
-    const all = trx.selectFrom('attempts').select('body').where('user_id', '=', user.id);
-    const rows = await (exerciseIds ? all.where('exercise_id', 'in', exerciseIds) : all).execute();
+/** The user's runs of some exercises, or those that started at an instant or later. */
+export async function readAttempts(
+    { trx, user }: UserChange,
+    which: { of: string[] } | { from: number },
+): Promise<Attempt[]> {
+    const own = trx.selectFrom('attempts').select('body').where('user_id', '=', user.id);
+    const rows = await (
+        'of' in which ? own.where('exercise_id', 'in', which.of) : own.where('at', '>=', which.from)
+    ).execute();
     return rows.map(({ body }) => JSON.parse(body));
 }
 
@@ -25,11 +30,11 @@ async function readProgress({ trx, user }: UserChange): Promise<Map<string, Ladd
 /** Derives the ladders of exercises that have new attempts, and the milestones that rest on them. */
 export async function updateLadders(change: UserChange, exerciseIds: string[]): Promise<void> {
     const before = await readProgress(change);
-    const derived = deriveProgress(await readAttempts(change, exerciseIds));
+    const derived = deriveProgress(await readAttempts(change, { of: exerciseIds }));
     const rows = [...derived]
         .filter(([id, progress]) => JSON.stringify(progress) !== JSON.stringify(before.get(id)))
-        .map(([id, progress]) => change.stamped(id, { ...progress, updatedAt: change.now }));
+        .map(([id, progress]) => ({ id, row: { ...progress, updatedAt: change.now } }));
     if (rows.length === 0) return;
-    await upsert(change.trx, 'progress', ['user_id', 'id'], rows);
+    await change.save('progress', rows);
     await saveMilestoneChanges(change, ladderMilestones(before), ladderMilestones(new Map([...before, ...derived])));
 }

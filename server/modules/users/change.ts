@@ -1,20 +1,35 @@
+import type { Insertable } from 'kysely';
+
 import { type DateKey, toDateKey, toDay } from '@/src/domain/calendar';
 import { countBefore } from '@/src/domain/dayTotals';
 
 import type { Context } from '../../context';
-import type { Db, SyncedRow } from '../../db/tables';
+import type { Db, PulledKind, SyncedRow, Tables } from '../../db/tables';
+import { upsert } from '../../db/upsert';
 import { updateStandings } from '../boards/standings';
 import { updatePracticeMilestones } from '../milestones/store';
 import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from './queries';
 import { localDate } from './zones';
+
+/** A row as devices get it. */
+export interface Written {
+    kind: PulledKind;
+    row: object;
+}
+
+/** `stored` is the part of `row` that its table holds, if that is not all of it. Any other field is a column. */
+type ToSave<Kind extends PulledKind> = { id: string; row: object; stored?: object } & Omit<
+    Insertable<Tables[Kind]>,
+    keyof SyncedRow
+>;
 
 /** One transaction on one user's data. Replace the fields of `user`; never change them in place. */
 export interface UserChange {
     trx: Db;
     user: UserWithTotals;
     now: number;
-    /** The columns of a synced row, under the user's next stamp. */
-    stamped(id: string, body: object): SyncedRow;
+    /** Writes rows for devices to pull, each under the user's next stamp. */
+    save<Kind extends PulledKind>(kind: Kind, rows: ToSave<Kind>[]): Promise<void>;
 }
 
 function firstDayAfter({ totals }: UserWithTotals, today: DateKey): DateKey | null {
@@ -27,15 +42,22 @@ export function changeUser<Result>(
     context: Pick<Context, 'commit' | 'now'>,
     userId: string,
     work: (change: UserChange) => Promise<Result>,
-): Promise<{ user: UserWithTotals; result: Result }> {
+): Promise<{ user: UserWithTotals; result: Result; written: Written[] }> {
     return context.commit(async (trx) => {
         const before = await readUserWithTotals(trx, userId);
         const user = { ...before };
+        const written: Written[] = [];
         const change: UserChange = {
             trx,
             user,
             now: context.now(),
-            stamped: (id, body) => ({ user_id: userId, id, stamp: ++user.stamp, body: JSON.stringify(body) }),
+            save(kind, rows) {
+                const stamped = rows.map(({ row, stored = row, ...columns }) => {
+                    written.push({ kind, row });
+                    return { ...columns, user_id: userId, stamp: ++user.stamp, body: JSON.stringify(stored) };
+                });
+                return upsert<PulledKind>(trx, kind, ['user_id', 'id'], stamped);
+            },
         };
         const result = await work(change);
 
@@ -45,7 +67,7 @@ export function changeUser<Result>(
         await updateStandings(change, before);
         const fields = Object.keys(user) as (keyof UserWithTotals)[];
         if (fields.some((field) => user[field] !== before[field])) await saveUser(trx, user);
-        return { user, result };
+        return { user, result, written };
     });
 }
 

@@ -8,6 +8,7 @@ import type { Profile } from '@/src/domain/profile';
 import { precompiled } from '../../db/precompiled';
 import type { Db, Tables } from '../../db/tables';
 import { accountDeleted, conflict } from '../../http/refusal';
+import type { Receipts } from '../sync/stamps';
 import { packTotals, unpackTotals } from './packedTotals';
 
 /** What every reply to a sync needs. */
@@ -19,6 +20,7 @@ export interface User {
     points: PointsByYear;
     settledOn: DateKey;
     pendingOn: DateKey | null;
+    receipts: Receipts;
     epoch: string;
 }
 
@@ -27,7 +29,7 @@ export interface UserWithTotals extends User {
 }
 
 const EPOCH = sql<string>`(select value from meta where name = 'epoch')`.as('epoch');
-const COLUMNS = ['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', EPOCH] as const;
+const COLUMNS = ['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', 'receipts', EPOCH] as const;
 
 const selectUser = precompiled((db, id: string) => db.selectFrom('users').select(COLUMNS).where('id', '=', id));
 const selectUserForChange = precompiled((db, id: string) =>
@@ -42,11 +44,12 @@ const updateUser = precompiled(
         points: string,
         settledOn: DateKey,
         pendingOn: DateKey | null,
+        receipts: Receipts,
         totals: Buffer,
     ) =>
         db
             .updateTable('users')
-            .set({ stamp, profile, points, settled_on: settledOn, pending_on: pendingOn, totals })
+            .set({ stamp, profile, points, settled_on: settledOn, pending_on: pendingOn, receipts, totals })
             .where('id', '=', id),
 );
 
@@ -67,6 +70,7 @@ function toUser(row: Omit<Tables['users'], 'totals'> & { epoch: string }): User 
         points: JSON.parse(row.points),
         settledOn: row.settled_on,
         pendingOn: row.pending_on,
+        receipts: row.receipts,
         epoch: row.epoch,
     };
 }
@@ -105,9 +109,19 @@ export async function lockUsers(trx: Db, ids: string[]): Promise<Pick<User, 'id'
 }
 
 export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
-    const { id, stamp, profile, points, settledOn, pendingOn, totals } = user;
+    const { id, stamp, profile, points, settledOn, pendingOn, receipts, totals } = user;
     const profileJson = profile && JSON.stringify(profile);
-    await updateUser(trx, id, stamp, profileJson, JSON.stringify(points), settledOn, pendingOn, packTotals(totals));
+    await updateUser(
+        trx,
+        id,
+        stamp,
+        profileJson,
+        JSON.stringify(points),
+        settledOn,
+        pendingOn,
+        receipts,
+        packTotals(totals),
+    );
 }
 
 /** Nobody reaches a group or a board without a profile. */
