@@ -5,6 +5,7 @@ import { COUNTED_TYPES, openingSteps } from './steps';
 
 /** Where the steps never run out, this many unearned ones are shown at least. */
 const STEPS_AHEAD = 2;
+const NEIGHBOURS = 12;
 
 export interface Shelf {
     type: MilestoneType;
@@ -17,13 +18,20 @@ export interface Shelf {
 }
 
 /** The badges of the series that `member` is in: all earned ones, and enough of the rest to aim for. */
-export function seriesOf(member: Pick<Badge, 'type' | 'exerciseId'>, milestones: readonly Milestone[]): Badge[] {
+function seriesOf(member: Pick<Badge, 'type' | 'exerciseId'>, milestones: readonly Milestone[]): Badge[] {
     const counted = COUNTED_TYPES.find((type) => type === member.type);
     const earned = milestones.filter(({ type }) => type === counted).length;
     const length = counted ? Math.max(openingSteps(counted), earned + STEPS_AHEAD) : Infinity;
     const badges: Badge[] = [];
     for (let badge; badges.length < length && (badge = badgeAt(member, badges.length));) badges.push(badge);
     return badges;
+}
+
+/** The part of its series around `badge`, so that its page is no longer after ten years than after one. */
+export function neighboursOf(badge: Badge, milestones: readonly Milestone[]): Badge[] {
+    const series = seriesOf(badge, milestones);
+    const start = Math.max(0, Math.min(stepOf(badge) - NEIGHBOURS / 2, series.length - NEIGHBOURS));
+    return series.slice(start, start + NEIGHBOURS);
 }
 
 export function shelvesOf(milestones: readonly Milestone[]): Shelf[] {

@@ -1,7 +1,7 @@
 import { toDay } from '@/src/domain/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { findBadge, rankOf } from '@/src/domain/milestones/badges';
-import { previousMilestone, shelvesOf } from '@/src/domain/milestones/collection';
+import { neighboursOf, previousMilestone, shelvesOf } from '@/src/domain/milestones/collection';
 import { hoursCurve, latestMilestone, timelineRows } from '@/src/domain/milestones/timeline';
 
 import { climbs, passAt } from '../../support/climbs';
@@ -83,4 +83,15 @@ test('the collection counts every milestone, and always has counted badges left 
     expect(shelves.reduce((sum, { earned }) => sum + earned, 0)).toBe(veteran.milestones.length);
     expect(shelves.slice(0, 3).map(({ badges, earned }) => badges.length - earned)).toEqual([2, 2, 2]);
     expect(shelves.slice(4).flatMap(({ badges }) => badges)).toHaveLength(CATALOGUE.length);
+});
+
+test('a badge’s page shows it among at most twelve of its series, however long that is', () => {
+    const { milestones } = drummer(daily(600, 3649));
+    const hours = shelvesOf(milestones).find(({ type }) => type === 'totalMinutes').badges;
+    expect(hours.length).toBeGreaterThan(100);
+    for (const badge of hours) {
+        expect(neighboursOf(badge, milestones)).toHaveLength(12);
+        expect(neighboursOf(badge, milestones)).toContainEqual(badge);
+    }
+    expect(neighboursOf(findBadge('levelUp:3'), milestones)).toHaveLength(3);
 });

@@ -7,7 +7,7 @@ import { gap } from '@/src/constants/metrics';
 import { useAccountState } from '@/src/db/hooks';
 import { selectLadders, selectMilestones, selectMilestonesById, selectOutlook } from '@/src/db/progress';
 import { type Badge, findBadge } from '@/src/domain/milestones/badges';
-import { seriesOf } from '@/src/domain/milestones/collection';
+import { neighboursOf } from '@/src/domain/milestones/collection';
 import { targetFor } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
@@ -29,7 +29,7 @@ const HERO_SIZE = 160;
 function BadgeStory({ badge }: { badge: Badge }): ReactElement {
     const { t } = useTranslation();
     const milestone = useAccountState(selectMilestonesById).get(badge.id);
-    const series = seriesOf(badge, useAccountState(selectMilestones));
+    const series = neighboursOf(badge, useAccountState(selectMilestones));
     const outlook = useAccountState(selectOutlook);
     const target = targetFor(badge, outlook, useAccountState(selectLadders));
     return (
