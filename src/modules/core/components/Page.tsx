@@ -1,6 +1,7 @@
-import { Stack, useSegments } from 'expo-router';
+import { Stack } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,12 +24,13 @@ export function PageFrame({ title, headerRight, footer, children }: FrameProps):
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const headerHeight = use(HeaderHeightContext) ?? 0;
-    const segments: string[] = useSegments();
-    const [aboveTabBar] = useState(segments.includes('(tabs)'));
+    const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+    // New options redraw the whole stack.
+    const options = useMemo(() => ({ title, headerRight, headerShown: title !== undefined }), [title, headerRight]);
     const edges = { paddingTop: title ? 0 : insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom };
     return (
         <View role="main" style={[styles.fill, edges, { backgroundColor: palette.page }]}>
-            <Stack.Screen options={{ title, headerRight, headerShown: title !== undefined }} />
+            <Stack.Screen options={options} />
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={title ? headerHeight : 0}
