@@ -1,26 +1,15 @@
 import { selectTotals } from '@/src/db/logIndex';
-import type { Account } from '@/src/db/openAccount';
 import { selectProfileIfAny } from '@/src/db/profile';
 import { reminderCancelled, reminderScheduled, selectReminders } from '@/src/db/reminders';
 import { reminderChanges, reminderDates } from '@/src/domain/reminders';
-import type { Notifier } from '@/src/platform/notifier.types';
+import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/core/utils/keepAlerts';
 import { localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
 
-interface Keeping {
-    account: Account;
-    notifier: Notifier;
-    text: string;
-    /** Turns false before sign-out cancels the device's notifications. */
-    isSignedIn(): boolean;
-}
-
-/**
- * Answers a function that brings the device's reminders in line with the account. Its calls take turns
- * and never reject: whatever failed is still missing at the next one.
- */
-export function keepReminders({ account, notifier, text, isSignedIn }: Keeping): () => Promise<void> {
-    const { getState, dispatch } = account.store;
+/** One alert at the reminder time of each coming day whose goal is not met. */
+export function keepReminders(keeping: AlertKeeping): AlertUpdate {
+    const { account, notifier } = keeping;
+    const { getState } = account.store;
 
     async function wantedInstants(): Promise<number[]> {
         const { reminderTime, goals = [] } = selectProfileIfAny(getState()) ?? {};
@@ -29,24 +18,12 @@ export function keepReminders({ account, notifier, text, isSignedIn }: Keeping):
         return dates.map((date) => localInstant(date, reminderTime));
     }
 
-    async function update(): Promise<void> {
-        const wanted = await wantedInstants();
-        const { cancel, schedule } = reminderChanges(selectReminders(getState()), wanted, account.now());
-        for (const id of cancel) {
-            await notifier.cancel(id);
-            dispatch(reminderCancelled(id));
-        }
-        for (const at of schedule) {
-            if (!isSignedIn()) return;
-            const id = await notifier.schedule(at, text);
-            if (id === null) continue;
-            // Sign-out may have swept the device while this one was on its way.
-            if (!isSignedIn()) return notifier.cancel(id);
-            dispatch(reminderScheduled({ id, at }));
-        }
-        if (cancel.length + schedule.length > 0) await account.flush();
-    }
-
-    let last = Promise.resolve();
-    return () => (last = last.then(update).catch(() => undefined));
+    return keepAlerts(keeping, {
+        async changes() {
+            const wanted = await wantedInstants();
+            return reminderChanges(selectReminders(getState()), wanted, account.now());
+        },
+        scheduled: reminderScheduled,
+        cancelled: reminderCancelled,
+    });
 }

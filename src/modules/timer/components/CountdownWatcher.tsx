@@ -1,16 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState, useDevice, useSession } from '@/src/db/hooks';
+import { useAccountState } from '@/src/db/hooks';
 import { selectTimer } from '@/src/db/timer';
 import { alarmTime } from '@/src/domain/sessionTimer';
-import { onPermissionChange } from '@/src/modules/core/hooks/useNotifierPermission';
+import { useAlertUpdate } from '@/src/modules/core/hooks/useAlertUpdate';
 import { toastInfo } from '@/src/modules/core/utils/toasts';
-import { notifier } from '@/src/platform/notifier';
 import { playSound } from '@/src/platform/sounds';
 import { onWakeUp } from '@/src/platform/wakeUps';
 
-import { keepAlert } from '../keepAlert';
+import { keepCountdownAlert } from '../keepCountdownAlert';
 
 // Any later, the app was asleep, and the notification has done the job.
 const LATEST_RING_MS = 5000;
@@ -40,17 +39,11 @@ function ringAt(at: number, ring: () => void): () => void {
 /** Ends a countdown with a sound and a notification, wherever the user is. */
 export function CountdownWatcher(): null {
     const text = useTranslation().t('timer.alarm');
-    const device = useDevice();
-    const { account } = useSession();
     const timer = useAccountState(selectTimer);
     const at = timer && alarmTime(timer);
 
-    const updateAlert = useMemo(() => {
-        const isSignedIn = (): boolean => device.store.getState().session?.account === account;
-        return keepAlert({ account, notifier, text, isSignedIn });
-    }, [account, device, text]);
+    const updateAlert = useAlertUpdate(keepCountdownAlert, text);
     useEffect(() => void updateAlert(), [updateAlert, at]);
-    useEffect(() => onPermissionChange(updateAlert), [updateAlert]);
 
     useEffect(() => {
         if (at === undefined || at <= Date.now()) return;
