@@ -18,10 +18,10 @@ test('a reminder time chosen on the web is kept for the phone, and shown by each
     const time = page.getByRole('dialog').getByLabel('Reminder time');
     await inspectScreen(page, 'reminder-time');
     await time.fill('');
-    await button(page, 'Save').click();
+    await button(page, 'Done').click();
     await expect(text(page, 'Choose both the hour and the minutes.')).toBeVisible();
     await time.fill('18:45');
-    await button(page, 'Save').click();
+    await button(page, 'Done').click();
     await expect(button(page, /6:45\sPM/)).toBeVisible();
     await expect.poll(stored).toBe('18:45');
 

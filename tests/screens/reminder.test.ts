@@ -64,7 +64,7 @@ test('turning it on asks for permission, and the picker moves it', async () => {
             ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
             : screen.UNSAFE_getByType(DateTimePicker).props;
     await act(async () => picker.onValueChange({}, new Date(2026, 0, 1, 18, 45)));
-    if (Platform.OS === 'ios') press('Save');
+    if (Platform.OS === 'ios') press('Done');
     await expectScheduledAt('18:45');
     expect(screen.getByText(/6:45\sPM/)).toBeOnTheScreen();
 });
