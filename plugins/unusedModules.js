@@ -1,15 +1,12 @@
 // Metro bundles all that a library's index exports. These are the parts that the app never calls, which
-// metro.config.js empties in release builds. To use one, take it off the list: a test says when.
+// metro.config.js empties in release builds, and jest's phone runs do too.
+// To use one, take it off the list: a test says when.
 //
 // A part is cut only where `from` imports it, so the library's own use of it elsewhere keeps working.
 const UNUSED = [
     {
         from: /^zod\/v4\/(core\/index|classic\/external)\./,
-        part: /^zod\/v4\/(locales\/|\w+\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.)/,
-    },
-    {
-        from: /^react-native-calendars\/src\/index\./,
-        part: /^react-native-calendars\/src\/(calendar-list|agenda|expandableCalendar|timeline|Profiler)/,
+        part: /^zod\/v4\/(locales\/index\.|\w+\/(compile|serialize|deserialize|from-json-schema|json-schema-generator)\.)/,
     },
     {
         from: /^(react-native-gifted-charts|gifted-charts-core)\/dist\/index\./,
@@ -21,7 +18,7 @@ const UNUSED = [
     },
     {
         from: /^react-native-reanimated\/.*\/(defaultAnimations\/index|layoutReanimation\/web\/config)\./,
-        part: /^react-native-reanimated\/.*\/(defaultAnimations|web\/animation)\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)\./,
+        part: /^react-native-reanimated\/.*\/(defaultAnimations|web\/animation)\/(Bounce|Fade|Flip|Lightspeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)\./,
     },
     {
         from: /^react-native-reanimated\/.*\/defaultTransitions\/index\./,

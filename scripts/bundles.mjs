@@ -6,8 +6,7 @@ import { install } from './lib/install.mjs';
 import { binOf, inRoot, readJson, runStep } from './lib/run.mjs';
 
 const OUTPUT = 'dist/phone';
-// The goal is 5.78 MB, which the app misses (see the README). This ceiling stops it growing further.
-const LARGEST_ANDROID_BUNDLE_MB = 6;
+const LARGEST_ANDROID_BYTECODE_MB = 5.78;
 
 const megabytesOf = (files) => files.reduce((sum, file) => sum + statSync(inRoot(OUTPUT, file)).size, 0) / 1e6;
 
@@ -24,7 +23,10 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
     const files = megabytesOf(assets.map(({ path }) => path)).toFixed(2);
     console.log(`${platform}: ${code} MB of ${canCompile ? 'bytecode' : 'JavaScript'}, ${files} MB of assets`);
 }
-if (megabytesOf([fileMetadata.android.bundle]) > LARGEST_ANDROID_BUNDLE_MB) {
-    console.error(`The Android bundle is over its limit of ${LARGEST_ANDROID_BUNDLE_MB} MB.`);
+if (!canCompile) {
+    // JavaScript is a third smaller than its bytecode, so it would pass whatever the bytecode's size.
+    console.log('Not checked: the size limit is for bytecode, which this machine cannot compile.');
+} else if (megabytesOf([fileMetadata.android.bundle]) > LARGEST_ANDROID_BYTECODE_MB) {
+    console.error(`The Android bundle is over its limit of ${LARGEST_ANDROID_BYTECODE_MB} MB.`);
     process.exitCode = 1;
 }

@@ -6,10 +6,9 @@ import { isUnused } from '@/plugins/unusedModules';
 
 const PROBE = path.resolve('src/probe.ts');
 const PROBE_TEXT = `
-    import { Calendar, Agenda } from 'react-native-calendars';
     import { GestureHandlerRootView, Gesture } from 'react-native-gesture-handler';
     import { BarChart, PieChart } from 'react-native-gifted-charts';
-    import { FadeIn, BounceIn, withDecay } from 'react-native-reanimated';
+    import { withTiming, BounceIn, withDecay } from 'react-native-reanimated';
     import * as z from 'zod';
     z.string, z.fromJSONSchema;
 `;
@@ -45,5 +44,5 @@ test('the app uses nothing that plugins/unusedModules.js leaves out of its bundl
 });
 
 test('a use of such a part would be found', () => {
-    expect(cutNamesIn(PROBE)).toEqual(['Agenda', 'Gesture', 'PieChart', 'BounceIn', 'withDecay', 'fromJSONSchema']);
+    expect(cutNamesIn(PROBE)).toEqual(['Gesture', 'PieChart', 'BounceIn', 'withDecay', 'fromJSONSchema']);
 });
