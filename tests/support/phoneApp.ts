@@ -11,7 +11,8 @@ import { rowsWritten } from '@/src/db/tables';
 import { createProfile, type Onboarding } from '@/src/domain/profile';
 import type { RowsByKind } from '@/src/domain/sync';
 
-jest.mock('@/src/platform/sounds');
+// An automatic mock would load expo-audio, which throws and leaves jest with two copies of React.
+jest.mock('@/src/platform/sounds', () => ({ playSound: jest.fn() }));
 jest.mock('@/src/platform/files');
 jest.mock('@/src/platform/metronome', () => ({
     metronome: {
@@ -30,8 +31,10 @@ jest.mock('@/src/platform/notifier', () => ({
         requestPermission: jest.fn(async () => 'granted'),
     },
 }));
-jest.mock('react-native-reanimated', () => ({
-    ...require('react-native-reanimated/mock'),
+// expo-router's testing library puts this module in Reanimated's place, so what it lacks is added here.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    __esModule: true,
     useReducedMotion: () => false,
 }));
 

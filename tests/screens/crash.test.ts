@@ -1,0 +1,29 @@
+import { startApp, storeAccount } from '../support/phoneApp';
+
+import { fireEvent, screen } from 'expo-router/testing-library';
+import useColorScheme from 'react-native/Libraries/Utilities/useColorScheme';
+
+import { PALETTES } from '@/src/constants/palette';
+import { TimerShortcut } from '@/src/modules/home/components/TimerShortcut';
+
+jest.mock('@/src/modules/home/components/TimerShortcut', () => ({ TimerShortcut: jest.fn() }));
+
+test.each(['light', 'dark'])(
+    'a screen that throws shows the crash screen in %s, and Try again recovers',
+    async (scheme) => {
+        const fault = new Error('A fault in a screen');
+        const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+        jest.mocked(useColorScheme).mockReturnValue(scheme);
+        jest.mocked(TimerShortcut).mockImplementation(() => {
+            throw fault;
+        });
+        await storeAccount();
+        await startApp('This screen stopped working');
+        expect(screen.getByText('This screen stopped working')).toHaveStyle({ color: PALETTES[scheme].ink });
+        expect(new Set(logged.mock.calls.flat().filter((each) => each instanceof Error))).toEqual(new Set([fault]));
+
+        jest.mocked(TimerShortcut).mockReturnValue(null);
+        fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+        expect(await screen.findByText('Hi, Sam')).toBeOnTheScreen();
+    },
+);
