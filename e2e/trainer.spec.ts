@@ -156,6 +156,33 @@ test('the web metronome keeps time for ten minutes, and the pulse follows it', a
     await expect.poll(litBeats).toEqual([]);
 });
 
+for (const [reducedMotion, swells] of [
+    ['no-preference', true],
+    ['reduce', false],
+] as const) {
+    test(`the pulse lights up, and ${swells ? 'swells' : 'with reduced motion keeps its size'}`, async ({ page }) => {
+        await page.emulateMedia({ reducedMotion });
+        await signIn(page, await createAccount());
+        await openExercise(page);
+        await play(page, 0);
+        // Watches the second dot from dark to lit and back.
+        const largest = await byId(page, 'beat')
+            .nth(1)
+            .evaluate(async (dot) => {
+                const nextFrame = () => new Promise(requestAnimationFrame);
+                const scales = [];
+                while (dot.style.opacity === '1') await nextFrame();
+                while (dot.style.opacity !== '1') await nextFrame();
+                while (dot.style.opacity === '1') {
+                    scales.push(new DOMMatrix(dot.style.transform).a);
+                    await nextFrame();
+                }
+                return Math.max(...scales);
+            });
+        expect(largest > 1).toBe(swells);
+    });
+}
+
 test('the trainer screens are accessible in both themes', async ({ page }) => {
     const account = await createAccount();
     const tempos = [60, 60, 60, 80, 80, 60, 80, 100, 100];

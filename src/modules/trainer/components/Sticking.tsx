@@ -20,7 +20,12 @@ function spoken({ hand, grace, accent, buzz }: Stroke): string {
 function StrokeLetters({ hand, grace, accent, buzz }: Stroke): ReactElement {
     return (
         <View style={styles.stroke}>
-            {grace !== '' && <AppText variant="detail">{grace}</AppText>}
+            {/* In small capitals, since a lower-case L is only a bar. */}
+            {grace !== '' && (
+                <AppText variant="capitals" style={styles.small}>
+                    {grace}
+                </AppText>
+            )}
             <View>
                 {accent && (
                     <AppText variant="label" tone="accent" centered style={styles.accent}>
@@ -31,7 +36,11 @@ function StrokeLetters({ hand, grace, accent, buzz }: Stroke): ReactElement {
                     {hand}
                 </AppText>
             </View>
-            {buzz && <AppText variant="detail">z</AppText>}
+            {buzz && (
+                <AppText variant="detail" style={styles.small}>
+                    z
+                </AppText>
+            )}
         </View>
     );
 }
@@ -69,5 +78,6 @@ const styles = StyleSheet.create({
     beats: { alignItems: 'flex-end', justifyContent: 'center', columnGap: gap.medium, rowGap: gap.tiny },
     beat: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
     stroke: { flexDirection: 'row', alignItems: 'flex-end' },
+    small: { lineHeight: 20, letterSpacing: 0, paddingHorizontal: 1 },
     accent: { marginBottom: -6 },
 });
