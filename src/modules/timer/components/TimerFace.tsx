@@ -7,6 +7,8 @@ import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
 
 const SIZE = 232;
+// A forgotten stopwatch has more digits than the ring holds at full size.
+const LONG_SECONDS = 10 * 3600;
 
 interface TimerFaceProps {
     seconds: number;
@@ -30,7 +32,12 @@ export function TimerFace({ seconds, caption, share }: TimerFaceProps): ReactEle
                     trailColor={palette.outline as ColorFormat}
                 />
             </View>
-            <AppText role="timer" variant="figure" maxFontSizeMultiplier={1.1} style={styles.digits}>
+            <AppText
+                role="timer"
+                variant="figure"
+                maxFontSizeMultiplier={1.1}
+                style={seconds < LONG_SECONDS && styles.digits}
+            >
                 {stopwatchText(seconds)}
             </AppText>
             {caption !== undefined && (

@@ -14,7 +14,7 @@ import { Sticking } from './Sticking';
 
 export const NotationPanel = memo(function NotationPanel({ exercise }: { exercise: Exercise }): ReactElement {
     const { t } = useTranslation();
-    const { id, beatNote, timeSignature, strokeGroups } = exercise;
+    const { id, beatNote, timeSignature } = exercise;
     const { source, aspectRatio } = NOTATION[id];
     return (
         <Panel>
@@ -31,7 +31,7 @@ export const NotationPanel = memo(function NotationPanel({ exercise }: { exercis
                     {t(`trainer.clicks.${beatNote}`, { signature: timeSignature })}
                 </AppText>
             )}
-            <Sticking groups={strokeGroups} />
+            <Sticking exercise={exercise} />
         </Panel>
     );
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import type { Exercise, Stroke } from '@/src/domain/catalogue';
+import { strokeGroupsOf } from '@/src/domain/catalogue/pattern';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 
@@ -45,10 +46,24 @@ function StrokeLetters({ hand, grace, accent, buzz }: Stroke): ReactElement {
     );
 }
 
-/** The hands beat by beat, and a key to the marks that this exercise uses. */
-export function Sticking({ groups }: { groups: Exercise['strokeGroups'] }): ReactElement {
+function BarLetters({ beats }: { beats: Stroke[][] }): ReactElement {
+    return (
+        <Line wrap style={styles.beats}>
+            {beats.map((strokes, beat) => (
+                <View key={beat} style={styles.beat}>
+                    {strokes.map((stroke, index) => (
+                        <StrokeLetters key={index} {...stroke} />
+                    ))}
+                </View>
+            ))}
+        </Line>
+    );
+}
+
+/** The hands beat by beat, breaking between bars where it can, and a key to the marks that this exercise uses. */
+export function Sticking({ exercise: { bars, strokeGroups } }: { exercise: Exercise }): ReactElement {
     const { t } = useTranslation();
-    const strokes = groups.flat();
+    const strokes = strokeGroups.flat();
     const marks = MARKS.filter((mark) => strokes.some((stroke) => stroke[mark]));
     return (
         <>
@@ -58,12 +73,8 @@ export function Sticking({ groups }: { groups: Exercise['strokeGroups'] }): Reac
                 aria-label={t('trainer.sticking.spoken', { strokes: strokes.map(spoken).join(', ') })}
             >
                 <Line aria-hidden wrap style={styles.beats}>
-                    {groups.map((group, beat) => (
-                        <View key={beat} style={styles.beat}>
-                            {group.map((stroke, index) => (
-                                <StrokeLetters key={index} {...stroke} />
-                            ))}
-                        </View>
+                    {bars.map((bar, index) => (
+                        <BarLetters key={index} beats={strokeGroupsOf([bar])} />
                     ))}
                 </Line>
             </View>
@@ -75,7 +86,13 @@ export function Sticking({ groups }: { groups: Exercise['strokeGroups'] }): Reac
 }
 
 const styles = StyleSheet.create({
-    beats: { alignItems: 'flex-end', justifyContent: 'center', columnGap: gap.medium, rowGap: gap.tiny },
+    beats: {
+        maxWidth: '100%',
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+        columnGap: gap.medium,
+        rowGap: gap.tiny,
+    },
     beat: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
     stroke: { flexDirection: 'row', alignItems: 'flex-end' },
     small: { lineHeight: 20, letterSpacing: 0, paddingHorizontal: 1 },
