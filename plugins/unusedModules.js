@@ -32,11 +32,6 @@ const UNUSED = [
         from: /^react-native-svg\/(src|lib\/module)\/(ReactNativeSVG|elements)\./,
         part: /^react-native-svg\/.*\/(elements\/filters\/|fabric\/index\.|xml\.|deprecated\.)/,
     },
-    // Everything that would register the device with a push service.
-    {
-        from: /^expo-notifications\/\w+\/index\./,
-        part: /^expo-notifications\/\w+\/(\w*PushToken|topicSubscription|unregisterForNotifications|TokenEmitter)/,
-    },
     // A version check that runs only in development.
     { from: /^react-native-reanimated\//, part: /^react-native-reanimated\/.*\/workletsVersion\./ },
     // Native tabs and Stack.Toolbar, which bring Jetpack Compose and a 1 MB icon font to Android.

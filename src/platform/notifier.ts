@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import * as Notifications from './localNotifications';
 import type { Notifier, NotifierPermission } from './notifier.types';
 
 const CHANNEL_ID = 'practice';

@@ -1,6 +1,6 @@
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import * as Notifications from '@/src/platform/localNotifications';
 import { notifier } from '@/src/platform/notifier';
 import { notifier as webNotifier } from '@/src/platform/notifier.web';
 
@@ -14,8 +14,10 @@ const NEVER_ASKED = {
 
 let mockPhone;
 
-// It has no push functions, so a call to one fails the test.
-jest.mock('expo-notifications', () => ({
+jest.mock('expo-notifications/build/ServerRegistrationModule', () => {
+    throw new Error('Push registration was loaded.');
+});
+jest.mock('@/src/platform/localNotifications', () => ({
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: jest.fn(),
@@ -40,6 +42,14 @@ const channelsNeeded = Platform.OS === 'android' ? 1 : 0;
 
 beforeEach(() => {
     mockPhone = { permission: GRANTED, channels: new Set(), pending: new Map(), prompts: [], showing: [] };
+});
+
+test('the parts of expo-notifications in use load by themselves, without push registration', () => {
+    const real = jest.requireActual('@/src/platform/localNotifications');
+    const kinds = (parts) =>
+        Object.keys(jest.requireMock('@/src/platform/localNotifications')).map((name) => [name, typeof parts[name]]);
+    expect(kinds(real)).toEqual(kinds(Notifications));
+    expect(() => require('expo-notifications')).toThrow('Push registration was loaded.');
 });
 
 test('schedules the text for its instant, on a channel that exists', async () => {
