@@ -14,6 +14,8 @@ const NEVER_ASKED = {
 
 let mockPhone;
 
+// jest-expo has no stand-in for this native module.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
 jest.mock('expo-notifications/build/ServerRegistrationModule', () => {
     throw new Error('Push registration was loaded.');
 });
