@@ -13,7 +13,7 @@ test('search ignores case and accents, highlights matches and totals them', asyn
     await signIn(page, await createAccount({ entries: entries() }));
     await openTab(page, 'Log');
     await expect(byId(page, 'day').first()).toHaveText(/Yesterday.*Goal met25 min/);
-    const search = field(page, 'Search notes and exercises');
+    const search = field(page, 'Search your log');
     await search.pressSequentially('JORG');
     await expect(byId(page, 'found')).toHaveText(['Jörg']);
     await search.fill('flam');

@@ -40,7 +40,7 @@ test('the screens of a full log are accessible', async ({ page }) => {
     await inspectScreen(page, 'home');
     await openTab(page, 'Log');
     await inspectScreen(page, 'log');
-    await field(page, 'Search notes and exercises').fill('cafe');
+    await field(page, 'Search your log').fill('cafe');
     await inspectScreen(page, 'search');
     await button(page, 'Filters').click();
     await inspectScreen(page, 'filters');

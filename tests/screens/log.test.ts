@@ -66,7 +66,7 @@ test('the log can be searched, and browsed by calendar', async () => {
     const [first, ...others] = generateHistory({ entries: 30, days: 10, today: localDate(Date.now()) });
     await storeAccount({ entries: [{ ...first, minutes: 7, note: 'Für Jörg' }, ...others] });
     await startApp('Entries', '/log');
-    fireEvent.changeText(screen.getByLabelText('Search notes and exercises'), 'JORG');
+    fireEvent.changeText(screen.getByLabelText('Search your log'), 'JORG');
     await waitFor(() => expect(screen.getByTestId('match-total')).toHaveTextContent('1 entry · 7 min'));
     expect(screen.getByTestId('found')).toHaveTextContent('Jörg');
     fireEvent.press(screen.getByText('Calendar'));

@@ -4,7 +4,7 @@ export const log = {
     importHint: 'Bring a log from a spreadsheet',
     marks: { unsent: 'Unsent', refused: 'Needs a fix', twoNotes: 'Two versions of the note' },
     search: {
-        label: 'Search notes and exercises',
+        label: 'Search your log',
         filters: 'Filters',
         exercise: 'Exercise',
         anyExercise: 'Any exercise',
