@@ -23,7 +23,12 @@ import { type RatedAttempt, useRatedAttempts } from '../hooks/useRatedAttempts';
 
 const CHARTED = 200;
 const LISTED = 10;
-const TONES = { hard: 'danger', ok: 'softInk', easy: 'fill' } as const;
+// Size tells the ratings apart for those who cannot see their colours.
+const DOTS = {
+    hard: { tone: 'danger', size: 6 },
+    ok: { tone: 'softInk', size: 9 },
+    easy: { tone: 'fill', size: 13 },
+} as const;
 
 function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
     const { t } = useTranslation();
@@ -38,7 +43,12 @@ function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
             )}
             <TimeLineChart
                 zoomed
-                points={charted.map(({ at, bpm, rating }) => ({ x: at, y: bpm, mark: palette[TONES[rating]] }))}
+                points={charted.map(({ at, bpm, rating }) => ({
+                    x: at,
+                    y: bpm,
+                    mark: palette[DOTS[rating].tone],
+                    markSize: DOTS[rating].size,
+                }))}
                 xLabel={(at) => dateText(localDate(at), 'dayAndMonth')}
                 description={t('trainer.progress.chartText', {
                     count: charted.length,
@@ -50,7 +60,7 @@ function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
             <Line wrap style={styles.legend}>
                 {RATINGS.map((rating) => (
                     <Line key={rating}>
-                        <Glyph name="circle" size={10} tone={TONES[rating]} />
+                        <Glyph name="circle" {...DOTS[rating]} />
                         <AppText variant="detail">
                             {t('trainer.progress.tally', {
                                 rating: t(`trainer.rating.${rating}`),
@@ -81,7 +91,7 @@ export const ProgressView = memo(function ProgressView({ exerciseId }: { exercis
                 {latest.map(({ id, bpm, date, seconds, rating }) => (
                     <ListRow
                         key={id}
-                        leading={<Glyph name="circle" size={10} tone={TONES[rating]} />}
+                        leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}
                         title={t('trainer.bpm', { bpm })}
                         detail={t('trainer.progress.attempt', {
                             day: dayName(date, today),

@@ -8,7 +8,8 @@ import { numberText } from '../../utils/formatting';
 import { axisLook, valueAxis } from './axisLook';
 import { ChartFrame, FootLabel } from './ChartFrame';
 
-const MARK_RADIUS = 4.5;
+const MARK_SIZE = 9;
+const ZOOM_MARGIN = 10;
 /** Keeps the first and last mark whole. */
 const INSET = 8;
 
@@ -18,6 +19,7 @@ export interface TimePoint {
     y: number;
     /** The colour of a dot on this point. */
     mark?: string;
+    markSize?: number;
 }
 
 interface TimeLineChartProps {
@@ -39,7 +41,7 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
     const { points, description, xLabel, yLabel = numberText, area, zoomed, testID } = props;
     const palette = usePalette();
     const values = points.map(({ y }) => y);
-    const lowest = zoomed ? Math.max(0, Math.min(...values) - 1) : 0;
+    const lowest = zoomed ? Math.max(0, Math.min(...values) - ZOOM_MARGIN) : 0;
     const axis = valueAxis(roundScale(lowest, Math.max(...values)), yLabel);
     const first = points[0].x;
     const span = points[points.length - 1].x - first;
@@ -48,11 +50,12 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
     const draw = (width: number): ReactElement => {
         const plotWidth = width - axis.width;
         const perUnit = span > 0 ? (plotWidth - 2 * INSET) / span : 0;
-        const data = points.map(({ x, y, mark }, index) => ({
+        const data = points.map(({ x, y, mark, markSize = MARK_SIZE }, index) => ({
             value: y - axis.floor,
             spacing: index + 1 < points.length ? (points[index + 1].x - x) * perUnit : INSET,
             hideDataPoint: !mark && points.length > 1,
             dataPointColor: mark ?? palette.fill,
+            dataPointRadius: markSize / 2,
         }));
         return (
             <>
@@ -64,7 +67,6 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
                     initialSpacing={span > 0 ? INSET : plotWidth / 2}
                     color={palette.fill}
                     thickness={2}
-                    dataPointsRadius={MARK_RADIUS}
                     areaChart={area}
                     startFillColor={palette.fill}
                     endFillColor={palette.fill}
