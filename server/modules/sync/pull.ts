@@ -51,6 +51,15 @@ const selectChanges = precompiled((db, userId: string, since: number, until: num
     ),
 );
 
+/** A long read is made in two halves, which PostgreSQL works on at once. */
+async function readChanges(db: Db, userId: string, since: number, until: number): ReturnType<typeof selectChanges> {
+    if (until - since <= SHORT_PULL_ROWS) return selectChanges(db, userId, since, until);
+    const middle = Math.floor((since + until) / 2);
+    return (
+        await Promise.all([selectChanges(db, userId, since, middle), selectChanges(db, userId, middle, until)])
+    ).flat();
+}
+
 async function endOfRead(db: Db, user: User, since: number, rowsLeft: number): Promise<number> {
     // No two rows share a stamp, so rows need counting only when there are more stamps than the page has room for.
     if (user.stamp - since <= rowsLeft) return Math.min(since + ROWS_PER_READ, user.stamp);
@@ -66,12 +75,13 @@ async function readPage(db: Db, user: User, { since, limit }: Range, add: ReplyW
         // SQLite answers without giving up the thread.
         if (reached > since) await letOthersRun();
         const until = await endOfRead(db, user, reached, left);
-        const [changes] = await selectChanges(db, user.id, reached, until);
-        for (const kind of PULLED_KINDS) {
-            const json = changes[kind];
-            if (json === null) continue;
-            add(kind, json);
-            characters += json.length;
+        for (const changes of await readChanges(db, user.id, reached, until)) {
+            for (const kind of PULLED_KINDS) {
+                const json = changes[kind];
+                if (json === null) continue;
+                add(kind, json);
+                characters += json.length;
+            }
         }
         reached = until;
     }
