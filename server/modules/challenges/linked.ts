@@ -13,7 +13,7 @@ import { lockUsers, type User } from '../users/queries';
 import { localDate } from '../users/zones';
 
 /** A challenge that a teacher gave. */
-export interface LinkedChallenge {
+interface LinkedChallenge {
     student: { id: string; profile: Profile | null };
     challenge: Challenge;
     assignedAt: number | null;
