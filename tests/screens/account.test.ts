@@ -2,7 +2,7 @@ import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
 import { clearExportFiles, pickFile, shareFile } from '@/src/platform/files';
@@ -10,8 +10,8 @@ import { notifier } from '@/src/platform/notifier';
 import { localDate } from '@/src/utils/localDate';
 
 import { generateHistory } from '../support/history';
+import { press, type } from '../support/gestures';
 
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const history = (entries) => generateHistory({ entries, days: 5, today: localDate(Date.now()) });
 const overview = (taughtGroups = []) => ({
     username: 'sam',
@@ -31,9 +31,9 @@ test('deleting clears the phone and leaves Sign-in alone on the stack', async ()
     expect(await screen.findByText('4 members, including you')).toBeOnTheScreen();
     expect(screen.getByTestId('goes-entries')).toHaveTextContent('3');
 
-    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delete ');
+    await type('Type DELETE to confirm', 'delete ');
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-    fireEvent.press(screen.getByRole('switch', { name: 'Delete this group too' }));
+    await press('Delete this group too', 'switch');
     await press('Delete my account');
     expect(await screen.findByText(/Your account is deleted/)).toBeOnTheScreen();
     expect(deletion.mock.calls).toMatchObject([[{ body: { confirm: 'DELETE', deleteGroups: true } }]]);
@@ -53,7 +53,7 @@ test('a session that ends at the last moment is not taken for a deletion', async
             Promise.reject(new Refusal(401, { code: 'unauthorized', message: 'Please sign in again.' })),
     });
     await startApp('Groups you are in', '/delete-account');
-    fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+    await type('Type DELETE to confirm', 'DELETE');
     await press('Delete my account');
     expect(await screen.findByText('You were signed out, so your account was not deleted.')).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test('a session that ends at the last moment is not taken for a deletion', async
 test('Your data hands the log to the share sheet, without notes if asked', async () => {
     await storeAccount({ entries: history(1).map((entry) => ({ ...entry, note: 'private' })) });
     await startApp('Who can see what', '/settings/your-data');
-    fireEvent.press(screen.getByRole('switch', { name: /Include my notes/ }));
+    await press(/Include my notes/, 'switch');
     await press(/Export my log/);
     expect(await screen.findByText(/^Made practice-log-.*-without-notes\.csv/)).toBeOnTheScreen();
     const [[userId, { text }]] = jest.mocked(shareFile).mock.calls;

@@ -1,12 +1,13 @@
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Unreachable } from '@/src/api/errors';
 import { newId } from '@/src/platform/ids';
 
+import { press } from '../support/gestures';
+
 const LEAVE = /Remove me from the board/;
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Someone who played for `seconds` at 16 with Drum Points on, and is 17 now. */
 async function openSettingsAt17(seconds) {

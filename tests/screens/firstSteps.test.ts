@@ -1,12 +1,11 @@
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
 import { createProfile } from '@/src/domain/profile';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '../support/gestures';
 
 test('a child starts an account, is shown a recovery code, and is asked about Drum Points', async () => {
     const onboard = jest.fn(({ body }) => createProfile('user', body, Date.now()));

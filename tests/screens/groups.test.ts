@@ -1,14 +1,14 @@
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
 import { repliesChanged } from '@/src/db/serverCache';
 
+import { press, type } from '../support/gestures';
+
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const openView = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 const pageOf = (item) => ({
     items: [{ id: 'item', groupId: 'g', firstName: 'Mia', at: Date.now(), ...item }],
     next: null,
@@ -58,7 +58,7 @@ test('a group shows its members and each of its views', async () => {
         'GET /groups/g/cheers': () => pageOf({ senderId: 'mia', presetId: 'onFire' }),
     });
     await startApp('Tuesday drums', '/groups');
-    press(/Tuesday drums/);
+    await press(/Tuesday drums/);
     expect(await screen.findByText('4-day streak · 1 h 15 min')).toBeOnTheScreen();
     for (const [view, words] of [
         ['Board', 'Bring sticks'],
@@ -67,7 +67,7 @@ test('a group shows its members and each of its views', async () => {
         ['Hall of Fame', 'Best rolls'],
         ['Cheers', 'On fire!'],
     ]) {
-        openView(view);
+        await press(view, 'tab');
         expect(await screen.findByText(words)).toBeOnTheScreen();
     }
 });
@@ -79,10 +79,10 @@ test('a failed post keeps its text and its id, and a changed one gets a new id',
     });
     serve({ 'POST /groups/g/posts': post });
     await startApp('ABC234', '/groups/g/admin');
-    press('Post to the board');
+    await press('Post to the board');
     for (const [index, typed] of ['Bring sticks', 'Bring sticks', 'Bring pads'].entries()) {
-        fireEvent.changeText(await screen.findByLabelText('Message'), typed);
-        press('Post');
+        await type('Message', typed);
+        await press('Post');
         await waitFor(() => expect(post).toHaveBeenCalledTimes(index + 1));
         await screen.findByText('The server is busy.');
         expect(screen.getByLabelText('Message')).toHaveDisplayValue(typed);
@@ -97,8 +97,8 @@ test('an event is sent with its start as an instant', async () => {
     const add = jest.fn(() => ({}));
     serve({ 'POST /groups/g/events': add });
     await startApp('Start time', '/groups/g/event?date=2031-03-14');
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Concert');
-    press('Add event');
+    await type('Title', 'Concert');
+    await press('Add event');
     await screen.findByText('Event added');
     expect(add.mock.calls[0][0].body).toMatchObject({ title: 'Concert', startsAt: +new Date(2031, 2, 14, 17) });
 });
@@ -117,7 +117,7 @@ test('a board that fails to load can be tried again, and shows a rank beyond the
     const rows = [{ rank: 1, firstName: 'Ravi', value: 900, isMe: false }];
     const me = { rank: 77, firstName: 'Sam', value: 3, isMe: true };
     serve({ 'GET /boards/worldwide': () => ({ rows, me, ageGroup: '26-40' }) });
-    press('Try again');
+    await press('Try again');
     expect(await screen.findByText('Ravi')).toBeOnTheScreen();
     expect(screen.getByTestId('my-rank')).toHaveTextContent('77');
 });
@@ -125,11 +125,11 @@ test('a board that fails to load can be tried again, and shows a rank beyond the
 test('a challenge is started offline', async () => {
     await storeAccount();
     await startApp('Set yourself a challenge');
-    press(/Set yourself a challenge/);
+    await press(/Set yourself a challenge/);
     await screen.findByText('No challenge right now');
-    press('New challenge');
-    fireEvent.changeText(await screen.findByLabelText('Minutes a day'), '3');
-    press('Start challenge');
+    await press('New challenge');
+    await type('Minutes a day', '3');
+    await press('Start challenge');
     expect(await screen.findByLabelText('Day 1: to do')).toBeOnTheScreen();
     expect(screen.getByText('3 min to go today')).toBeOnTheScreen();
 });

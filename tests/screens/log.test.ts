@@ -6,8 +6,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { localDate } from '@/src/utils/localDate';
 
 import { generateHistory } from '../support/history';
-
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+import { press, type } from '../support/gestures';
 
 test('a new account shows 0 of 20 minutes, and an empty log', async () => {
     await storeAccount();
@@ -21,9 +20,9 @@ test('a new account shows 0 of 20 minutes, and an empty log', async () => {
 test('practice logged offline fills the ring and waits to be sent', async () => {
     await storeAccount();
     await startApp('Hi, Sam');
-    press('Log practice');
-    fireEvent.changeText(await screen.findByLabelText('Minutes'), '25');
-    press('Save');
+    await press('Log practice');
+    await type('Minutes', '25');
+    await press('Save');
     expect(await screen.findByLabelText('25 of 20 minutes today')).toBeOnTheScreen();
     expect(screen.getByTestId('streak')).toHaveTextContent('1');
     expect(screen.getByText('1 unsent')).toBeOnTheScreen();
@@ -32,8 +31,8 @@ test('practice logged offline fills the ring and waits to be sent', async () => 
 test.each(['0', '601', '12.5', '', 'ten'])('"%s" minutes blocks the save and stays in the field', async (typed) => {
     await storeAccount();
     await startApp('Minutes', '/entry/new');
-    fireEvent.changeText(screen.getByLabelText('Minutes'), typed);
-    press('Save');
+    await type('Minutes', typed);
+    await press('Save');
     expect(await screen.findByText('Enter whole minutes from 1 to 600.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Minutes')).toHaveDisplayValue(typed);
 });
@@ -43,14 +42,14 @@ test('a failed write is shown, and the form keeps what was typed', async () => {
     await startApp('Minutes', '/entry/new');
     const write = jest.mocked(AsyncStorage.multiSet).getMockImplementation();
     jest.mocked(AsyncStorage.multiSet).mockRejectedValue(new Error('disk full'));
-    fireEvent.changeText(screen.getByLabelText('Note'), 'Flams');
-    press('Save');
+    await type('Note', 'Flams');
+    await press('Save');
     expect(await screen.findByText(/Could not save on this device/)).toBeOnTheScreen();
     expect(screen.queryByText('Saved')).toBeNull();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Flams');
 
     jest.mocked(AsyncStorage.multiSet).mockImplementation(write);
-    press('Save');
+    await press('Save');
     expect(await screen.findByLabelText('20 of 20 minutes today')).toBeOnTheScreen();
 });
 
@@ -58,7 +57,7 @@ test('a failed read shows a retry screen, and the log is whole afterwards', asyn
     await storeAccount({ entries: generateHistory({ entries: 3, days: 1, today: localDate(Date.now()) }) });
     jest.mocked(AsyncStorage.multiGet).mockRejectedValueOnce(new Error('locked'));
     await startApp('Your log could not be opened');
-    press('Try again');
+    await press('Try again');
     expect(await screen.findByText('3 unsent')).toBeOnTheScreen();
 });
 
@@ -66,7 +65,7 @@ test('the log can be searched, and browsed by calendar', async () => {
     const [first, ...others] = generateHistory({ entries: 30, days: 10, today: localDate(Date.now()) });
     await storeAccount({ entries: [{ ...first, minutes: 7, note: 'Für Jörg' }, ...others] });
     await startApp('Entries', '/log');
-    fireEvent.changeText(screen.getByLabelText('Search your log'), 'JORG');
+    await type('Search your log', 'JORG');
     await waitFor(() => expect(screen.getByTestId('match-total')).toHaveTextContent('1 entry · 7 min'));
     expect(screen.getByTestId('found')).toHaveTextContent('Jörg');
     fireEvent.press(screen.getByText('Calendar'));

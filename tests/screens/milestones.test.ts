@@ -1,6 +1,6 @@
 import { startApp, storeAccount } from '../support/phoneApp';
 
-import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { changeSettings } from '@/src/db/profile';
@@ -11,9 +11,9 @@ import { localDate } from '@/src/utils/localDate';
 
 import { passAt } from '../support/climbs';
 import { generateHistory } from '../support/history';
+import { press, type } from '../support/gestures';
 
 const ago = (days: number): string => addDays(localDate(Date.now()), -days);
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 /** One entry on each of these days ago. */
 const practice = (days: number[], minutes: number) =>
@@ -24,9 +24,9 @@ const practice = (days: number[], minutes: number) =>
     }));
 
 async function logMinutes(minutes: number): Promise<void> {
-    press('Log practice');
-    fireEvent.changeText(await screen.findByLabelText('Minutes'), String(minutes));
-    press('Save');
+    await press('Log practice');
+    await type('Minutes', String(minutes));
+    await press('Save');
     await screen.findByTestId('celebration', {}, { timeout: 5000 });
 }
 
@@ -36,7 +36,7 @@ test('a new account is led from Home to its first targets and its locked badges'
     fireEvent.press(screen.getByTestId('milestones-panel'));
     expect(await screen.findByText('60 minutes to your first hour')).toBeOnTheScreen();
     fireEvent.press(screen.getByText('Collection'));
-    press('7-day streak, Not earned yet');
+    await press('7-day streak, Not earned yet');
     expect(await screen.findByText('Practise on 7 days in a row. Even one minute counts.')).toBeOnTheScreen();
 });
 
@@ -54,9 +54,9 @@ test("the timeline folds a day's tempos, and filters by type", async () => {
     expect(screen.queryByText('Flam at 80 BPM')).toBeNull();
     fireEvent.press(screen.getByText('2 tempos unlocked'));
     expect(screen.getByText('Flam at 80 BPM')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('radio', { name: 'Hours' }));
+    await press('Hours', 'radio');
     expect(within(screen.getByTestId('timeline-row')).getByText('First hour')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('radio', { name: 'Levels' }));
+    await press('Levels', 'radio');
     expect(screen.getByText('None of these yet')).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ test('a milestone says how long it took, and shares one line without the note', 
     await storeAccount({ entries: practice([430, 2], 200) });
     await startApp('after “First hour”', '/milestones/totalMinutes:300');
     expect(screen.getByText('1 year 2 months')).toBeOnTheScreen();
-    await act(async () => press('Share'));
+    await press('Share');
     expect(jest.mocked(shareText).mock.calls).toEqual([['I have practised drums for 5 hours!']]);
 });
 

@@ -2,7 +2,7 @@ import { startApp, storeAccount } from '../support/phoneApp';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { changeSettings } from '@/src/db/profile';
@@ -10,6 +10,8 @@ import { clockText } from '@/src/modules/core/utils/clockText';
 import { notifier } from '@/src/platform/notifier';
 import { clockTimeOf, localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
+
+import { press, type } from '../support/gestures';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
@@ -28,7 +30,6 @@ jest.mock('@/src/utils/clockTime', () => {
 const system = jest.mocked(notifier);
 const lastScheduled = () => system.schedule.mock.lastCall;
 const expectScheduledAt = (time) => waitFor(() => expect(clockTimeOf(new Date(lastScheduled()[0]))).toBe(time));
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const storeReminder = (reminderTime) =>
     storeAccount({ prepare: ({ store }) => store.dispatch(changeSettings({ reminderTime })) });
 const resume = () =>
@@ -53,18 +54,18 @@ test('turning it on asks for permission, and the picker moves it', async () => {
     await storeAccount();
     await startApp('Daily reminder', '/settings');
     expect(system.requestPermission).not.toHaveBeenCalled();
-    fireEvent.press(screen.getByRole('switch', { name: /Daily reminder/ }));
+    await press(/Daily reminder/, 'switch');
     await expectScheduledAt('17:00');
     expect(lastScheduled()[1]).toBe('Time to drum? Even a few minutes count.');
     expect(screen.queryByText(/Allow notifications/)).toBeNull();
 
-    press(/Reminder time/);
+    await press(/Reminder time/);
     const picker =
         Platform.OS === 'android'
             ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
             : screen.UNSAFE_getByType(DateTimePicker).props;
     await act(async () => picker.onValueChange({}, new Date(2026, 0, 1, 18, 45)));
-    if (Platform.OS === 'ios') press('Done');
+    if (Platform.OS === 'ios') await press('Done');
     await expectScheduledAt('18:45');
     expect(screen.getByText(/6:45\sPM/)).toBeOnTheScreen();
 });
@@ -75,7 +76,7 @@ test('denied permission schedules nothing and shows the hint, until it is given'
     await storeReminder('16:00');
     await startApp(/no reminders and no alert when a countdown ends/, '/settings');
     expect(system.schedule).not.toHaveBeenCalled();
-    await act(async () => press('Open phone settings'));
+    await press('Open phone settings');
     expect(openSettings).toHaveBeenCalled();
 
     permit('granted');
@@ -89,7 +90,7 @@ test('a time chosen on another device waits for a tap on Allow', async () => {
     await storeReminder('07:15');
     await startApp('Allow notifications', '/settings');
     expect(system.requestPermission).not.toHaveBeenCalled();
-    press('Allow notifications');
+    await press('Allow notifications');
     await expectScheduledAt('07:15');
 });
 
@@ -111,9 +112,9 @@ test("meeting the goal cancels today's reminder", async () => {
     await expectScheduledAt('23:00');
     expect(localDate(system.schedule.mock.calls[0][0])).toBe('2026-03-05');
     const todays = await system.schedule.mock.results[0].value;
-    press('Log practice');
-    fireEvent.changeText(await screen.findByLabelText('Minutes'), '25');
-    press('Save');
+    await press('Log practice');
+    await type('Minutes', '25');
+    await press('Save');
     await waitFor(() => expect(system.cancel.mock.calls).toEqual([[todays]]));
 });
 

@@ -10,14 +10,12 @@ import { metronome } from '@/src/platform/metronome';
 import { notifier } from '@/src/platform/notifier';
 import { playSound } from '@/src/platform/sounds';
 
+import { press, type } from '../support/gestures';
+
 const MINUTE = 60_000;
 const EXERCISE = '/trainer/single-stroke-roll';
 
 const system = jest.mocked(notifier);
-async function press(name) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-}
 const minutesField = () => screen.findByLabelText('Minutes');
 /** Moves the clock with no timer firing, as while the phone sleeps. */
 const sleep = (minutes) => jest.setSystemTime(Date.now() + minutes * MINUTE);
@@ -34,7 +32,7 @@ async function startCountdown(minutes) {
     await storeAccount();
     await startApp('Countdown', '/timer');
     fireEvent.press(screen.getByText('Countdown'));
-    fireEvent.changeText(screen.getByLabelText('Minutes to count down'), minutes);
+    await type('Minutes to count down', minutes);
     await press('Start');
 }
 
@@ -137,7 +135,7 @@ describe('a stopwatch', () => {
         await openStopwatch(12);
         await press('Finish');
         fireEvent.changeText(await minutesField(), '10');
-        fireEvent.changeText(screen.getByLabelText('Note'), 'Flams for the first timer');
+        await type('Note', 'Flams for the first timer');
         act(() => router.back());
         await press(/Timer stopped/);
         await press('Finish');
