@@ -19,50 +19,48 @@ export interface LogIndex {
 interface DayChange {
     gone?: Set<LoggedEntry>;
     added: LoggedEntry[];
+    minutes: number;
 }
+
+// At a start, these two see the whole log before the engine has warmed up, so they avoid iterators.
 
 function changesByDate(before: Table<EntryRow>, after: Table<EntryRow>): Map<DateKey, DayChange> {
     const changes = new Map<DateKey, DayChange>();
-    const changeOn = (date: DateKey): DayChange => {
-        let change = changes.get(date);
-        if (!change) changes.set(date, (change = { added: [] }));
-        return change;
-    };
+    function note(row: Stored<EntryRow>, isGone: boolean): void {
+        if (isDeletion(row)) return;
+        let change = changes.get(row.date);
+        if (!change) changes.set(row.date, (change = { added: [], minutes: 0 }));
+        if (isGone) (change.gone ??= new Set()).add(row);
+        else change.added.push(row);
+        change.minutes += isGone ? -row.minutes : row.minutes;
+    }
     for (const key of Object.keys({ ...before, ...after })) {
         if (before[key] === after[key]) continue;
-        const leftOver = new Set(before[key]);
-        for (const row of after[key] ?? []) {
-            if (!leftOver.delete(row) && !isDeletion(row)) changeOn(row.date).added.push(row);
-        }
-        for (const row of leftOver) {
-            if (!isDeletion(row)) (changeOn(row.date).gone ??= new Set()).add(row);
-        }
+        const leftOver = before[key] && new Set(before[key]);
+        after[key]?.forEach((row) => leftOver?.delete(row) || note(row, false));
+        leftOver?.forEach((row) => note(row, true));
     }
     return changes;
-}
-
-function newestFirst(a: Entry, b: Entry): number {
-    return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }
 
 function applyChanges(index: LogIndex, changes: Map<DateKey, DayChange>): LogIndex {
     const byDay = new Map(index.byDay);
     const shifts = new Map<Day, number>();
     let { entryCount } = index;
-    for (const [date, { gone, added }] of changes) {
+    changes.forEach(({ gone, added, minutes }, date) => {
         const day = toDay(date);
-        const entries =
-            byDay
-                .get(day)
-                ?.filter((entry) => !gone?.has(entry))
-                .concat(added) ?? added;
+        const kept = byDay.get(day)?.filter((entry) => !gone?.has(entry));
+        const entries = kept ? kept.concat(added) : added;
         if (entries.length > 0) byDay.set(day, entries.sort(newestFirst));
         else byDay.delete(day);
         entryCount += added.length - (gone?.size ?? 0);
-        const shift = entries.reduce((sum, { minutes }) => sum + minutes, -minutesOn(index.totals, day));
-        if (shift !== 0) shifts.set(day, shift);
-    }
+        if (minutes !== 0) shifts.set(day, minutes);
+    });
     return { byDay, entryCount, totals: shifts.size > 0 ? shiftTotals(index.totals, shifts) : index.totals };
+}
+
+function newestFirst(a: Entry, b: Entry): number {
+    return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }
 
 let indexedTable: Table<EntryRow> = {};
