@@ -10,10 +10,21 @@ async function openAndStore(page: Page, origin = ''): Promise<void> {
     await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 }
 
-const appHasDrawn = (page: Page) => expect(page.locator('#root').getByRole('button').first()).toBeVisible();
+/** Waits for the picture and fonts too, since leaving the page would abort their requests. */
+async function appHasDrawn(page: Page): Promise<void> {
+    await expect(page.locator('#root').getByRole('button').first()).toBeVisible();
+    await page.waitForFunction(
+        () =>
+            document.images.length > 0 &&
+            [...document.images].every(({ complete, naturalWidth }) => complete && naturalWidth > 0) &&
+            document.fonts.status === 'loaded' &&
+            [...document.fonts].some(({ status }) => status === 'loaded'),
+    );
+}
 
-test('starts with no network, at any address under /app/, with its fonts', async ({ page, context }) => {
+test('starts with no network, at any address under /app/, with its picture and fonts', async ({ page, context }) => {
     await openAndStore(page);
+    await appHasDrawn(page);
     const failed: string[] = [];
     page.on('requestfailed', (request) => failed.push(new URL(request.url()).pathname));
     await context.setOffline(true);
@@ -22,9 +33,6 @@ test('starts with no network, at any address under /app/, with its fonts', async
         expect((await open())?.fromServiceWorker()).toBe(true);
         await appHasDrawn(page);
     }
-    await expect
-        .poll(() => page.evaluate(() => [...document.fonts].some(({ status }) => status === 'loaded')))
-        .toBe(true);
     expect(failed.filter((file) => file.startsWith('/app/'))).toEqual([]);
 });
 
