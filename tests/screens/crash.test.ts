@@ -1,10 +1,12 @@
 import { startApp, storeAccount } from '../support/phoneApp';
 
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import useColorScheme from 'react-native/Libraries/Utilities/useColorScheme';
 
 import { PALETTES } from '@/src/constants/palette';
 import { TimerShortcut } from '@/src/modules/home/components/TimerShortcut';
+
+import { press } from '../support/gestures';
 
 jest.mock('@/src/modules/home/components/TimerShortcut', () => ({ TimerShortcut: jest.fn() }));
 
@@ -23,7 +25,7 @@ test.each(['light', 'dark'])(
         expect(new Set(logged.mock.calls.flat().filter((each) => each instanceof Error))).toEqual(new Set([fault]));
 
         jest.mocked(TimerShortcut).mockReturnValue(null);
-        fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+        await press('Try again');
         expect(await screen.findByText('Hi, Sam')).toBeOnTheScreen();
     },
 );

@@ -68,6 +68,6 @@ test('the log can be searched, and browsed by calendar', async () => {
     await type('Search your log', 'JORG');
     await waitFor(() => expect(screen.getByTestId('match-total')).toHaveTextContent('1 entry · 7 min'));
     expect(screen.getByTestId('found')).toHaveTextContent('Jörg');
-    fireEvent.press(screen.getByText('Calendar'));
+    await press('Calendar', 'tab');
     expect(await screen.findByLabelText('Previous month')).toBeOnTheScreen();
 });

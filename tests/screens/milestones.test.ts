@@ -35,7 +35,7 @@ test('a new account is led from Home to its first targets and its locked badges'
     await startApp('Your first milestones');
     fireEvent.press(screen.getByTestId('milestones-panel'));
     expect(await screen.findByText('60 minutes to your first hour')).toBeOnTheScreen();
-    fireEvent.press(screen.getByText('Collection'));
+    await press('Collection', 'tab');
     await press('7-day streak, Not earned yet');
     expect(await screen.findByText('Practise on 7 days in a row. Even one minute counts.')).toBeOnTheScreen();
 });

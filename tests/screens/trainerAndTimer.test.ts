@@ -2,7 +2,7 @@ import { startApp, storeAccount } from '../support/phoneApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { startTimer } from '@/src/db/timer';
 import { newId } from '@/src/platform/ids';
@@ -31,7 +31,7 @@ async function openStopwatch(minutes) {
 async function startCountdown(minutes) {
     await storeAccount();
     await startApp('Countdown', '/timer');
-    fireEvent.press(screen.getByText('Countdown'));
+    await press('Countdown', 'tab');
     await type('Minutes to count down', minutes);
     await press('Start');
 }
@@ -49,7 +49,7 @@ describe('the trainer', () => {
         await press('OK');
         expect(await screen.findByText('1 min added to your log')).toBeOnTheScreen();
         expect(screen.getByTestId('tempo')).toHaveTextContent('80 BPM');
-        fireEvent.press(screen.getByText('Progress'));
+        await press('Progress', 'tab');
         expect(screen.getByLabelText('1 rated attempt, at 60 BPM')).toBeOnTheScreen();
     });
 
@@ -124,7 +124,7 @@ describe('a stopwatch', () => {
         expect(await screen.findByText(/Enter the minutes that you really played, up to 600/)).toBeOnTheScreen();
         await press('Save');
         expect(screen.getByText('Enter whole minutes from 1 to 600.')).toBeOnTheScreen();
-        fireEvent.changeText(await minutesField(), '45');
+        await type('Minutes', '45');
         expect(screen.queryByText(/really played/)).toBeNull();
         await press('Save');
         expect(await screen.findByLabelText('45 of 20 minutes today')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('a stopwatch', () => {
     test('keeps what was typed until it is discarded, and the next one starts clean', async () => {
         await openStopwatch(12);
         await press('Finish');
-        fireEvent.changeText(await minutesField(), '10');
+        await type('Minutes', '10');
         await type('Note', 'Flams for the first timer');
         act(() => router.back());
         await press(/Timer stopped/);
