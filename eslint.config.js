@@ -8,15 +8,13 @@ const globals = require('globals');
 // Imports run downward: a layer may use only the layers after it.
 const LAYERS = [['app'], ['src/modules'], ['src/db'], ['src/api', 'src/platform'], ['src/domain']];
 
-const modules = fs.readdirSync(path.join(__dirname, 'src/modules'));
+// Within src/modules: the shell, then the features, then shared, then core. No feature imports another.
+const modules = fs.readdirSync(path.join(__dirname, 'src/modules')).filter((name) => name !== 'shell');
+const usableBy = (name) => [...new Set([name, ...(name === 'core' ? [] : ['shared']), 'core'])];
 
 const zones = [
     ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
-    ...modules.map((name) => ({
-        target: `src/modules/${name}`,
-        from: 'src/modules',
-        except: [...new Set([name, 'core'])],
-    })),
+    ...modules.map((name) => ({ target: `src/modules/${name}`, from: 'src/modules', except: usableBy(name) })),
     { target: ['src/constants', 'src/utils'], from: LAYERS.slice(0, -1).flat() },
     { target: 'src/domain', from: ['src/constants', 'src/utils'] },
     { target: 'server', from: 'src', except: ['domain'] },

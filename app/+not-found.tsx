@@ -1,1 +1,1 @@
-export { default } from '@/src/modules/core/shell/NotFoundScreen';
+export { default } from '@/src/modules/core/components/NotFoundScreen';

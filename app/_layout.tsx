@@ -1,2 +1,2 @@
-export { default } from '@/src/modules/core/shell/AppRoot';
-export { CrashScreen as ErrorBoundary } from '@/src/modules/core/shell/CrashScreen';
+export { default } from '@/src/modules/shell/AppRoot';
+export { CrashScreen as ErrorBoundary } from '@/src/modules/shell/CrashScreen';

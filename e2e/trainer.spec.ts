@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { SESSION_ENDED } from '../src/domain/apiError';
-import { DAY_MS } from '../src/domain/calendar';
+import { SESSION_ENDED } from '../src/domain/contract/apiError';
+import { DAY_MS } from '../src/domain/dates/calendar';
 import { CATALOGUE } from '../src/domain/catalogue';
 import { createAccount, daysAgo, type TestAccount } from './support/accounts';
 import { awaitOfflineCopy, button, byId, expect, inspectScreen, openTab, signIn, test, text } from './support/app';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import * as z from 'zod';
 
-import { firstProblem, typedNumber, wholeNumber } from '@/src/domain/fields';
+import { firstProblem, typedNumber, wholeNumber } from '@/src/domain/contract/fields';
 
 import type { DatabaseLocation } from './db/database';
 

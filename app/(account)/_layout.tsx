@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DeletionWatcher } from '@/src/modules/account/components/DeletionWatcher';
 import { CelebrationHost } from '@/src/modules/celebrations/components/CelebrationHost';
-import { AccountStack } from '@/src/modules/core/shell/AccountStack';
+import { AccountStack } from '@/src/modules/shell/AccountStack';
 import { ReminderScheduler } from '@/src/modules/reminder/components/ReminderScheduler';
 import { CountdownWatcher } from '@/src/modules/timer/components/CountdownWatcher';
 import { RunRecovery } from '@/src/modules/trainer/components/RunRecovery';

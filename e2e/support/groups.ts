@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Group } from '../../src/domain/groups';
+import type { Group } from '../../src/domain/contract/groups';
 import { createAccount, type TestAccount } from './accounts';
 import { button, openTab, signIn } from './app';
 

@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETED, type ApiErrorBody } from '@/src/domain/apiError';
+import { ACCOUNT_DELETED, type ApiErrorBody } from '@/src/domain/contract/apiError';
 
 /** Thrown to answer with an error that is meant for the caller. */
 export class Refusal extends Error {

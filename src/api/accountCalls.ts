@@ -1,4 +1,4 @@
-import { type AccountOverview, accountSchema, DELETE_WORD } from '@/src/domain/account';
+import { type AccountOverview, accountSchema, DELETE_WORD } from '@/src/domain/contract/account';
 
 import type { Call } from './transport';
 

@@ -1,4 +1,10 @@
-import { type PasswordChange, type Recovery, type Session, sessionSchema, type SignIn } from '@/src/domain/credentials';
+import {
+    type PasswordChange,
+    type Recovery,
+    type Session,
+    sessionSchema,
+    type SignIn,
+} from '@/src/domain/contract/credentials';
 
 import type { Call } from './transport';
 

@@ -1,4 +1,4 @@
-import type { ApiErrorBody } from '@/src/domain/apiError';
+import type { ApiErrorBody } from '@/src/domain/contract/apiError';
 
 /** Our server answered, and said no. */
 export class Refusal extends Error {

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
-import { type Board, type BoardName, boardSchema } from '@/src/domain/boards';
-import { type Assignment, assignmentSchema, type NewAssignment } from '@/src/domain/challenges/assignments';
+import { type Board, type BoardName, boardSchema } from '@/src/domain/contract/boards';
+import { type Assignment, assignmentSchema, type NewAssignment } from '@/src/domain/contract/assignments';
 import {
     type Award,
     awardSchema,
@@ -18,7 +18,7 @@ import {
     pageOf,
     type Post,
     postSchema,
-} from '@/src/domain/groupFeeds';
+} from '@/src/domain/contract/groupFeeds';
 import {
     type Group,
     type GroupDetail,
@@ -26,7 +26,7 @@ import {
     groupListSchema,
     groupSchema,
     type NewGroup,
-} from '@/src/domain/groups';
+} from '@/src/domain/contract/groups';
 
 import type { Call } from './transport';
 

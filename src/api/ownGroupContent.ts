@@ -1,6 +1,6 @@
-import type { Assignment } from '@/src/domain/challenges/assignments';
-import type { Award, Cheer, FeedPage, GroupEvent, Post } from '@/src/domain/groupFeeds';
-import type { Group } from '@/src/domain/groups';
+import type { Assignment } from '@/src/domain/contract/assignments';
+import type { Award, Cheer, FeedPage, GroupEvent, Post } from '@/src/domain/contract/groupFeeds';
+import type { Group } from '@/src/domain/contract/groups';
 
 import { type FeedItems, type FeedName, groupCalls } from './groupCalls';
 import type { Call } from './transport';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { ClockTime } from '@/src/domain/reminders';
+import type { ClockTime } from '@/src/domain/profile/reminders';
 import { clockTimeOf, timeAsDate } from '@/src/utils/clockTime';
 
 import type { TimeDialog, TimeInputProps } from './timePicker.types';

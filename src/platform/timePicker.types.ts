@@ -1,4 +1,4 @@
-import type { ClockTime } from '@/src/domain/reminders';
+import type { ClockTime } from '@/src/domain/profile/reminders';
 
 export interface TimeInputProps {
     label: string;

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
-import type { DateKey } from '@/src/domain/calendar';
-import type { ClockTime } from '@/src/domain/reminders';
+import type { DateKey } from '@/src/domain/dates/calendar';
+import type { ClockTime } from '@/src/domain/profile/reminders';
 
 /** When the device's clock shows `time` on `date`. A time that the clocks skip falls an hour later. */
 export function localInstant(date: DateKey, time: ClockTime): number {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import type { DateKey } from '@/src/domain/calendar';
+import type { DateKey } from '@/src/domain/dates/calendar';
 
 /** The date of an instant in the device's zone. */
 export function localDate(instant: number): DateKey {

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { celebrationEnded, commitPractice } from '@/src/db/celebrations';
-import { deleteEntries, restoreEntry } from '@/src/db/entries';
-import { changeSettings } from '@/src/db/profile';
-import { selectMilestones } from '@/src/db/progress';
-import { rowsWritten } from '@/src/db/tables';
-import { addDays, DAY_MS } from '@/src/domain/calendar';
+import { celebrationEnded, commitPractice } from '@/src/db/milestones/celebrations';
+import { deleteEntries, restoreEntry } from '@/src/db/log/entries';
+import { changeSettings } from '@/src/db/profile/profile';
+import { selectMilestones } from '@/src/db/milestones/progress';
+import { rowsWritten } from '@/src/db/store/tables';
+import { addDays, DAY_MS } from '@/src/domain/dates/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
-import { eventsOf } from '@/src/domain/celebrations';
+import { eventsOf } from '@/src/domain/milestones/celebrations';
 
 import { climbs, passAt } from '../support/climbs';
 import { generateHistory } from '../support/history';

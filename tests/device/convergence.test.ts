@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { openDatabase } from '@/server/db/database';
-import { deleteEntries } from '@/src/db/entries';
-import { selectMilestones } from '@/src/db/progress';
+import { deleteEntries } from '@/src/db/log/entries';
+import { selectMilestones } from '@/src/db/milestones/progress';
 import { selectUnsentCount } from '@/src/db/sync/queue';
-import { addDays } from '@/src/domain/calendar';
+import { addDays } from '@/src/domain/dates/calendar';
 
 import { onBothDatabases } from '../support/databases';
 import { startStandIn } from '../support/standIn';

@@ -1,6 +1,6 @@
 import { accountCalls } from '@/src/api/accountCalls';
 import { groupCalls } from '@/src/api/groupCalls';
-import { selectHoldings } from '@/src/db/holdings';
+import { selectHoldings } from '@/src/db/profile/holdings';
 
 import { startStandIn } from '../support/standIn';
 import { TestDevice } from '../support/testDevice';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { createTransport } from '@/src/api/transport';
-import { importMade } from '@/src/db/device/deviceState';
+import { importMade } from '@/src/db/session/deviceState';
 
 import { TestDevice } from '../support/testDevice';
 

@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { boardCall, groupCalls } from '@/src/api/groupCalls';
-import { cancelChallenge, selectActiveChallenges, selectChallenges, startChallenge } from '@/src/db/challenges';
-import { changeSettings } from '@/src/db/profile';
-import { repliesChanged, selectHeldPaths, selectReply } from '@/src/db/serverCache';
-import { changeServer, forgetGroups, readServer } from '@/src/db/serverData';
-import { addDays } from '@/src/domain/calendar';
+import {
+    cancelChallenge,
+    selectActiveChallenges,
+    selectChallenges,
+    startChallenge,
+} from '@/src/db/challenges/challenges';
+import { changeSettings } from '@/src/db/profile/profile';
+import { repliesChanged, selectHeldPaths, selectReply } from '@/src/db/remote/serverCache';
+import { changeServer, forgetGroups, readServer } from '@/src/db/remote/serverData';
+import { addDays } from '@/src/domain/dates/calendar';
 
 import { startStandIn } from '../support/standIn';
 import { TestDevice } from '../support/testDevice';

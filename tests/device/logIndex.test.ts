@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { accountReducer } from '@/src/db/accountState';
-import { newestEntries, selectLog } from '@/src/db/logIndex';
-import { searchLog } from '@/src/db/logSearch';
-import { rowsWritten } from '@/src/db/tables';
-import { addDays } from '@/src/domain/calendar';
-import { totalsOf } from '@/src/domain/dayTotals';
+import { accountReducer } from '@/src/db/store/accountState';
+import { newestEntries, selectLog } from '@/src/db/log/logIndex';
+import { searchLog } from '@/src/db/log/logSearch';
+import { rowsWritten } from '@/src/db/store/tables';
+import { addDays } from '@/src/domain/dates/calendar';
+import { totalsOf } from '@/src/domain/log/dayTotals';
 
 import { generateHistory } from '../support/history';
 

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { syncCalls } from '@/src/api/syncCalls';
-import { commitPractice } from '@/src/db/celebrations';
-import { deleteEntries } from '@/src/db/entries';
-import { changeSettings } from '@/src/db/profile';
-import { selectAttempts, selectGoals, selectMilestones } from '@/src/db/progress';
-import { rowsWritten } from '@/src/db/tables';
-import { addDays, toDay } from '@/src/domain/calendar';
-import { goalLookup } from '@/src/domain/goals';
+import { commitPractice } from '@/src/db/milestones/celebrations';
+import { deleteEntries } from '@/src/db/log/entries';
+import { changeSettings } from '@/src/db/profile/profile';
+import { selectAttempts, selectGoals, selectMilestones } from '@/src/db/milestones/progress';
+import { rowsWritten } from '@/src/db/store/tables';
+import { addDays, toDay } from '@/src/domain/dates/calendar';
+import { goalLookup } from '@/src/domain/log/goals';
 
 import { passAt } from '../support/climbs';
 import { datesById, referenceMilestones } from '../support/milestoneReference';

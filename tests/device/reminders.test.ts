@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { changeSettings } from '@/src/db/profile';
-import { addDays } from '@/src/domain/calendar';
-import { REMINDER_DAYS } from '@/src/domain/reminders';
+import { changeSettings } from '@/src/db/profile/profile';
+import { addDays } from '@/src/domain/dates/calendar';
+import { REMINDER_DAYS } from '@/src/domain/profile/reminders';
 import { keepReminders } from '@/src/modules/reminder/keepReminders';
 import { localDate } from '@/src/utils/localDate';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { accountLayout } from '@/src/db/accountState';
-import { commit } from '@/src/db/commit';
-import { StorageWriteError } from '@/src/db/persistence/persist';
-import { DamagedRowsError, NewerFormatError, openRows } from '@/src/db/persistence/rows';
-import { allRows, rowsWritten } from '@/src/db/tables';
+import { accountLayout } from '@/src/db/store/accountState';
+import { commit } from '@/src/db/store/commit';
+import { StorageWriteError } from '@/src/db/store/persistence/persist';
+import { DamagedRowsError, NewerFormatError, openRows } from '@/src/db/store/persistence/rows';
+import { allRows, rowsWritten } from '@/src/db/store/tables';
 
 import { generateHistory } from '../support/history';
 import { startStandIn } from '../support/standIn';

@@ -1,14 +1,14 @@
 import { groupCalls } from '@/src/api/groupCalls';
-import { accountLayout } from '@/src/db/accountState';
-import { selectChallenges } from '@/src/db/challenges';
-import { DEVICE_LAYOUT } from '@/src/db/device/deviceState';
-import { selectProfile } from '@/src/db/profile';
-import { selectLadders, selectStreaks } from '@/src/db/progress';
-import { selectReminders } from '@/src/db/reminders';
-import { selectReply } from '@/src/db/serverCache';
+import { accountLayout } from '@/src/db/store/accountState';
+import { selectChallenges } from '@/src/db/challenges/challenges';
+import { DEVICE_LAYOUT } from '@/src/db/session/deviceState';
+import { selectProfile } from '@/src/db/profile/profile';
+import { selectLadders, selectStreaks } from '@/src/db/milestones/progress';
+import { selectReminders } from '@/src/db/profile/reminders';
+import { selectReply } from '@/src/db/remote/serverCache';
 import { selectUnsentCount } from '@/src/db/sync/queue';
-import { selectTimer } from '@/src/db/timer';
-import { recoverRuns } from '@/src/db/trainerRun';
+import { selectTimer } from '@/src/db/timer/timer';
+import { recoverRuns } from '@/src/db/trainer/trainerRun';
 
 import { TestDevice } from '../support/testDevice';
 

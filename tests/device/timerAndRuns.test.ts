@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { draftKept } from '@/src/db/drafts';
-import { selectAttempts } from '@/src/db/progress';
-import { selectTimer, startTimer, stopTimer, timerDraftName } from '@/src/db/timer';
-import { keepRun, newRun, recordRun, recoverRuns } from '@/src/db/trainerRun';
+import { draftKept } from '@/src/db/log/drafts';
+import { selectAttempts } from '@/src/db/milestones/progress';
+import { selectTimer, startTimer, stopTimer, timerDraftName } from '@/src/db/timer/timer';
+import { keepRun, newRun, recordRun, recoverRuns } from '@/src/db/trainer/trainerRun';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { keepCountdownAlert } from '@/src/modules/timer/keepCountdownAlert';
 

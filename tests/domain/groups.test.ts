@@ -1,5 +1,5 @@
-import { ageGroupOf, boardFirstName, canViewBoard } from '../../src/domain/boards';
-import { isIssuableCode, tidyCode } from '../../src/domain/groups';
+import { ageGroupOf, boardFirstName, canViewBoard } from '../../src/domain/contract/boards';
+import { isIssuableCode, tidyCode } from '../../src/domain/contract/groups';
 
 describe('invite codes', () => {
     it('ignore case and spaces', () => {

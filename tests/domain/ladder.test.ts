@@ -1,4 +1,4 @@
-import { deriveProgress } from '@/src/domain/ladder';
+import { deriveProgress } from '@/src/domain/trainer/ladder';
 
 import { passAt } from '../support/climbs';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { mergeEntry } from '@/src/domain/mergeEntry';
+import { mergeEntry } from '@/src/domain/sync/mergeEntry';
 
 const updatedAt = fc.integer({ min: 1, max: 3 });
 const fixed = { id: 'a', date: '2027-01-06', exerciseIds: [], source: 'manual', createdAt: 1 };

@@ -1,4 +1,4 @@
-import { creditPoints, pointsFor, pointsTotals } from '../../src/domain/points';
+import { creditPoints, pointsFor, pointsTotals } from '../../src/domain/trainer/points';
 
 const profile = { birthYear: 2010, createdAt: 100, pointsSwitches: [{ at: 100, on: true }] };
 const run = { at: 500, date: '2024-05-01', seconds: 230 };

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { addDays, toDay } from '@/src/domain/calendar';
-import { goalLookup } from '@/src/domain/goals';
-import { applyProfileChange, createProfile, profileAsChanges } from '@/src/domain/profile';
+import { addDays, toDay } from '@/src/domain/dates/calendar';
+import { goalLookup } from '@/src/domain/log/goals';
+import { applyProfileChange, createProfile, profileAsChanges } from '@/src/domain/profile/profile';
 
 const TODAY = '2027-01-06';
 const fresh = createProfile('id', { firstName: 'Sam', birthYear: 2014, timeZone: 'UTC', dailyGoalMin: 20 }, 0);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { totalsOf } from '@/src/domain/dayTotals';
-import { firstGoal } from '@/src/domain/goals';
-import { reminderChanges, reminderDates } from '@/src/domain/reminders';
+import { totalsOf } from '@/src/domain/log/dayTotals';
+import { firstGoal } from '@/src/domain/log/goals';
+import { reminderChanges, reminderDates } from '@/src/domain/profile/reminders';
 
 test('a day that westward travel left in the future is quiet too, if its goal is met', () => {
     const totals = totalsOf([{ date: '2027-01-01', minutes: 20 }]);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { addDays, toDateKey, toDay } from '@/src/domain/calendar';
-import { minutesOn, shiftTotals, totalsOf } from '@/src/domain/dayTotals';
-import { summarizeStreaks } from '@/src/domain/streaks';
+import { addDays, toDateKey, toDay } from '@/src/domain/dates/calendar';
+import { minutesOn, shiftTotals, totalsOf } from '@/src/domain/log/dayTotals';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 
 const TODAY = '2027-01-06';
 const entry = fc.record({

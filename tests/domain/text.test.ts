@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { minutesField, noteField } from '@/src/domain/entries';
-import { countCodePoints, typedNumber } from '@/src/domain/fields';
-import { fingerprint } from '@/src/domain/fingerprint';
-import { foldText, hasTerms, markTerms, searchTerms } from '@/src/domain/search';
+import { minutesField, noteField } from '@/src/domain/contract/entries';
+import { countCodePoints, typedNumber } from '@/src/domain/contract/fields';
+import { fingerprint } from '@/src/domain/text/fingerprint';
+import { foldText, hasTerms, markTerms, searchTerms } from '@/src/domain/text/search';
 
 const anyText = fc.string({ unit: 'binary' });
 

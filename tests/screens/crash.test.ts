@@ -4,11 +4,11 @@ import { screen } from 'expo-router/testing-library';
 import useColorScheme from 'react-native/Libraries/Utilities/useColorScheme';
 
 import { PALETTES } from '@/src/constants/palette';
-import { TimerShortcut } from '@/src/modules/home/components/TimerShortcut';
+import { TimerShortcut } from '@/src/modules/shared/timer/TimerShortcut';
 
 import { press } from '../support/gestures';
 
-jest.mock('@/src/modules/home/components/TimerShortcut', () => ({ TimerShortcut: jest.fn() }));
+jest.mock('@/src/modules/shared/timer/TimerShortcut', () => ({ TimerShortcut: jest.fn() }));
 
 test.each(['light', 'dark'])(
     'a screen that throws shows the crash screen in %s, and Try again recovers',

@@ -3,7 +3,7 @@ import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 import { screen } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
-import { createProfile } from '@/src/domain/profile';
+import { createProfile } from '@/src/domain/profile/profile';
 
 import { press, type } from '../support/gestures';
 

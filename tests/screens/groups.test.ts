@@ -3,7 +3,7 @@ import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
-import { repliesChanged } from '@/src/db/serverCache';
+import { repliesChanged } from '@/src/db/remote/serverCache';
 
 import { press, type } from '../support/gestures';
 

@@ -3,8 +3,8 @@ import { startApp, storeAccount } from '../support/phoneApp';
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
-import { changeSettings } from '@/src/db/profile';
-import { addDays } from '@/src/domain/calendar';
+import { changeSettings } from '@/src/db/profile/profile';
+import { addDays } from '@/src/domain/dates/calendar';
 import { shareText } from '@/src/platform/files';
 import { playSound } from '@/src/platform/sounds';
 import { localDate } from '@/src/utils/localDate';

@@ -5,7 +5,7 @@ import { getCalendars } from 'expo-localization';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Linking, Platform } from 'react-native';
 
-import { changeSettings } from '@/src/db/profile';
+import { changeSettings } from '@/src/db/profile/profile';
 import { clockText } from '@/src/modules/core/utils/clockText';
 import { notifier } from '@/src/platform/notifier';
 import { clockTimeOf, localInstant } from '@/src/utils/clockTime';

@@ -4,7 +4,7 @@ import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { createElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { localDate } from '@/src/utils/localDate';
 

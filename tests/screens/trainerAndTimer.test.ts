@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
-import { startTimer } from '@/src/db/timer';
+import { startTimer } from '@/src/db/timer/timer';
 import { newId } from '@/src/platform/ids';
 import { metronome } from '@/src/platform/metronome';
 import { notifier } from '@/src/platform/notifier';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { DAY_MS } from '../../src/domain/calendar';
-import { creditPoints } from '../../src/domain/points';
+import { DAY_MS } from '../../src/domain/dates/calendar';
+import { creditPoints } from '../../src/domain/trainer/points';
 import { onBothDatabases } from '../support/databases';
 import { addUsers } from './classes';
 import { attempt, entry, NOON, refused, serverPerTest } from './harness';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, DAY_MS } from '../../src/domain/calendar';
+import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
 import { onBothDatabases } from '../support/databases';
 import { addStudents, startClass } from './classes';
 import { entry, EXERCISE, NOON, refused, sharedServer, TODAY } from './harness';

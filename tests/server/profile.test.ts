@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/domain/calendar';
+import { DAY_MS } from '../../src/domain/dates/calendar';
 import { onBothDatabases } from '../support/databases';
 import { ADULT, entry, NOON, refused, sharedServer, TODAY } from './harness';
 

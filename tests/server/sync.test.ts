@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 
 import { syncReplySchema } from '../../server/modules/sync/replySchema';
-import { addDays, DAY_MS } from '../../src/domain/calendar';
-import { fingerprint } from '../../src/domain/fingerprint';
+import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
+import { fingerprint } from '../../src/domain/text/fingerprint';
 import { onBothDatabases } from '../support/databases';
 import { attempt, challenge, entry, NOON, refused, sharedServer, TODAY } from './harness';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Attempt } from '../../src/domain/attempts';
-import { addDays, type DateKey } from '../../src/domain/calendar';
+import type { Attempt } from '../../src/domain/contract/attempts';
+import { addDays, type DateKey } from '../../src/domain/dates/calendar';
 import { type Exercise, findExercise } from '../../src/domain/catalogue';
 
 /** A minute at one rung, rated OK, which unlocks the next. */

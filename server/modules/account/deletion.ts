@@ -1,4 +1,4 @@
-import { GROUPS_NOT_CONFIRMED } from '@/src/domain/account';
+import { GROUPS_NOT_CONFIRMED } from '@/src/domain/contract/account';
 
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';

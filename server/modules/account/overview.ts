@@ -1,9 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { AccountOverview, TaughtGroup } from '@/src/domain/account';
-import { practiceBetween } from '@/src/domain/dayTotals';
-import type { Group } from '@/src/domain/groups';
-import { allTimePoints } from '@/src/domain/points';
+import type { AccountOverview, TaughtGroup } from '@/src/domain/contract/account';
+import { practiceBetween } from '@/src/domain/log/dayTotals';
+import type { Group } from '@/src/domain/contract/groups';
+import { allTimePoints } from '@/src/domain/trainer/points';
 
 import { countRows } from '../../db/count';
 import type { Db, PulledKind, Tables } from '../../db/tables';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { accountDeletionSchema, accountSchema, taughtGroupSchema } from '@/src/domain/account';
+import { accountDeletionSchema, accountSchema, taughtGroupSchema } from '@/src/domain/contract/account';
 
 import type { Api, Context } from '../../context';
 import { NO_CONTENT } from '../../http/openApi';

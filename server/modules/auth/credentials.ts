@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { UNKNOWN_USERNAME, WRONG_PASSWORD } from '@/src/domain/apiError';
+import { UNKNOWN_USERNAME, WRONG_PASSWORD } from '@/src/domain/contract/apiError';
 import {
     newPasswordField,
     type PasswordChange,
     type Recovery,
     type Session,
     type SignIn,
-} from '@/src/domain/credentials';
-import { firstProblem } from '@/src/domain/fields';
+} from '@/src/domain/contract/credentials';
+import { firstProblem } from '@/src/domain/contract/fields';
 
 import type { Context } from '../../context';
 import type { Db, Tables } from '../../db/tables';

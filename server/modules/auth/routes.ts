@@ -1,4 +1,4 @@
-import { passwordChangeSchema, recoverySchema, sessionSchema, signInSchema } from '@/src/domain/credentials';
+import { passwordChangeSchema, recoverySchema, sessionSchema, signInSchema } from '@/src/domain/contract/credentials';
 
 import type { Api, Context } from '../../context';
 import { NO_CONTENT, PUBLIC } from '../../http/openApi';

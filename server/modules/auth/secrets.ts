@@ -3,7 +3,7 @@ import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-import { CODE_ALPHABET } from '@/src/domain/groups';
+import { CODE_ALPHABET } from '@/src/domain/contract/groups';
 
 // Argon2id at OWASP's recommended cost. Each hash holds 19 MiB, so they take turns.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };

@@ -1,4 +1,4 @@
-import { SESSION_ENDED } from '@/src/domain/apiError';
+import { SESSION_ENDED } from '@/src/domain/contract/apiError';
 
 import type { Api, Context } from '../../context';
 import { precompiled } from '../../db/precompiled';

@@ -1,5 +1,5 @@
-import { type Board, BOARD_SIZE, boardFirstName, type BoardPlace } from '@/src/domain/boards';
-import type { Profile } from '@/src/domain/profile';
+import { type Board, BOARD_SIZE, boardFirstName, type BoardPlace } from '@/src/domain/contract/boards';
+import type { Profile } from '@/src/domain/profile/profile';
 
 import type { Db } from '../../db/tables';
 import { firstNameOf, parseProfile } from '../users/queries';

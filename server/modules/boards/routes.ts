@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { ageGroupOf, BOARD_NAMES, boardSchema, canViewBoard, NOT_ON_BOARD } from '@/src/domain/boards';
-import { yearOf } from '@/src/domain/calendar';
+import { ageGroupOf, BOARD_NAMES, boardSchema, canViewBoard, NOT_ON_BOARD } from '@/src/domain/contract/boards';
+import { yearOf } from '@/src/domain/dates/calendar';
 
 import type { Api, Context } from '../../context';
 import { Refusal } from '../../http/refusal';

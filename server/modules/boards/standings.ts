@@ -1,7 +1,7 @@
-import { AGE_GROUPS, ageGroupOf, type AgeGroup } from '@/src/domain/boards';
-import { toDay } from '@/src/domain/calendar';
-import { countBefore } from '@/src/domain/dayTotals';
-import { allTimePoints } from '@/src/domain/points';
+import { AGE_GROUPS, ageGroupOf, type AgeGroup } from '@/src/domain/contract/boards';
+import { toDay } from '@/src/domain/dates/calendar';
+import { countBefore } from '@/src/domain/log/dayTotals';
+import { allTimePoints } from '@/src/domain/trainer/points';
 
 import type { Db, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Assignment, NewAssignment } from '@/src/domain/challenges/assignments';
-import type { Challenge } from '@/src/domain/challenges/schema';
-import type { FeedPage } from '@/src/domain/groupFeeds';
+import type { Assignment, NewAssignment } from '@/src/domain/contract/assignments';
+import type { Challenge } from '@/src/domain/contract/challenges';
+import type { FeedPage } from '@/src/domain/contract/groupFeeds';
 
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';

@@ -4,8 +4,8 @@ import {
     challengeProgress,
     lastChallengeDate,
 } from '@/src/domain/challenges/progress';
-import type { Challenge } from '@/src/domain/challenges/schema';
-import type { Profile } from '@/src/domain/profile';
+import type { Challenge } from '@/src/domain/contract/challenges';
+import type { Profile } from '@/src/domain/profile/profile';
 
 import type { Db } from '../../db/tables';
 import { upsert } from '../../db/upsert';

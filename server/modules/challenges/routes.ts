@@ -1,5 +1,5 @@
-import { assignmentPageSchema, assignmentSchema, newAssignmentSchema } from '@/src/domain/challenges/assignments';
-import { feedQuerySchema } from '@/src/domain/groupFeeds';
+import { assignmentPageSchema, assignmentSchema, newAssignmentSchema } from '@/src/domain/contract/assignments';
+import { feedQuerySchema } from '@/src/domain/contract/groupFeeds';
 
 import type { Api, Context } from '../../context';
 import { changeGroup, groupParams as params, requireRole } from '../groups/access';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { GROUP_NOT_FOUND, type Role } from '@/src/domain/groups';
+import { GROUP_NOT_FOUND, type Role } from '@/src/domain/contract/groups';
 
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';

@@ -6,7 +6,7 @@ import {
     eventSchema,
     MAX_GROUP_EVENTS,
     newEventSchema,
-} from '@/src/domain/groupFeeds';
+} from '@/src/domain/contract/groupFeeds';
 
 import type { Api, Context } from '../../context';
 import { countRows } from '../../db/count';

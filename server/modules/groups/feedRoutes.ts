@@ -13,7 +13,7 @@ import {
     pageOf,
     type Post,
     postSchema,
-} from '@/src/domain/groupFeeds';
+} from '@/src/domain/contract/groupFeeds';
 
 import type { Api, Context } from '../../context';
 import { NO_CONTENT } from '../../http/openApi';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { FEED_PAGE_SIZE, type FeedPage } from '@/src/domain/groupFeeds';
+import { FEED_PAGE_SIZE, type FeedPage } from '@/src/domain/contract/groupFeeds';
 
 import type { Db } from '../../db/tables';
 import { firstNameOf, parseProfile } from '../users/queries';

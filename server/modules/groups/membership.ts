@@ -10,7 +10,7 @@ import {
     type NewGroup,
     type Role,
     tidyCode,
-} from '@/src/domain/groups';
+} from '@/src/domain/contract/groups';
 
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';

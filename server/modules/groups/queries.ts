@@ -1,7 +1,7 @@
-import { toDay } from '@/src/domain/calendar';
-import { practiceBetween } from '@/src/domain/dayTotals';
-import type { Group, Member } from '@/src/domain/groups';
-import { summarizeStreaks } from '@/src/domain/streaks';
+import { toDay } from '@/src/domain/dates/calendar';
+import { practiceBetween } from '@/src/domain/log/dayTotals';
+import type { Group, Member } from '@/src/domain/contract/groups';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 
 import type { Db } from '../../db/tables';
 import { unpackTotals } from '../users/packedTotals';

@@ -1,4 +1,10 @@
-import { groupDetailSchema, groupListSchema, groupSchema, joinSchema, newGroupSchema } from '@/src/domain/groups';
+import {
+    groupDetailSchema,
+    groupListSchema,
+    groupSchema,
+    joinSchema,
+    newGroupSchema,
+} from '@/src/domain/contract/groups';
 
 import type { Api, Context } from '../../context';
 import { transact } from '../../db/transact';

@@ -1,6 +1,6 @@
-import { firstGoal } from '@/src/domain/goals';
+import { firstGoal } from '@/src/domain/log/goals';
 import { type Milestone, practiceMilestones } from '@/src/domain/milestones/derive';
-import { DEFAULT_GOAL_MINUTES } from '@/src/domain/profile';
+import { DEFAULT_GOAL_MINUTES } from '@/src/domain/profile/profile';
 
 import type { UserChange } from '../users/change';
 import type { UserWithTotals } from '../users/queries';

@@ -1,6 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { type EntryRow, isDeletion } from '@/src/domain/entries';
+import { type EntryRow, isDeletion } from '@/src/domain/contract/entries';
 
 import { countRows } from '../../db/count';
 import type { Db, Tables } from '../../db/tables';

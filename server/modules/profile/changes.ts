@@ -1,5 +1,5 @@
-import { latestToday, toDay } from '@/src/domain/calendar';
-import { minutesOn } from '@/src/domain/dayTotals';
+import { latestToday, toDay } from '@/src/domain/dates/calendar';
+import { minutesOn } from '@/src/domain/log/dayTotals';
 import {
     applyProfileChange,
     createProfile,
@@ -9,7 +9,7 @@ import {
     type Profile,
     type ProfileChange,
     SETTING_NAMES,
-} from '@/src/domain/profile';
+} from '@/src/domain/profile/profile';
 
 import { invalid } from '../../http/refusal';
 import { clampStamp, hasReceipt, receiptFor, withReceipt } from '../sync/stamps';

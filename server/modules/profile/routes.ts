@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { yearOf } from '@/src/domain/calendar';
-import { pointsTotals, pointsTotalsSchema } from '@/src/domain/points';
-import { onboardingSchema, profileChangeSchema, profileSchema } from '@/src/domain/profile';
-import { summarizeStreaks } from '@/src/domain/streaks';
+import { yearOf } from '@/src/domain/dates/calendar';
+import { pointsTotals, pointsTotalsSchema } from '@/src/domain/trainer/points';
+import { onboardingSchema, profileChangeSchema, profileSchema } from '@/src/domain/profile/profile';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 
 import type { Api, Context } from '../../context';
 import { notFound } from '../../http/refusal';

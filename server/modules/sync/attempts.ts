@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
-import type { Attempt, attemptSchema } from '@/src/domain/attempts';
-import { creditPoints } from '@/src/domain/points';
+import type { Attempt, attemptSchema } from '@/src/domain/contract/attempts';
+import { creditPoints } from '@/src/domain/trainer/points';
 
 import { updateLadders } from '../trainer/progress';
 import type { UserChange } from '../users/change';

@@ -1,4 +1,4 @@
-import type { Challenge } from '@/src/domain/challenges/schema';
+import type { Challenge } from '@/src/domain/contract/challenges';
 
 import type { UserChange } from '../users/change';
 import { clampStamp } from './stamps';

@@ -1,10 +1,10 @@
 import type * as z from 'zod';
 
-import { attemptSchema } from '@/src/domain/attempts';
-import { type Challenge, challengeSchema } from '@/src/domain/challenges/schema';
-import { deletionSchema, type EntryRow, entrySchema, isDeletion } from '@/src/domain/entries';
-import { firstProblem } from '@/src/domain/fields';
-import type { SyncedKind, SyncReply } from '@/src/domain/sync';
+import { attemptSchema } from '@/src/domain/contract/attempts';
+import { type Challenge, challengeSchema } from '@/src/domain/contract/challenges';
+import { deletionSchema, type EntryRow, entrySchema, isDeletion } from '@/src/domain/contract/entries';
+import { firstProblem } from '@/src/domain/contract/fields';
+import type { SyncedKind, SyncReply } from '@/src/domain/contract/sync';
 
 import type { SentAttempt } from './attempts';
 

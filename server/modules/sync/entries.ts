@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type Day, toDay } from '@/src/domain/calendar';
-import { shiftTotals } from '@/src/domain/dayTotals';
-import { type EntryRow, isDeletion } from '@/src/domain/entries';
-import { mergeEntry } from '@/src/domain/mergeEntry';
+import { type Day, toDay } from '@/src/domain/dates/calendar';
+import { shiftTotals } from '@/src/domain/log/dayTotals';
+import { type EntryRow, isDeletion } from '@/src/domain/contract/entries';
+import { mergeEntry } from '@/src/domain/sync/mergeEntry';
 
 import { precompiled } from '../../db/precompiled';
 import { ownEntries, saveNotes, withoutTexts } from '../notes/queries';

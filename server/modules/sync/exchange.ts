@@ -1,8 +1,8 @@
 import type * as z from 'zod';
 
-import { yearOf } from '@/src/domain/calendar';
-import { pointsTotals } from '@/src/domain/points';
-import { SYNCED_KINDS, type syncRequestSchema } from '@/src/domain/sync';
+import { yearOf } from '@/src/domain/dates/calendar';
+import { pointsTotals } from '@/src/domain/trainer/points';
+import { SYNCED_KINDS, type syncRequestSchema } from '@/src/domain/contract/sync';
 
 import type { Context } from '../../context';
 import type { Write } from '../../http/compression';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { SYNCED_KINDS, type SyncedKind, type SyncReply } from '@/src/domain/sync';
+import { SYNCED_KINDS, type SyncedKind, type SyncReply } from '@/src/domain/contract/sync';
 
 import { PULLED_KINDS, type PulledKind } from '../../db/tables';
 import type { Write } from '../../http/compression';

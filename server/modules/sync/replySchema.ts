@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
-import { attemptSchema } from '@/src/domain/attempts';
-import { challengeSchema } from '@/src/domain/challenges/schema';
-import { deletionSchema, entrySchema } from '@/src/domain/entries';
+import { attemptSchema } from '@/src/domain/contract/attempts';
+import { challengeSchema } from '@/src/domain/contract/challenges';
+import { deletionSchema, entrySchema } from '@/src/domain/contract/entries';
 import { MILESTONE_TYPES } from '@/src/domain/milestones/derive';
-import { pointsTotalsSchema } from '@/src/domain/points';
-import { profileSchema } from '@/src/domain/profile';
-import type { SyncReply } from '@/src/domain/sync';
+import { pointsTotalsSchema } from '@/src/domain/trainer/points';
+import { profileSchema } from '@/src/domain/profile/profile';
+import type { SyncReply } from '@/src/domain/contract/sync';
 
 const progressSchema = z.object({
     exerciseId: z.string(),

@@ -1,4 +1,4 @@
-import { syncRequestSchema } from '@/src/domain/sync';
+import { syncRequestSchema } from '@/src/domain/contract/sync';
 
 import type { Api, Context } from '../../context';
 import { sendInParts } from '../../http/compression';

@@ -1,4 +1,4 @@
-import { fingerprint } from '@/src/domain/fingerprint';
+import { fingerprint } from '@/src/domain/text/fingerprint';
 
 const KEPT_RECEIPTS = 16;
 

@@ -1,5 +1,5 @@
-import { creditPoints, type PointsByYear } from '@/src/domain/points';
-import type { Profile } from '@/src/domain/profile';
+import { creditPoints, type PointsByYear } from '@/src/domain/trainer/points';
+import type { Profile } from '@/src/domain/profile/profile';
 
 import type { UserChange } from '../users/change';
 import { readAttempts } from './progress';

@@ -1,5 +1,5 @@
-import type { Attempt } from '@/src/domain/attempts';
-import { deriveProgress, type LadderProgress } from '@/src/domain/ladder';
+import type { Attempt } from '@/src/domain/contract/attempts';
+import { deriveProgress, type LadderProgress } from '@/src/domain/trainer/ladder';
 import { ladderMilestones } from '@/src/domain/milestones/derive';
 
 import { saveMilestoneChanges } from '../milestones/store';

@@ -1,7 +1,7 @@
 import type { Insertable } from 'kysely';
 
-import { type DateKey, toDateKey, toDay } from '@/src/domain/calendar';
-import { countBefore } from '@/src/domain/dayTotals';
+import { type DateKey, toDateKey, toDay } from '@/src/domain/dates/calendar';
+import { countBefore } from '@/src/domain/log/dayTotals';
 
 import type { Context } from '../../context';
 import type { Db, PulledKind, SyncedRow, Tables } from '../../db/tables';

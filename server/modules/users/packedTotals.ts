@@ -1,5 +1,5 @@
-import { EARLIEST_DATE, toDay } from '@/src/domain/calendar';
-import type { DayTotals } from '@/src/domain/dayTotals';
+import { EARLIEST_DATE, toDay } from '@/src/domain/dates/calendar';
+import type { DayTotals } from '@/src/domain/log/dayTotals';
 
 // Each day is two LEB128 numbers: the gap since the day before, and its minutes. Ten years come to
 // about 7 KB, which is what a save rewrites. Stored rows depend on this format.

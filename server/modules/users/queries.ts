@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { type DateKey, EARLIEST_DATE } from '@/src/domain/calendar';
-import { type DayTotals, NO_PRACTICE } from '@/src/domain/dayTotals';
-import type { PointsByYear } from '@/src/domain/points';
-import type { Profile } from '@/src/domain/profile';
+import { type DateKey, EARLIEST_DATE } from '@/src/domain/dates/calendar';
+import { type DayTotals, NO_PRACTICE } from '@/src/domain/log/dayTotals';
+import type { PointsByYear } from '@/src/domain/trainer/points';
+import type { Profile } from '@/src/domain/profile/profile';
 
 import { precompiled } from '../../db/precompiled';
 import type { Db, Tables } from '../../db/tables';

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { type DateKey, DAY_MS, toDateKey } from '@/src/domain/calendar';
+import { type DateKey, DAY_MS, toDateKey } from '@/src/domain/dates/calendar';
 
 const KNOWN_ZONES = new Set(moment.tz.names().map((name) => name.toLowerCase()));
 

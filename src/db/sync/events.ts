@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { Session } from '@/src/domain/credentials';
-import type { RowsByKind, SyncReply } from '@/src/domain/sync';
+import type { Session } from '@/src/domain/contract/credentials';
+import type { RowsByKind, SyncReply } from '@/src/domain/contract/sync';
 
 // What happens to an account as a whole. Several slices answer each of these.
 

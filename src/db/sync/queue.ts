@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { MAX_PUSH_ROWS, type RowsByKind } from '@/src/domain/sync';
+import { MAX_PUSH_ROWS, type RowsByKind } from '@/src/domain/contract/sync';
 
-import type { AccountState } from '../accountState';
-import { type Stored, type SyncMarks, type Table, withoutMarks } from '../tables';
+import type { AccountState } from '../store/accountState';
+import { type Stored, type SyncMarks, type Table, withoutMarks } from '../store/tables';
 
 interface Counts {
     unsent: number;

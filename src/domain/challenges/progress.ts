@@ -1,6 +1,6 @@
-import { type DateKey, toDateKey, toDay } from '../calendar';
-import type { Entry } from '../entries';
-import type { Challenge } from './schema';
+import { type DateKey, toDateKey, toDay } from '../dates/calendar';
+import type { Entry } from '../contract/entries';
+import type { Challenge } from '../contract/challenges';
 
 export const CHALLENGE_STATUSES = ['active', 'completed', 'failed', 'cancelled'] as const;
 

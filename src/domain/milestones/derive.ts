@@ -1,8 +1,8 @@
-import { type DateKey, DAY_MS, toDateKey, toDay } from '../calendar';
+import { type DateKey, DAY_MS, toDateKey, toDay } from '../dates/calendar';
 import { CATALOGUE, findExercise, LEVELS } from '../catalogue';
-import { countBefore, type DayTotals } from '../dayTotals';
-import { goalLookup, type GoalPeriod } from '../goals';
-import type { LadderProgress } from '../ladder';
+import { countBefore, type DayTotals } from '../log/dayTotals';
+import { goalLookup, type GoalPeriod } from '../log/goals';
+import type { LadderProgress } from '../trainer/ladder';
 import { type CountedType, stepValue } from './steps';
 
 export const MILESTONE_TYPES = ['streak', 'totalMinutes', 'goalDays', 'tempoUnlocked', 'levelUp'] as const;

@@ -1,9 +1,9 @@
-import { type DateKey, type Day, toDateKey, toDay } from '../calendar';
+import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
 import { CATALOGUE, type Exercise, LEVELS } from '../catalogue';
-import { countBefore, type DayTotals } from '../dayTotals';
-import { goalLookup, type GoalPeriod } from '../goals';
-import type { LadderProgress } from '../ladder';
-import type { StreakSummary } from '../streaks';
+import { countBefore, type DayTotals } from '../log/dayTotals';
+import { goalLookup, type GoalPeriod } from '../log/goals';
+import type { LadderProgress } from '../trainer/ladder';
+import type { StreakSummary } from '../log/streaks';
 import { type Badge, badgeOf, stepOf } from './badges';
 import { COUNTED_TYPES, type CountedType, stepsReached, stepValue } from './steps';
 

@@ -1,5 +1,5 @@
-import { type DateKey, type Day, toDay, yearOf } from '../calendar';
-import { countBefore, type DayTotals } from '../dayTotals';
+import { type DateKey, type Day, toDay, yearOf } from '../dates/calendar';
+import { countBefore, type DayTotals } from '../log/dayTotals';
 import { byImportance } from './badges';
 import type { Milestone } from './derive';
 

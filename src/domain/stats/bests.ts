@@ -1,5 +1,5 @@
-import { type Day, toDay } from '../calendar';
-import { countBefore } from '../dayTotals';
+import { type Day, toDay } from '../dates/calendar';
+import { countBefore } from '../log/dayTotals';
 import { periodOf, type Practice, type StatsBasis } from './periods';
 
 export const BEST_KINDS = ['day', 'week', 'month', 'streak'] as const;

@@ -1,6 +1,6 @@
-import type { Day } from '../calendar';
-import { countBefore, type DayTotals } from '../dayTotals';
-import type { Entry } from '../entries';
+import type { Day } from '../dates/calendar';
+import { countBefore, type DayTotals } from '../log/dayTotals';
+import type { Entry } from '../contract/entries';
 import type { Span } from './periods';
 
 type DayEntries = readonly Pick<Entry, 'minutes' | 'exerciseIds'>[];

@@ -1,6 +1,6 @@
-import { type DateKey, type Day, monthStart, startOfWeek, toDateKey, toDay } from '../calendar';
-import { type DayTotals, practiceBetween } from '../dayTotals';
-import { goalLookup, type GoalPeriod } from '../goals';
+import { type DateKey, type Day, monthStart, startOfWeek, toDateKey, toDay } from '../dates/calendar';
+import { type DayTotals, practiceBetween } from '../log/dayTotals';
+import { goalLookup, type GoalPeriod } from '../log/goals';
 
 export const PERIODS_SHOWN = 12;
 

@@ -1,5 +1,5 @@
-import { type Day, firstDayOfMonth, startOfWeek, toDay } from '../calendar';
-import { minutesOn } from '../dayTotals';
+import { type Day, firstDayOfMonth, startOfWeek, toDay } from '../dates/calendar';
+import { minutesOn } from '../log/dayTotals';
 import { type Practice, practiceIn, type StatsBasis } from './periods';
 
 export interface DayCell {

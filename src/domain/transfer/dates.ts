@@ -1,4 +1,4 @@
-import { type DateKey, firstDayOfMonth, toDateKey } from '../calendar';
+import { type DateKey, firstDayOfMonth, toDateKey } from '../dates/calendar';
 import type { DateOrder } from './types';
 import { fold, wordSet } from './words';
 

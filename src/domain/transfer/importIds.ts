@@ -1,5 +1,5 @@
-import type { EntryContent } from '../entries';
-import { fingerprint } from '../fingerprint';
+import type { EntryContent } from '../contract/entries';
+import { fingerprint } from '../text/fingerprint';
 
 // An imported entry's id comes from its content, so two devices that import the same file before
 // they have synced end up with one copy. The ids are version 8 UUIDs; all others are version 4.

@@ -1,4 +1,4 @@
-import type { EntryContent } from '../entries';
+import type { EntryContent } from '../contract/entries';
 
 export interface ImportPlan<Row> {
     /** The rows to add, in the file's order. */

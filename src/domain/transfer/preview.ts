@@ -1,4 +1,4 @@
-import type { DateKey } from '../calendar';
+import type { DateKey } from '../dates/calendar';
 import {
     ENTRY_SOURCES,
     MAX_ENTRY_MINUTES,
@@ -6,14 +6,14 @@ import {
     MAX_NOTE_LENGTH,
     minutesField,
     noteField,
-} from '../entries';
-import { dateUpTo } from '../fields';
+} from '../contract/entries';
+import { dateUpTo } from '../contract/fields';
 import type { Columns } from './columns';
 import { readDate, withoutTime } from './dates';
 import { readDuration } from './durations';
 import { isTotalLabel } from './headers';
 import { type ImportMessage, message } from './messages';
-import type { Notation } from './notation';
+import type { Notation } from './formats';
 import { readExercises, restoreNote } from './ownFormat';
 import type { Row } from './rows';
 import type { Table } from './table';

@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import type { DateKey } from '../calendar';
+import type { DateKey } from '../dates/calendar';
 import { findColumns } from './columns';
 import { MAX_IMPORT_BYTES, refusal, TOO_LARGE } from './limits';
-import { findNotation } from './notation';
+import { findNotation } from './formats';
 import { UNDECODED } from './ownFormat';
 import { buildPreview } from './preview';
 import { countLines } from './rows';

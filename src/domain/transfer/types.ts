@@ -1,4 +1,4 @@
-import type { Entry, EntryContent } from '../entries';
+import type { Entry, EntryContent } from '../contract/entries';
 import type { ImportMessage } from './messages';
 
 export type PortableEntry = EntryContent & Pick<Entry, 'source'>;

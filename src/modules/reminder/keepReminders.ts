@@ -1,8 +1,8 @@
-import { selectTotals } from '@/src/db/logIndex';
-import { selectProfileIfAny } from '@/src/db/profile';
-import { reminderCancelled, reminderScheduled, selectReminders } from '@/src/db/reminders';
-import { reminderChanges, reminderDates } from '@/src/domain/reminders';
-import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/core/utils/keepAlerts';
+import { selectTotals } from '@/src/db/log/logIndex';
+import { selectProfileIfAny } from '@/src/db/profile/profile';
+import { reminderCancelled, reminderScheduled, selectReminders } from '@/src/db/profile/reminders';
+import { reminderChanges, reminderDates } from '@/src/domain/profile/reminders';
+import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/shared/alerts/keepAlerts';
 import { localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
 

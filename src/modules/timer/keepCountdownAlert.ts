@@ -1,6 +1,6 @@
-import { alertChanged, selectTimer } from '@/src/db/timer';
-import { alarmTime } from '@/src/domain/sessionTimer';
-import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/core/utils/keepAlerts';
+import { alertChanged, selectTimer } from '@/src/db/timer/timer';
+import { alarmTime } from '@/src/domain/timer/sessionTimer';
+import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/shared/alerts/keepAlerts';
 
 /** One alert for the end of a running countdown. It is left alone once due, as Android may deliver it late. */
 export function keepCountdownAlert(keeping: AlertKeeping): AlertUpdate {

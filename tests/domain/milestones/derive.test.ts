@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { CATALOGUE } from '@/src/domain/catalogue';
-import { firstGoal } from '@/src/domain/goals';
+import { firstGoal } from '@/src/domain/log/goals';
 
 import { climbs, passAt } from '../../support/climbs';
 import { generateHistory } from '../../support/history';

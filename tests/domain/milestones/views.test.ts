@@ -1,4 +1,4 @@
-import { toDay } from '@/src/domain/calendar';
+import { toDay } from '@/src/domain/dates/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { findBadge, rankOf } from '@/src/domain/milestones/badges';
 import { neighboursOf, previousMilestone, shelvesOf } from '@/src/domain/milestones/collection';

@@ -1,3 +1,3 @@
-export { PageStack as default } from '@/src/modules/core/shell/PageStack';
+export { PageStack as default } from '@/src/modules/shell/PageStack';
 
 export const unstable_settings = { anchor: 'index' };

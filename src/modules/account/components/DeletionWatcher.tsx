@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deletionNewsSeen } from '@/src/db/device/deviceState';
-import { useDevice, useDeviceState } from '@/src/db/hooks';
+import { deletionNewsSeen } from '@/src/db/session/deviceState';
+import { useDevice, useDeviceState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Sheet } from '@/src/modules/core/components/Sheet';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { authCalls } from '@/src/api/authCalls';
-import { useSession } from '@/src/db/hooks';
+import { useSession } from '@/src/db/store/hooks';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Question } from '@/src/modules/core/components/Question';
 import { useTask } from '@/src/modules/core/hooks/useTask';

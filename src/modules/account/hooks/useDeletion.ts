@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { Unreachable } from '@/src/api/errors';
-import type { DeletionOutcome } from '@/src/db/device/deletion';
-import { deletionNewsSeen } from '@/src/db/device/deviceState';
-import { useAccountState, useDevice, useDeviceState, useSession } from '@/src/db/hooks';
-import type { AccountOverview } from '@/src/domain/account';
+import type { DeletionOutcome } from '@/src/db/session/deletion';
+import { deletionNewsSeen } from '@/src/db/session/deviceState';
+import { useAccountState, useDevice, useDeviceState, useSession } from '@/src/db/store/hooks';
+import type { AccountOverview } from '@/src/domain/contract/account';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 
 export type DeletionProblem = Exclude<DeletionOutcome, 'deleted' | 'unknown'>;

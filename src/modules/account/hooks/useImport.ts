@@ -1,11 +1,11 @@
 import i18next from 'i18next';
 import { useState } from 'react';
 
-import { catchUpBriefly } from '@/src/db/catchUp';
-import { importMade } from '@/src/db/device/deviceState';
-import { useAccountDispatch, useDevice, useSession } from '@/src/db/hooks';
-import { type ImportReceipt, importRows, type ImportRow, planRows, undoImport } from '@/src/db/importLog';
-import { selectToday } from '@/src/db/status';
+import { catchUpBriefly } from '@/src/db/sync/catchUp';
+import { importMade } from '@/src/db/session/deviceState';
+import { useAccountDispatch, useDevice, useSession } from '@/src/db/store/hooks';
+import { type ImportReceipt, importRows, type ImportRow, planRows, undoImport } from '@/src/db/transfer/importLog';
+import { selectToday } from '@/src/db/store/status';
 import {
     type ImportAnswers,
     type ImportPlan,

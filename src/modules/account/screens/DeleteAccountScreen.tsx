@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceState, useStage } from '@/src/db/hooks';
+import { useDeviceState, useStage } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { SignedIn } from '@/src/modules/core/shell/SignedIn';
+import { SignedIn } from '@/src/modules/shared/session/SignedIn';
 import { goBack } from '@/src/modules/core/utils/navigation';
 
 import { DeletionForm } from '../components/deletion/DeletionForm';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '@/src/db/hooks';
-import { recoverySchema } from '@/src/domain/credentials';
+import { useDevice } from '@/src/db/store/hooks';
+import { recoverySchema } from '@/src/domain/contract/credentials';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';

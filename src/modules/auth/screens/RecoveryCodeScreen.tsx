@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useDeviceState } from '@/src/db/hooks';
+import { useDevice, useDeviceState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Page } from '@/src/modules/core/components/Page';

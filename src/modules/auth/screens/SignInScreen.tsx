@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { isRefusal } from '@/src/api/errors';
 import { gap } from '@/src/constants/metrics';
-import { useDevice, useDeviceState } from '@/src/db/hooks';
-import { UNKNOWN_USERNAME } from '@/src/domain/apiError';
-import { signInSchema } from '@/src/domain/credentials';
+import { useDevice, useDeviceState } from '@/src/db/store/hooks';
+import { UNKNOWN_USERNAME } from '@/src/domain/contract/apiError';
+import { signInSchema } from '@/src/domain/contract/credentials';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';

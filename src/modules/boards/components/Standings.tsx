@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Board, BOARD_SIZE, type BoardName, type BoardPlace } from '@/src/domain/boards';
+import { type Board, BOARD_SIZE, type BoardName, type BoardPlace } from '@/src/domain/contract/boards';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';

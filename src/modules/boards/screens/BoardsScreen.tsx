@@ -3,15 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { boardCall } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/hooks';
-import { selectProfile } from '@/src/db/profile';
-import { selectToday } from '@/src/db/status';
-import { BOARD_NAMES, type BoardName, canViewBoard } from '@/src/domain/boards';
-import { isYoungDrummer } from '@/src/domain/profile';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectProfile } from '@/src/db/profile/profile';
+import { selectToday } from '@/src/db/store/status';
+import { BOARD_NAMES, type BoardName, canViewBoard } from '@/src/domain/contract/boards';
+import { isYoungDrummer } from '@/src/domain/profile/profile';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { ServerData, ServerPage } from '@/src/modules/core/components/ServerData';
+import { ServerData, ServerPage } from '@/src/modules/shared/remote/ServerData';
 
 import { measureOf, Standings } from '../components/Standings';
 

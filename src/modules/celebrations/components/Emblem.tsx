@@ -10,10 +10,10 @@ import Animated, {
 import Svg from 'react-native-svg';
 
 import { radius } from '@/src/constants/metrics';
-import type { CelebratedEvent } from '@/src/domain/celebrations';
-import { BadgeArt, Shapes } from '@/src/modules/core/components/badges/BadgeArt';
-import { METALS } from '@/src/modules/core/components/badges/metals';
-import { MOTIFS } from '@/src/modules/core/components/badges/shapes';
+import type { CelebratedEvent } from '@/src/domain/milestones/celebrations';
+import { BadgeArt, Shapes } from '@/src/modules/shared/badges/BadgeArt';
+import { METALS } from '@/src/modules/shared/badges/metals';
+import { MOTIFS } from '@/src/modules/shared/badges/shapes';
 
 import { type Choreography, CHOREOGRAPHIES, type Pose } from '../utils/choreography';
 

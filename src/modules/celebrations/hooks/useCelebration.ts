@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { celebrationEnded } from '@/src/db/celebrations';
-import { useAccountState, useSession } from '@/src/db/hooks';
-import { selectProfile } from '@/src/db/profile';
-import { type CelebratedEvent, eventsOf } from '@/src/domain/celebrations';
+import { celebrationEnded } from '@/src/db/milestones/celebrations';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
+import { selectProfile } from '@/src/db/profile/profile';
+import { type CelebratedEvent, eventsOf } from '@/src/domain/milestones/celebrations';
 import { playSound } from '@/src/platform/sounds';
 
 import { type CelebrationWords, celebrationWords } from '../utils/wording';

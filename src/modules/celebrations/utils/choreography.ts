@@ -1,4 +1,4 @@
-import type { CelebratedEvent } from '@/src/domain/celebrations';
+import type { CelebratedEvent } from '@/src/domain/milestones/celebrations';
 
 // Each movement is a function of the time `t`, which runs from 0 to 1. They run on the UI thread.
 

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import type { CelebratedEvent } from '@/src/domain/celebrations';
-import { badgeText } from '@/src/modules/core/utils/badgeWording';
+import type { CelebratedEvent } from '@/src/domain/milestones/celebrations';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 
 const NAMED_BESIDES = 3;
 

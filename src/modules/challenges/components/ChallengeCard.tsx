@@ -2,15 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { cancelChallenge, type TrackedChallenge } from '@/src/db/challenges';
-import { useAccountDispatch, useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
+import { cancelChallenge, type TrackedChallenge } from '@/src/db/challenges/challenges';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Question } from '@/src/modules/core/components/Question';
-import { challengeSubject, challengeTitle, daysMetText, todayText } from '@/src/modules/core/utils/challengeWording';
+import {
+    challengeSubject,
+    challengeTitle,
+    daysMetText,
+    todayText,
+} from '@/src/modules/shared/challenges/challengeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
 

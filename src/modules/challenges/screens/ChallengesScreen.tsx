@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { selectChallenges } from '@/src/db/challenges';
-import { useAccountState, useSession } from '@/src/db/hooks';
+import { selectChallenges } from '@/src/db/challenges/challenges';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { CHALLENGE_STATUSES } from '@/src/domain/challenges/progress';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/modules/core/components/AddButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { pageColumn, PageFrame, usePullToRefresh } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { syncStatusHeader } from '@/src/modules/core/components/SyncStatus';
+import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
 
 import { ChallengeCard } from '../components/ChallengeCard';
 

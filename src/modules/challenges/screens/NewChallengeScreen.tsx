@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { startChallenge } from '@/src/db/challenges';
-import { useAccountDispatch } from '@/src/db/hooks';
-import { challengeFormSchema } from '@/src/domain/challenges/schema';
-import { ChallengeFields, STARTING_TERMS } from '@/src/modules/core/components/ChallengeFields';
-import { FormPage } from '@/src/modules/core/components/FormPage';
+import { startChallenge } from '@/src/db/challenges/challenges';
+import { useAccountDispatch } from '@/src/db/store/hooks';
+import { challengeFormSchema } from '@/src/domain/contract/challenges';
+import { ChallengeFields, STARTING_TERMS } from '@/src/modules/shared/challenges/ChallengeFields';
+import { FormPage } from '@/src/modules/shared/remote/FormPage';
 import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MIN_PASSWORD_LENGTH } from '@/src/domain/credentials';
+import { MIN_PASSWORD_LENGTH } from '@/src/domain/contract/credentials';
 
 import { translateProblem } from '../utils/problems';
 import { GlyphButton } from './GlyphButton';

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ClockTime } from '@/src/domain/reminders';
+import type { ClockTime } from '@/src/domain/profile/reminders';
 import { timeDialog, TimeInput } from '@/src/platform/timePicker';
 
 import { SchemeContext } from '../hooks/usePalette';

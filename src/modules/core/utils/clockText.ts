@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import type { ClockTime } from '@/src/domain/reminders';
+import type { ClockTime } from '@/src/domain/profile/reminders';
 import { deviceLocale } from '@/src/platform/locale';
 import { timeAsDate } from '@/src/utils/clockTime';
 

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { type DateKey, toDay, yearOf } from '@/src/domain/calendar';
+import { type DateKey, toDay, yearOf } from '@/src/domain/dates/calendar';
 import { deviceLocale } from '@/src/platform/locale';
 import { clockTimeOf } from '@/src/utils/clockTime';
 

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import { Refusal, Unreachable } from '@/src/api/errors';
-import { StorageWriteError } from '@/src/db/persistence/persist';
+import { StorageWriteError } from '@/src/db/store/persistence/persist';
 
 /** A message from a domain schema or the server, whose English is its own translation key. */
 export function translateProblem(message: string | undefined): string | undefined {

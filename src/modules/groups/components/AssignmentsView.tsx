@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { Assignment } from '@/src/domain/challenges/assignments';
-import type { GroupDetail } from '@/src/domain/groups';
+import type { Assignment } from '@/src/domain/contract/assignments';
+import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
-import { challengeSubject, challengeTitle, daysMetText } from '@/src/modules/core/utils/challengeWording';
+import { challengeSubject, challengeTitle, daysMetText } from '@/src/modules/shared/challenges/challengeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { localDate } from '@/src/utils/localDate';
 

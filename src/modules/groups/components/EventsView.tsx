@@ -4,19 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectReply } from '@/src/db/serverCache';
-import { selectToday } from '@/src/db/status';
-import { type DateKey, monthStart, toDateKey } from '@/src/domain/calendar';
-import type { GroupEvent } from '@/src/domain/groupFeeds';
-import type { GroupDetail } from '@/src/domain/groups';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectReply } from '@/src/db/remote/serverCache';
+import { selectToday } from '@/src/db/store/status';
+import { type DateKey, monthStart, toDateKey } from '@/src/domain/dates/calendar';
+import type { GroupEvent } from '@/src/domain/contract/groupFeeds';
+import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ListRow } from '@/src/modules/core/components/ListRow';
-import { type DayMark, MonthCalendar } from '@/src/modules/core/components/MonthCalendar';
+import { type DayMark, MonthCalendar } from '@/src/modules/shared/calendar/MonthCalendar';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { ServerData } from '@/src/modules/core/components/ServerData';
+import { ServerData } from '@/src/modules/shared/remote/ServerData';
 import { localInstant } from '@/src/utils/clockTime';
 
 import { eventDays, eventTimeText } from '../utils/when';

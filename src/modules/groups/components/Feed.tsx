@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type FeedItems, type FeedName, groupCalls } from '@/src/api/groupCalls';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
-import { ServerData } from '@/src/modules/core/components/ServerData';
+import { ServerData } from '@/src/modules/shared/remote/ServerData';
 
 import { useGroupId } from '../hooks/useGroup';
 import { ADDITIONS } from './Additions';

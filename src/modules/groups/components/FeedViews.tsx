@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import type { CheerPreset } from '@/src/domain/groupFeeds';
-import type { GroupDetail } from '@/src/domain/groups';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import type { CheerPreset } from '@/src/domain/contract/groupFeeds';
+import type { GroupDetail } from '@/src/domain/contract/groups';
 import { AppText } from '@/src/modules/core/components/AppText';
 import type { GlyphName } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';

@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import type { GroupDetail } from '@/src/domain/groups';
+import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
-import { ServerData, ServerPage } from '@/src/modules/core/components/ServerData';
+import { ServerData, ServerPage } from '@/src/modules/shared/remote/ServerData';
 
 import { useGroupId } from '../hooks/useGroup';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { Group } from '@/src/domain/groups';
+import type { Group } from '@/src/domain/contract/groups';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useSession } from '@/src/db/hooks';
-import type { GroupDetail, Member } from '@/src/domain/groups';
+import { useSession } from '@/src/db/store/hooks';
+import type { GroupDetail, Member } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';

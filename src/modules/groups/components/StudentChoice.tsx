@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { studentsOf } from '@/src/domain/groups';
+import { studentsOf } from '@/src/domain/contract/groups';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Chip } from '@/src/modules/core/components/Chip';
 import { Line } from '@/src/modules/core/components/Line';
-import { ServerData } from '@/src/modules/core/components/ServerData';
+import { ServerData } from '@/src/modules/shared/remote/ServerData';
 import { FieldError } from '@/src/modules/core/components/TextField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountDispatch } from '@/src/db/hooks';
-import { changeServer } from '@/src/db/serverData';
-import { type GroupDetail, type Member, studentsOf } from '@/src/domain/groups';
+import { useAccountDispatch } from '@/src/db/store/hooks';
+import { changeServer } from '@/src/db/remote/serverData';
+import { type GroupDetail, type Member, studentsOf } from '@/src/domain/contract/groups';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';

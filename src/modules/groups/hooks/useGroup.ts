@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/hooks';
-import { selectReply } from '@/src/db/serverCache';
-import type { Group } from '@/src/domain/groups';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectReply } from '@/src/db/remote/serverCache';
+import type { Group } from '@/src/domain/contract/groups';
 
 /** The group that the screen's address names. */
 export function useGroupId(): string {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { assignmentFormSchema } from '@/src/domain/challenges/assignments';
-import { ChallengeFields, STARTING_TERMS } from '@/src/modules/core/components/ChallengeFields';
+import { assignmentFormSchema } from '@/src/domain/contract/assignments';
+import { ChallengeFields, STARTING_TERMS } from '@/src/modules/shared/challenges/ChallengeFields';
 
 import { AdditionPage } from '../components/Additions';
 import { StudentChoice } from '../components/StudentChoice';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountDispatch } from '@/src/db/hooks';
-import { changeServer } from '@/src/db/serverData';
-import type { GroupDetail } from '@/src/domain/groups';
+import { useAccountDispatch } from '@/src/db/store/hooks';
+import { changeServer } from '@/src/db/remote/serverData';
+import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ListRow } from '@/src/modules/core/components/ListRow';

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/hooks';
-import { selectOffline } from '@/src/db/serverData';
-import type { Group } from '@/src/domain/groups';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectOffline } from '@/src/db/remote/serverData';
+import type { Group } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { ServerData, ServerPage } from '@/src/modules/core/components/ServerData';
+import { ServerData, ServerPage } from '@/src/modules/shared/remote/ServerData';
 
 function MyGroups({ groups }: { groups: Group[] }): ReactElement {
     const { t } = useTranslation();

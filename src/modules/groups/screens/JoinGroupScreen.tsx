@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { CODE_LENGTH, joinSchema } from '@/src/domain/groups';
+import { CODE_LENGTH, joinSchema } from '@/src/domain/contract/groups';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { FormField } from '@/src/modules/core/components/FormField';
-import { FormPage } from '@/src/modules/core/components/FormPage';
+import { FormPage } from '@/src/modules/shared/remote/FormPage';
 
 import { useServerForm } from '../hooks/useServerForm';
 

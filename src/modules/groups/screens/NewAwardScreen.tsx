@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { newAwardSchema } from '@/src/domain/groupFeeds';
+import { newAwardSchema } from '@/src/domain/contract/groupFeeds';
 import { FormField } from '@/src/modules/core/components/FormField';
 
 import { AdditionPage } from '../components/Additions';

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { CHEER_PRESETS, newCheerSchema } from '@/src/domain/groupFeeds';
+import { CHEER_PRESETS, newCheerSchema } from '@/src/domain/contract/groupFeeds';
 import { ChoiceRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 

@@ -4,11 +4,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { dateField } from '@/src/domain/fields';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { dateField } from '@/src/domain/contract/fields';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { DateField } from '@/src/modules/core/components/DateField';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';

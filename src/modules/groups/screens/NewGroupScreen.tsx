@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { newGroupSchema } from '@/src/domain/groups';
+import { newGroupSchema } from '@/src/domain/contract/groups';
 import { FormField } from '@/src/modules/core/components/FormField';
-import { FormPage } from '@/src/modules/core/components/FormPage';
+import { FormPage } from '@/src/modules/shared/remote/FormPage';
 
 import { useServerForm } from '../hooks/useServerForm';
 

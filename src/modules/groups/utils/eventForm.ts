@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { newEventSchema } from '@/src/domain/groupFeeds';
+import { newEventSchema } from '@/src/domain/contract/groupFeeds';
 import { clockTimeOf, localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
 

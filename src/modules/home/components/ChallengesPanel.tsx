@@ -2,12 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectActiveChallenges } from '@/src/db/challenges';
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
+import { selectActiveChallenges } from '@/src/db/challenges/challenges';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { challengeSubject, challengeTitle, daysMetText, todayText } from '@/src/modules/core/utils/challengeWording';
+import {
+    challengeSubject,
+    challengeTitle,
+    daysMetText,
+    todayText,
+} from '@/src/modules/shared/challenges/challengeWording';
 
 const open = (): void => router.navigate('/challenges');
 

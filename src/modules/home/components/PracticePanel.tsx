@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectMinutesToday } from '@/src/db/logIndex';
-import { selectProfile } from '@/src/db/profile';
-import { selectStreaks } from '@/src/db/progress';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectMinutesToday } from '@/src/db/log/logIndex';
+import { selectProfile } from '@/src/db/profile/profile';
+import { selectStreaks } from '@/src/db/milestones/progress';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 
-import { TimerShortcut } from './TimerShortcut';
+import { TimerShortcut } from '@/src/modules/shared/timer/TimerShortcut';
 
 /** One sentence on where today stands. It encourages, and never mentions a missed day. */
 function useNudge(): string {

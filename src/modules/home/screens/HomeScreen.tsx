@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState, useSession } from '@/src/db/hooks';
-import { AccountAlerts } from '@/src/modules/core/components/AccountAlerts';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
+import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
-import { syncStatusHeader } from '@/src/modules/core/components/SyncStatus';
+import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
 
 import { ChallengesPanel } from '../components/ChallengesPanel';
 import { MilestonesPanel } from '../components/MilestonesPanel';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { newestDays, selectLog } from '@/src/db/logIndex';
-import type { LogFilter } from '@/src/db/logSearch';
-import { AccountAlerts } from '@/src/modules/core/components/AccountAlerts';
+import { useAccountState } from '@/src/db/store/hooks';
+import { newestDays, selectLog } from '@/src/db/log/logIndex';
+import type { LogFilter } from '@/src/db/log/logSearch';
+import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';

@@ -2,16 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { LogFilter } from '@/src/db/logSearch';
-import { ENTRY_SOURCES } from '@/src/domain/entries';
+import type { LogFilter } from '@/src/db/log/logSearch';
+import { ENTRY_SOURCES } from '@/src/domain/contract/entries';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
-import { DateField } from '@/src/modules/core/components/DateField';
-import { ExercisePicker } from '@/src/modules/core/components/ExercisePicker';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
+import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { PickerField } from '@/src/modules/core/components/PickerField';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 export function FilterPanel({
     filter,

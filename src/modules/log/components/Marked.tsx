@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { markTerms } from '@/src/domain/search';
+import { markTerms } from '@/src/domain/text/search';
 import { AppText, type AppTextProps } from '@/src/modules/core/components/AppText';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 

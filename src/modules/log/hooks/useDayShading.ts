@@ -1,11 +1,11 @@
-import { useAccountState } from '@/src/db/hooks';
-import { selectTotals } from '@/src/db/logIndex';
-import { selectToday } from '@/src/db/status';
-import { type DateKey, toDay } from '@/src/domain/calendar';
-import { minutesOn } from '@/src/domain/dayTotals';
-import type { DayMark } from '@/src/modules/core/components/MonthCalendar';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectTotals } from '@/src/db/log/logIndex';
+import { selectToday } from '@/src/db/store/status';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
+import { minutesOn } from '@/src/domain/log/dayTotals';
+import type { DayMark } from '@/src/modules/shared/calendar/MonthCalendar';
 import { minutesText } from '@/src/modules/core/utils/formatting';
-import { shadeFor } from '@/src/modules/core/utils/shades';
+import { shadeFor } from '@/src/modules/shared/calendar/shades';
 
 /** Shades a calendar's days by their minutes, and dims those still to come. */
 export function useDayShading(): (date: DateKey) => DayMark | undefined {

@@ -1,8 +1,8 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 
-import type { LogIndex } from '@/src/db/logIndex';
-import { type LogFilter, type Matches, prepareSearch, searchLog } from '@/src/db/logSearch';
-import { searchTerms } from '@/src/domain/search';
+import type { LogIndex } from '@/src/db/log/logIndex';
+import { type LogFilter, type Matches, prepareSearch, searchLog } from '@/src/db/log/logSearch';
+import { searchTerms } from '@/src/domain/text/search';
 
 const PREPARE_AFTER_MS = 300;
 const SLICE_MS = 6;

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { dateField } from '@/src/domain/fields';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { dateField } from '@/src/domain/contract/fields';
 import { AddButton } from '@/src/modules/core/components/AddButton';
 import { pageColumn, PageFrame } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { syncStatusHeader } from '@/src/modules/core/components/SyncStatus';
+import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
 
 import { CalendarView } from '../components/CalendarView';
 import { EntriesView } from '../components/EntriesView';

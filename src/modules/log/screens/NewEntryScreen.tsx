@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectEntry } from '@/src/db/entries';
-import { useAccountState } from '@/src/db/hooks';
-import { selectUsualMinutes } from '@/src/db/recentPractice';
-import { selectToday } from '@/src/db/status';
-import { dateField } from '@/src/domain/fields';
+import { selectEntry } from '@/src/db/log/entries';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectUsualMinutes } from '@/src/db/log/recentPractice';
+import { selectToday } from '@/src/db/store/status';
+import { dateField } from '@/src/domain/contract/fields';
 
 import { EntryForm } from '../components/form/EntryForm';
 import { useEntryForm } from '../hooks/useEntryForm';

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { selectTimer, selectTrainerMinutesDuring, timerCleared, timerDraftName } from '@/src/db/timer';
-import { MAX_ENTRY_MINUTES } from '@/src/domain/entries';
-import { readTimer, type SessionTimer } from '@/src/domain/sessionTimer';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { selectTimer, selectTrainerMinutesDuring, timerCleared, timerDraftName } from '@/src/db/timer/timer';
+import { MAX_ENTRY_MINUTES } from '@/src/domain/contract/entries';
+import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
-import { DiscardTimerQuestion } from '@/src/modules/core/components/DiscardTimerQuestion';
+import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { goBack } from '@/src/modules/core/utils/navigation';
 

@@ -2,15 +2,15 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectMilestones } from '@/src/db/progress';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectMilestones } from '@/src/db/milestones/progress';
 import { type Shelf, shelvesOf } from '@/src/domain/milestones/collection';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { pageColumn } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/core/utils/badgeWording';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { openBadge } from '../utils/openBadge';
 import { BadgeGrid } from './BadgeGrid';

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectTotals } from '@/src/db/logIndex';
-import { selectToday } from '@/src/db/status';
-import { type DateKey, toDateKey, yearOf } from '@/src/domain/calendar';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectTotals } from '@/src/db/log/logIndex';
+import { selectToday } from '@/src/db/store/status';
+import { type DateKey, toDateKey, yearOf } from '@/src/domain/dates/calendar';
 import { rankOf } from '@/src/domain/milestones/badges';
 import type { Milestone } from '@/src/domain/milestones/derive';
 import { hoursCurve } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { metalFor } from '@/src/modules/core/components/badges/metals';
-import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
+import { metalFor } from '@/src/modules/shared/badges/metals';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { dateText, minutesText } from '@/src/modules/core/utils/formatting';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Outlook, Target } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TargetMeter } from '@/src/modules/core/components/badges/TargetMeter';
+import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/core/utils/badgeWording';
-import { estimateText, wayBackText } from '@/src/modules/core/utils/targetWording';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { estimateText, wayBackText } from '@/src/modules/shared/badges/targetWording';
 
 export function LockedDetails({ target, outlook }: { target: Target; outlook: Outlook }): ReactElement {
     const { t } = useTranslation();

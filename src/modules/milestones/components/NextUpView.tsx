@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectLadders, selectMilestones, selectOutlook } from '@/src/db/progress';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectLadders, selectMilestones, selectOutlook } from '@/src/db/milestones/progress';
 import { nextTargets } from '@/src/domain/milestones/targets';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TargetMeter } from '@/src/modules/core/components/badges/TargetMeter';
+import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Figure } from '@/src/modules/core/components/Figure';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/core/utils/badgeWording';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { numberText } from '@/src/modules/core/utils/formatting';
-import { adviceText } from '@/src/modules/core/utils/targetWording';
+import { adviceText } from '@/src/modules/shared/badges/targetWording';
 
 import { openBadge } from '../utils/openBadge';
 import { RisingBadge } from './RisingBadge';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Target } from '@/src/domain/milestones/targets';
-import { BadgeArt } from '@/src/modules/core/components/badges/BadgeArt';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 
 // The colour starts above the ribbon, whose number it would cut, and stops short of looking earned.
 const LOWEST = 0.28;

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { DateKey } from '@/src/domain/calendar';
+import type { DateKey } from '@/src/domain/dates/calendar';
 import type { TimelineRow } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { BadgeArt } from '@/src/modules/core/components/badges/BadgeArt';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
 import { ListRow, type ListRowProps } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { SectionLabel } from '@/src/modules/core/components/RowGroup';
-import { badgeText, tierText } from '@/src/modules/core/utils/badgeWording';
+import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
 
 import { openBadge } from '../utils/openBadge';

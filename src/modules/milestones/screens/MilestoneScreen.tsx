@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectLadders, selectMilestones, selectMilestonesById, selectOutlook } from '@/src/db/progress';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectLadders, selectMilestones, selectMilestonesById, selectOutlook } from '@/src/db/milestones/progress';
 import { type Badge, findBadge } from '@/src/domain/milestones/badges';
 import { neighboursOf } from '@/src/domain/milestones/collection';
 import { targetFor } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { BadgeArt } from '@/src/modules/core/components/badges/BadgeArt';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { PageFrame, ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText, tierText } from '@/src/modules/core/utils/badgeWording';
+import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 
 import { BadgeGrid } from '../components/BadgeGrid';
 import { Fetching } from '../components/Fetching';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
+import { useAccountState } from '@/src/db/store/hooks';
 import { pageColumn, PageFrame } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
 

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useAccountState, useDevice } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { typedNumber } from '@/src/domain/fields';
-import { ageOn, birthYearField, DEFAULT_GOAL_MINUTES, firstNameField, goalField } from '@/src/domain/profile';
+import { useAccountState, useDevice } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { typedNumber } from '@/src/domain/contract/fields';
+import { ageOn, birthYearField, DEFAULT_GOAL_MINUTES, firstNameField, goalField } from '@/src/domain/profile/profile';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FormField } from '@/src/modules/core/components/FormField';

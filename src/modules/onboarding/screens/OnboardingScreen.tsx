@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAccountDispatch, useAccountState } from '@/src/db/hooks';
-import { completeOnboarding } from '@/src/db/profile';
-import { selectToday } from '@/src/db/status';
-import { isYoungDrummer } from '@/src/domain/profile';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { completeOnboarding } from '@/src/db/profile/profile';
+import { selectToday } from '@/src/db/store/status';
+import { isYoungDrummer } from '@/src/domain/profile/profile';
 import { useTask } from '@/src/modules/core/hooks/useTask';
-import { SignedIn } from '@/src/modules/core/shell/SignedIn';
+import { SignedIn } from '@/src/modules/shared/session/SignedIn';
 
 import { AboutYou, type Basics } from '../components/AboutYou';
 import { PointsQuestion } from '../components/PointsQuestion';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectMinutesToday } from '@/src/db/logIndex';
-import { selectProfile } from '@/src/db/profile';
-import { selectToday } from '@/src/db/status';
-import { useAlertUpdate } from '@/src/modules/core/hooks/useAlertUpdate';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectMinutesToday } from '@/src/db/log/logIndex';
+import { selectProfile } from '@/src/db/profile/profile';
+import { selectToday } from '@/src/db/store/status';
+import { useAlertUpdate } from '@/src/modules/shared/alerts/useAlertUpdate';
 
 import { keepReminders } from '../keepReminders';
 

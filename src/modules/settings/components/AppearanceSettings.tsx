@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { appearanceChosen } from '@/src/db/device/deviceState';
-import { useDevice, useDeviceState } from '@/src/db/hooks';
+import { appearanceChosen } from '@/src/db/session/deviceState';
+import { useDevice, useDeviceState } from '@/src/db/store/hooks';
 import { ChoiceRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 

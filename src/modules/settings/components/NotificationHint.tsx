@@ -5,7 +5,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { gap } from '@/src/constants/metrics';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
-import { askToNotify, useNotifierPermission } from '@/src/modules/core/hooks/useNotifierPermission';
+import { askToNotify, useNotifierPermission } from '@/src/modules/shared/alerts/useNotifierPermission';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 
 /** Says why alerts will not come, with the way to change that. */

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectProfile } from '@/src/db/profile';
-import { typedNumber } from '@/src/domain/fields';
-import { firstNameField, goalField } from '@/src/domain/profile';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectProfile } from '@/src/db/profile/profile';
+import { typedNumber } from '@/src/domain/contract/fields';
+import { firstNameField, goalField } from '@/src/domain/profile/profile';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
-import { useSettingChange } from '@/src/modules/core/hooks/useSettingChange';
+import { useSettingChange } from '../hooks/useSettingChange';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { ReminderRow } from './ReminderRow';

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectProfile } from '@/src/db/profile';
-import { FIRST_REMINDER_TIME } from '@/src/domain/reminders';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectProfile } from '@/src/db/profile/profile';
+import { FIRST_REMINDER_TIME } from '@/src/domain/profile/reminders';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { TimeChooser } from '@/src/modules/core/components/TimeChooser';
-import { askToNotify } from '@/src/modules/core/hooks/useNotifierPermission';
-import { useSettingChange } from '@/src/modules/core/hooks/useSettingChange';
+import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
+import { useSettingChange } from '../hooks/useSettingChange';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { clockText } from '@/src/modules/core/utils/clockText';
 

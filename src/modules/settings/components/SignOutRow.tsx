@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useSession } from '@/src/db/hooks';
+import { useDevice, useSession } from '@/src/db/store/hooks';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Question } from '@/src/modules/core/components/Question';

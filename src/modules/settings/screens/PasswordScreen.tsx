@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { authCalls } from '@/src/api/authCalls';
-import { useSession } from '@/src/db/hooks';
-import { passwordChangeSchema } from '@/src/domain/credentials';
+import { useSession } from '@/src/db/store/hooks';
+import { passwordChangeSchema } from '@/src/domain/contract/credentials';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';

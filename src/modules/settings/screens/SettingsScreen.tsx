@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '@/src/db/hooks';
+import { useSession } from '@/src/db/store/hooks';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Page } from '@/src/modules/core/components/Page';

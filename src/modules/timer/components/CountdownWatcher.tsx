@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectTimer } from '@/src/db/timer';
-import { alarmTime } from '@/src/domain/sessionTimer';
-import { useAlertUpdate } from '@/src/modules/core/hooks/useAlertUpdate';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectTimer } from '@/src/db/timer/timer';
+import { alarmTime } from '@/src/domain/timer/sessionTimer';
+import { useAlertUpdate } from '@/src/modules/shared/alerts/useAlertUpdate';
 import { toastInfo } from '@/src/modules/core/utils/toasts';
 import { playSound } from '@/src/platform/sounds';
 import { onWakeUp } from '@/src/platform/wakeUps';

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountDispatch, useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { stopTimer } from '@/src/db/timer';
-import { readTimer, type SessionTimer } from '@/src/domain/sessionTimer';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { stopTimer } from '@/src/db/timer/timer';
+import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { DiscardTimerQuestion } from '@/src/modules/core/components/DiscardTimerQuestion';
+import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { useTimerReading } from '@/src/modules/core/hooks/useTimerReading';
+import { useTimerReading } from '@/src/modules/shared/timer/useTimerReading';
 import { dayName, minutesText, timeText } from '@/src/modules/core/utils/formatting';
 import { toastFailure } from '@/src/modules/core/utils/toasts';
 

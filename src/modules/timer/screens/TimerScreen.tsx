@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectTimer } from '@/src/db/timer';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectTimer } from '@/src/db/timer/timer';
 
 import { StartedTimer } from '../components/StartedTimer';
 import { TimerSetUp } from '../components/TimerSetUp';

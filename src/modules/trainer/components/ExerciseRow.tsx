@@ -6,7 +6,7 @@ import type { Exercise } from '@/src/domain/catalogue';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { rungText } from '../utils/rungText';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Exercise } from '@/src/domain/catalogue';
-import type { LadderProgress } from '@/src/domain/ladder';
+import type { LadderProgress } from '@/src/domain/trainer/ladder';
 import { ChoiceRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 

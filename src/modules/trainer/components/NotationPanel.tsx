@@ -8,7 +8,7 @@ import type { Exercise } from '@/src/domain/catalogue';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { Sticking } from './Sticking';
 

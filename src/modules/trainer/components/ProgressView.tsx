@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { RATINGS } from '@/src/domain/attempts';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { RATINGS } from '@/src/domain/contract/attempts';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TimeLineChart } from '@/src/modules/core/components/charts/TimeLineChart';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';

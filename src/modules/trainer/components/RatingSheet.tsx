@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { type Rating, RATINGS } from '@/src/domain/attempts';
-import { UNLOCK_SECONDS } from '@/src/domain/ladder';
-import type { TrainerRun } from '@/src/domain/trainerRun';
+import { type Rating, RATINGS } from '@/src/domain/contract/attempts';
+import { UNLOCK_SECONDS } from '@/src/domain/trainer/ladder';
+import type { TrainerRun } from '@/src/domain/trainer/trainerRun';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';

@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import { useEffect } from 'react';
 
-import { useAccountDispatch } from '@/src/db/hooks';
-import { recoverRuns } from '@/src/db/trainerRun';
+import { useAccountDispatch } from '@/src/db/store/hooks';
+import { recoverRuns } from '@/src/db/trainer/trainerRun';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { toastDone } from '@/src/modules/core/utils/toasts';
 

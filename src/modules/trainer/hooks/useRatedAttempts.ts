@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectAttempts } from '@/src/db/progress';
-import type { Attempt, Rating } from '@/src/domain/attempts';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectAttempts } from '@/src/db/milestones/progress';
+import type { Attempt, Rating } from '@/src/domain/contract/attempts';
 
 export type RatedAttempt = Attempt & { rating: Rating };
 

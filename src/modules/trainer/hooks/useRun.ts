@@ -2,12 +2,12 @@ import { useFocusEffect } from 'expo-router';
 import i18next from 'i18next';
 import { useCallback, useRef, useState } from 'react';
 
-import { useAccountDispatch } from '@/src/db/hooks';
-import { checkpointRun, keepRun, newRun, recordRun, type RunResult } from '@/src/db/trainerRun';
-import { MAX_ATTEMPT_SECONDS, type Rating } from '@/src/domain/attempts';
+import { useAccountDispatch } from '@/src/db/store/hooks';
+import { checkpointRun, keepRun, newRun, recordRun, type RunResult } from '@/src/db/trainer/trainerRun';
+import { MAX_ATTEMPT_SECONDS, type Rating } from '@/src/domain/contract/attempts';
 import type { Exercise } from '@/src/domain/catalogue';
-import { countedSeconds, type TrainerRun } from '@/src/domain/trainerRun';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { countedSeconds, type TrainerRun } from '@/src/domain/trainer/trainerRun';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { toastDone, toastFailure, toastInfo } from '@/src/modules/core/utils/toasts';
 import { newId } from '@/src/platform/ids';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectLadders } from '@/src/db/progress';
-import { ladderOf } from '@/src/db/trainerRun';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectLadders } from '@/src/db/milestones/progress';
+import { ladderOf } from '@/src/db/trainer/trainerRun';
 import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { isRefusal } from '@/src/api/errors';
-import { useAccountState, useSession } from '@/src/db/hooks';
-import { selectProfileIfAny } from '@/src/db/profile';
-import { DELETE_WORD } from '@/src/domain/account';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
+import { selectProfileIfAny } from '@/src/db/profile/profile';
+import { DELETE_WORD } from '@/src/domain/contract/account';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';

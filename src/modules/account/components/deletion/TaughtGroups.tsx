@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaughtGroup } from '@/src/domain/account';
+import type { TaughtGroup } from '@/src/domain/contract/account';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';

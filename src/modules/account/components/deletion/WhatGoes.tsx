@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { gap } from '@/src/constants/metrics';
-import { type Holdings, selectHoldings } from '@/src/db/holdings';
-import { useAccountState } from '@/src/db/hooks';
+import { type Holdings, selectHoldings } from '@/src/db/profile/holdings';
+import { useAccountState } from '@/src/db/store/hooks';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectToday } from '@/src/db/status';
-import { addDays } from '@/src/domain/calendar';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { addDays } from '@/src/domain/dates/calendar';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';

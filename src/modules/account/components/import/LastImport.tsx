@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState, useDeviceState, useSession } from '@/src/db/hooks';
-import { countUndoable, type ImportReceipt } from '@/src/db/importLog';
+import { useAccountState, useDeviceState, useSession } from '@/src/db/store/hooks';
+import { countUndoable, type ImportReceipt } from '@/src/db/transfer/importLog';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 

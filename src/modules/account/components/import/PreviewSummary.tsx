@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { ImportRow } from '@/src/db/importLog';
+import type { ImportRow } from '@/src/db/transfer/importLog';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Glyph } from '@/src/modules/core/components/Glyph';
@@ -11,7 +11,7 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup, SectionLabel } from '@/src/modules/core/components/RowGroup';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { dateText, minutesText, numberText } from '@/src/modules/core/utils/formatting';
 
 import type { PreviewStep } from '../../hooks/useImport';

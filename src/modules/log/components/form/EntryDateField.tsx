@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/src/modules/core/components/DateField';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 
 import { useDayShading } from '../../hooks/useDayShading';

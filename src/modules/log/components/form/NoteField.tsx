@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { MAX_NOTE_LENGTH } from '@/src/domain/entries';
-import { countCodePoints } from '@/src/domain/fields';
+import { MAX_NOTE_LENGTH } from '@/src/domain/contract/entries';
+import { countCodePoints } from '@/src/domain/contract/fields';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FormField } from '@/src/modules/core/components/FormField';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { selectEntry } from '@/src/db/entries';
-import { useAccountState } from '@/src/db/hooks';
+import { selectEntry } from '@/src/db/log/entries';
+import { useAccountState } from '@/src/db/store/hooks';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
 import { Line } from '@/src/modules/core/components/Line';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/hooks';
-import { selectLog } from '@/src/db/logIndex';
-import { type DateKey, type Day, monthStart, toDay } from '@/src/domain/calendar';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectLog } from '@/src/db/log/logIndex';
+import { type DateKey, type Day, monthStart, toDay } from '@/src/domain/dates/calendar';
 import { minutesByExercise } from '@/src/domain/stats/exercises';
 import { PERIODS_SHOWN } from '@/src/domain/stats/periods';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
@@ -13,7 +13,7 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { exerciseName } from '@/src/modules/core/utils/exerciseName';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { Section } from './Section';

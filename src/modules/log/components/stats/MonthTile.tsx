@@ -5,12 +5,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { gap } from '@/src/constants/metrics';
 import type { Palette } from '@/src/constants/palette';
-import type { Day } from '@/src/domain/calendar';
+import type { Day } from '@/src/domain/dates/calendar';
 import type { DayCell, YearMonth } from '@/src/domain/stats/year';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { shadeFor } from '@/src/modules/core/utils/shades';
+import { shadeFor } from '@/src/modules/shared/calendar/shades';
 
 import { showDay } from './showDay';
 import { dayText, labelled, periodText, practiceText } from './statsText';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectGoals } from '@/src/db/progress';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectGoals } from '@/src/db/milestones/progress';
 import { PERIODS_SHOWN, type PeriodUnit, practiceIn, recentPeriods, type StatsBasis } from '@/src/domain/stats/periods';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { GOAL_DASHES } from '@/src/modules/core/components/charts/GoalBars';
+import { GOAL_DASHES } from '@/src/modules/shared/charts/GoalBars';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Segments } from '@/src/modules/core/components/Segments';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/hooks';
-import { selectTotals } from '@/src/db/logIndex';
-import { selectToday } from '@/src/db/status';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectTotals } from '@/src/db/log/logIndex';
+import { selectToday } from '@/src/db/store/status';
 import { personalBests } from '@/src/domain/stats/bests';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';

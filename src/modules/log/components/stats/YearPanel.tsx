@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { toDateKey, toDay, yearOf } from '@/src/domain/calendar';
+import { toDateKey, toDay, yearOf } from '@/src/domain/dates/calendar';
 import { practiceIn, type StatsBasis } from '@/src/domain/stats/periods';
 import { monthsOfYear } from '@/src/domain/stats/year';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
-import { ShadeLegend } from '@/src/modules/core/components/ShadeLegend';
+import { ShadeLegend } from '@/src/modules/shared/calendar/ShadeLegend';
 
 import { MonthTile } from './MonthTile';
 import { Section } from './Section';

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { type Day, toDateKey } from '@/src/domain/calendar';
+import { type Day, toDateKey } from '@/src/domain/dates/calendar';
 import type { PeriodUnit, Practice, Span } from '@/src/domain/stats/periods';
 import { dateText, type DateStyle, minutesText } from '@/src/modules/core/utils/formatting';
 

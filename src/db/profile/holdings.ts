@@ -1,0 +1,66 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { AccountOverview } from '@/src/domain/contract/account';
+import { yearOf } from '@/src/domain/dates/calendar';
+import { practiceBetween } from '@/src/domain/log/dayTotals';
+import { creditPoints, pointsTotals } from '@/src/domain/trainer/points';
+import type { PointsTotals } from '@/src/domain/contract/sync';
+
+import type { AccountState } from '../store/accountState';
+import { newestEntries, selectLog } from '../log/logIndex';
+import { selectProfileIfAny } from './profile';
+import { selectAttempts, selectMilestones } from '../milestones/progress';
+import { selectToday } from '../store/status';
+import { allRows } from '../store/tables';
+
+export type Holdings = AccountOverview['counts'];
+
+/** The server's totals, with the runs that it has not seen yet. */
+export const selectPointsHeld = createSelector(
+    [(state: AccountState) => state.profile.points, selectAttempts, selectProfileIfAny, selectToday],
+    (confirmed, attempts, profile, today): PointsTotals => {
+        const unsent = attempts.filter((attempt) => attempt.unsent && !attempt.refused);
+        const { year, points, allTimePoints } = pointsTotals(
+            profile ? creditPoints(unsent, profile) : {},
+            yearOf(today),
+        );
+        return {
+            year,
+            points: points + (confirmed?.year === year ? confirmed.points : 0),
+            allTimePoints: allTimePoints + (confirmed?.allTimePoints ?? 0),
+        };
+    },
+);
+
+const selectCountsHere = createSelector(
+    [
+        selectLog,
+        (state: AccountState) => (state.profile.confirmed ? selectMilestones(state).length : 0),
+        selectAttempts,
+        (state: AccountState) => state.challenges,
+        selectPointsHeld,
+    ],
+    (log, milestones, attempts, challenges, { allTimePoints }): Holdings => {
+        let notes = 0;
+        for (const { note } of newestEntries(log)) if (note !== '') notes++;
+        return {
+            entries: log.entryCount,
+            notes,
+            minutes: practiceBetween(log.totals, -Infinity, Infinity).minutes,
+            milestones,
+            attempts: attempts.length,
+            challenges: allRows(challenges).length,
+            points: allTimePoints,
+            memberships: 0,
+        };
+    },
+);
+
+/** What a deletion would remove. The device is ahead by what is unsent, and the server until the device has caught up. */
+export function selectHoldings(state: AccountState, onServer?: Holdings): Holdings {
+    const holdings = { ...selectCountsHere(state) };
+    for (const kind of Object.keys(holdings) as (keyof Holdings)[]) {
+        holdings[kind] = Math.max(holdings[kind], onServer?.[kind] ?? 0);
+    }
+    return holdings;
+}

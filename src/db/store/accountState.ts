@@ -1,0 +1,64 @@
+import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { Call } from '@/src/api/transport';
+import { SYNCED_KINDS } from '@/src/domain/contract/sync';
+
+import { celebratedReducer, celebrationQueueReducer } from '../milestones/celebrations';
+import { draftsReducer } from '../log/drafts';
+import type { StoreLayout } from './persistence/rows';
+import { profileReducer } from '../profile/profile';
+import { remindersReducer } from '../profile/reminders';
+import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache';
+import { statusReducer } from './status';
+import { cursorReducer } from '../sync/cursor';
+import { tableReducer } from './tables';
+import { timerReducer } from '../timer/timer';
+import { trainerRunReducer } from '../trainer/trainerRun';
+
+// Each of these is one storage row, and must be an object.
+const storedSlices = {
+    cursor: cursorReducer,
+    profile: profileReducer,
+    drafts: draftsReducer,
+    celebrated: celebratedReducer,
+    reminders: remindersReducer,
+    timer: timerReducer,
+    trainerRun: trainerRunReducer,
+    serverCache: serverCacheReducer,
+};
+
+export const accountReducer = combineReducers({
+    ...storedSlices,
+    entries: tableReducer('entries'),
+    attempts: tableReducer('attempts'),
+    challenges: tableReducer('challenges'),
+    status: statusReducer,
+    serverReplies: serverRepliesReducer,
+    celebrationQueue: celebrationQueueReducer,
+});
+
+export function accountLayout(userId: string): StoreLayout {
+    return {
+        prefix: `account/${userId}/`,
+        slices: Object.keys(storedSlices),
+        tables: SYNCED_KINDS,
+        // A cursor stored ahead of its rows would skip them for good.
+        writtenLast: 'cursor',
+        migrations: [],
+    };
+}
+
+export type AccountState = ReturnType<typeof accountReducer>;
+
+/** What a thunk can reach beyond the state. */
+export interface AccountServices {
+    now(): number;
+    timeZone(): string;
+    /** Calls the API as this account. Rejects, with nothing delivered, once the account is closed. */
+    call<Reply = void>(call: Call<Reply>): Promise<Reply>;
+    flush(): Promise<void>;
+    /** Syncs as soon as it can, and resolves to whether that worked. */
+    sync(): Promise<boolean>;
+}
+
+export type AccountThunk<Result> = ThunkAction<Result, AccountState, AccountServices, UnknownAction>;

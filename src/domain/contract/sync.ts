@@ -1,0 +1,74 @@
+import * as z from 'zod';
+
+import type { Attempt } from './attempts';
+import type { Challenge } from './challenges';
+import type { Deletion, EntryRow } from './entries';
+import type { FieldProblem } from './fields';
+import type { LadderProgress } from '../trainer/ladder';
+import type { Milestone } from '../milestones/derive';
+import type { Profile } from '../profile/profile';
+
+export const MAX_PUSH_ROWS = 500;
+export const MAX_PULL_ROWS = 10_000;
+
+/** The kinds of row that a device can push. */
+export interface SyncedRows {
+    entries: EntryRow;
+    attempts: Attempt;
+    challenges: Challenge;
+}
+
+export type SyncedKind = keyof SyncedRows;
+
+export const SYNCED_KINDS = ['entries', 'attempts', 'challenges'] as const satisfies SyncedKind[];
+
+export type RowsByKind = { [Kind in SyncedKind]: SyncedRows[Kind][] };
+
+// Rows are checked one by one, so that a bad row does not block the rest.
+const uncheckedRows = z.array(z.unknown()).default([]);
+
+export const syncRequestSchema = z
+    .object({
+        since: z.int('Give the stamp from the last reply, or 0.').min(0, 'Give the stamp from the last reply, or 0.'),
+        /** The `epoch` of the last reply. */
+        epoch: z.string().max(64).optional(),
+        /** How many changed rows one reply may hold. */
+        limit: z.int().min(1).max(MAX_PULL_ROWS).default(MAX_PUSH_ROWS),
+        entries: uncheckedRows,
+        attempts: uncheckedRows,
+        challenges: uncheckedRows,
+    })
+    .refine((request) => SYNCED_KINDS.reduce((sum, kind) => sum + request[kind].length, 0) <= MAX_PUSH_ROWS, {
+        path: ['entries'],
+        message: `Send ${MAX_PUSH_ROWS} rows or fewer at a time.`,
+    });
+
+export type SyncRequest = z.input<typeof syncRequestSchema>;
+
+export interface PointsTotals {
+    year: number;
+    points: number;
+    allTimePoints: number;
+}
+
+/**
+ * The row lists hold one page of changes after `since`, and also the server's version of every
+ * pushed row that it did not take exactly as sent.
+ */
+export interface SyncReply extends RowsByKind {
+    since: number;
+    more: boolean;
+    progress: (LadderProgress & { updatedAt: number })[];
+    milestones: ((Milestone & { updatedAt: number }) | Deletion)[];
+    rejected: (FieldProblem & { id: string })[];
+    profile: Profile | null;
+    points: PointsTotals;
+    serverTime: number;
+    /** Names the database's history. A restore from backup starts a new one. */
+    epoch: string;
+    /**
+     * The request named another epoch, or named this one with a `since` that the server never gave.
+     * The reply starts again from 0, and the device should push everything that it holds.
+     */
+    resend: boolean;
+}

@@ -1,0 +1,136 @@
+import * as z from 'zod';
+
+import { type DateKey, latestToday, yearOf } from '../dates/calendar';
+import { dateField, instantField, requiredText, wholeMinutes } from '../contract/fields';
+import { changeGoal, firstGoal, type GoalDay } from '../log/goals';
+
+export const DEFAULT_GOAL_MINUTES = 20;
+export const MAX_GOAL_MINUTES = 240;
+export const MAX_POINTS_AGE = 16;
+
+const BIRTH_YEAR_MESSAGE = 'Enter the year you were born, such as 2012.';
+
+export const firstNameField = requiredText(30, 'Enter your first name.');
+export const goalField = wholeMinutes(MAX_GOAL_MINUTES);
+export const birthYearField = z
+    .int(BIRTH_YEAR_MESSAGE)
+    .refine((year) => year >= 1900 && year <= yearOf(latestToday(Date.now())), BIRTH_YEAR_MESSAGE);
+const timeZoneField = z
+    .string('Give a time zone.')
+    .regex(/^[\w+\-/:]{1,64}$/, 'Give a time zone, such as Europe/Prague.');
+
+const settingsSchema = z.object({
+    firstName: firstNameField,
+    timeZone: timeZoneField,
+    dailyGoalMin: goalField,
+    drumPointsEnabled: z.boolean(),
+    drumPointsAsked: z.boolean(),
+    worldwideOptIn: z.boolean(),
+    soundsOn: z.boolean(),
+    reminderTime: z
+        .string()
+        .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time, such as 17:30.')
+        .nullable(),
+});
+
+export const onboardingSchema = settingsSchema
+    .partial()
+    .extend({ firstName: firstNameField, birthYear: birthYearField, timeZone: timeZoneField, dailyGoalMin: goalField });
+
+export const profileChangeSchema = settingsSchema.partial().extend({
+    updatedAt: instantField,
+    /** With `dailyGoalMin`: the device's date and its minutes so far. The server works it out otherwise. */
+    goalDay: z.object({ date: dateField, minutes: z.int().min(0) }).optional(),
+});
+
+export const profileSchema = settingsSchema.extend({
+    id: z.string(),
+    birthYear: z.int(),
+    createdAt: z.int(),
+    goals: z.array(
+        z.object({ from: z.string(), minutes: z.int(), updatedAt: z.int(), alreadyMet: z.int().optional() }),
+    ),
+    /** Every change of `drumPointsEnabled`, oldest first. Points follow the switch at the time of practice. */
+    pointsSwitches: z.array(z.object({ at: z.int(), on: z.boolean() })),
+    /** When each setting last changed. */
+    stamps: z.partialRecord(settingsSchema.keyof(), z.int()),
+});
+
+export type ProfileSettings = z.output<typeof settingsSchema>;
+export type Onboarding = z.output<typeof onboardingSchema>;
+export type ProfileChange = z.output<typeof profileChangeSchema>;
+export type Profile = z.output<typeof profileSchema>;
+
+export const SETTING_NAMES = settingsSchema.keyof().options;
+
+export function ageOn(date: DateKey, birthYear: number): number {
+    return yearOf(date) - birthYear;
+}
+
+export function isYoungDrummer(date: DateKey, birthYear: number): boolean {
+    return ageOn(date, birthYear) <= MAX_POINTS_AGE;
+}
+
+export function createProfile(id: string, answers: Onboarding, createdAt: number): Profile {
+    return {
+        drumPointsEnabled: false,
+        drumPointsAsked: false,
+        worldwideOptIn: false,
+        soundsOn: true,
+        reminderTime: null,
+        ...answers,
+        id,
+        createdAt,
+        goals: firstGoal(answers.dailyGoalMin),
+        pointsSwitches: answers.drumPointsEnabled ? [{ at: createdAt, on: true }] : [],
+        stamps: {},
+    };
+}
+
+/** Equal stamps are settled by value. A switch that is off beats one that is on. */
+function winsTie(value: unknown, current: unknown): boolean {
+    return typeof value === 'boolean' ? !value : String(value) > String(current);
+}
+
+/** Merges field by field, last write winning. `goalDay` dates a change of goal that names no day itself. */
+export function applyProfileChange(profile: Profile, change: ProfileChange, goalDay: GoalDay): Profile {
+    const { updatedAt, dailyGoalMin, drumPointsEnabled } = change;
+    const next = { ...profile, stamps: { ...profile.stamps } };
+    for (const name of SETTING_NAMES) {
+        const value = change[name];
+        const stamp = profile.stamps[name] ?? -1;
+        if (value === undefined || updatedAt < stamp) continue;
+        if (updatedAt === stamp && !winsTie(value, profile[name])) continue;
+        Object.assign(next, { [name]: value });
+        next.stamps[name] = updatedAt;
+    }
+    if (dailyGoalMin !== undefined) {
+        next.goals = changeGoal(profile.goals, dailyGoalMin, change.goalDay ?? goalDay, updatedAt);
+        next.dailyGoalMin = next.goals[next.goals.length - 1].minutes;
+    }
+    if (drumPointsEnabled !== undefined) {
+        const twin = profile.pointsSwitches.find(({ at }) => at === updatedAt);
+        next.pointsSwitches = [
+            ...profile.pointsSwitches.filter((other) => other !== twin),
+            { at: updatedAt, on: drumPointsEnabled && (twin?.on ?? true) },
+        ].sort((a, b) => a.at - b.at);
+    }
+    return next;
+}
+
+/** The changes that bring an older copy of a profile up to this one. */
+export function profileAsChanges(profile: Profile): ProfileChange[] {
+    const { dailyGoalMin, drumPointsEnabled, ...plainStamps } = profile.stamps;
+    return [
+        ...Object.entries(plainStamps).map(([name, updatedAt]) => ({
+            [name]: profile[name as keyof ProfileSettings],
+            updatedAt,
+        })),
+        ...profile.pointsSwitches.map(({ at, on }) => ({ drumPointsEnabled: on, updatedAt: at })),
+        ...profile.goals.slice(1).map(({ from, minutes, updatedAt, alreadyMet = 0 }) => ({
+            dailyGoalMin: minutes,
+            goalDay: { date: from, minutes: alreadyMet },
+            updatedAt,
+        })),
+    ];
+}

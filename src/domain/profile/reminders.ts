@@ -1,0 +1,35 @@
+import { type DateKey, toDateKey, toDay } from '../dates/calendar';
+import { type DayTotals, minutesOn } from '../log/dayTotals';
+import { goalLookup, type GoalPeriod } from '../log/goals';
+
+/** A time of day on the wall clock, as `HH:mm`. */
+export type ClockTime = string;
+
+export const FIRST_REMINDER_TIME: ClockTime = '17:00';
+
+/** A repeating alert cannot skip a day, so each day gets its own. iOS holds 64 for the whole app. */
+export const REMINDER_DAYS = 28;
+
+export interface ScheduledReminder {
+    id: string;
+    at: number;
+}
+
+/** The dates from today on that get a reminder: those whose goal is not met yet. */
+export function reminderDates(totals: DayTotals, goals: readonly GoalPeriod[], today: DateKey): DateKey[] {
+    const goalOn = goalLookup(goals);
+    return Array.from({ length: REMINDER_DAYS }, (_, index) => toDay(today) + index)
+        .filter((day) => minutesOn(totals, day) < goalOn(day))
+        .map(toDateKey);
+}
+
+/** The fewest changes that leave one reminder at each wanted instant still to come, and no other. */
+export function reminderChanges(
+    scheduled: readonly ScheduledReminder[],
+    wanted: readonly number[],
+    now: number,
+): { cancel: string[]; schedule: number[] } {
+    const missing = new Set(wanted.filter((at) => at > now));
+    const cancel = scheduled.filter(({ at }) => !missing.delete(at)).map(({ id }) => id);
+    return { cancel, schedule: [...missing] };
+}

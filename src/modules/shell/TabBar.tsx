@@ -1,0 +1,51 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gap, typeface } from '@/src/constants/metrics';
+
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+
+const TABS = [
+    { route: '(home)', title: 'home', icon: 'home' },
+    { route: 'log', title: 'log', icon: 'book' },
+    { route: 'trainer', title: 'trainer', icon: 'tachometer' },
+    { route: 'groups', title: 'groups', icon: 'users' },
+    { route: 'settings', title: 'settings', icon: 'cog' },
+] as const;
+
+const BAR_HEIGHT = 60;
+
+export default function TabBar(): ReactElement {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Tabs
+            screenOptions={{
+                headerShown: false,
+                tabBarHideOnKeyboard: true,
+                tabBarLabelPosition: 'below-icon',
+                tabBarActiveTintColor: palette.accent,
+                tabBarInactiveTintColor: palette.softInk,
+                tabBarLabelStyle: { fontFamily: typeface.medium, fontSize: 12, lineHeight: 16 },
+                tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: gap.tiny },
+            }}
+        >
+            {TABS.map(({ route, title, icon }) => (
+                <Tabs.Screen
+                    key={route}
+                    name={route}
+                    options={{
+                        title: t(`common.tabs.${title}`),
+                        tabBarIcon: ({ focused }) => (
+                            <Glyph name={icon} size={22} tone={focused ? 'accent' : 'softInk'} />
+                        ),
+                    }}
+                />
+            ))}
+        </Tabs>
+    );
+}

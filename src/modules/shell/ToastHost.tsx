@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { gap } from '@/src/constants/metrics';
+
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { Fill, Line } from '@/src/modules/core/components/Line';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { dismissToast, type ToastKind, type ToastOffer } from '@/src/modules/core/utils/toasts';
+
+const MARKS = {
+    done: { name: 'check-circle', tone: 'accent' },
+    info: { name: 'info-circle', tone: 'softInk' },
+    failed: { name: 'exclamation-circle', tone: 'danger' },
+} as const;
+
+function ToastCard({
+    type,
+    text1,
+    isVisible,
+    props: { offer },
+}: ToastConfigParams<{ offer?: ToastOffer }>): ReactElement | null {
+    // The library only moves a hidden toast off the screen, where its button could still be reached.
+    if (!isVisible) return null;
+    const accept = (): void => {
+        dismissToast();
+        offer?.onPress();
+    };
+    return (
+        <Panel style={[styles.card, !offer && styles.passive]}>
+            <Line style={styles.line}>
+                <Glyph size={20} {...MARKS[type as ToastKind]} />
+                <Fill role="status" style={styles.message}>
+                    <AppText variant="label">{text1}</AppText>
+                </Fill>
+                {offer && <ActionButton look="quiet" label={offer.label} onPress={accept} />}
+            </Line>
+        </Panel>
+    );
+}
+
+const render = (params: ToastConfigParams<{ offer?: ToastOffer }>): ReactElement => <ToastCard {...params} />;
+const renderers = { done: render, info: render, failed: render };
+
+export function ToastHost(): ReactElement {
+    return <Toast config={renderers} type="done" topOffset={useSafeAreaInsets().top + gap.small} />;
+}
+
+const styles = StyleSheet.create({
+    card: { maxWidth: 420, marginHorizontal: gap.medium, paddingVertical: 0, boxShadow: '0 6px 16px rgba(0,0,0,0.25)' },
+    passive: { pointerEvents: 'none' },
+    line: { gap: gap.snug },
+    message: { flexBasis: 'auto', paddingVertical: gap.snug },
+});

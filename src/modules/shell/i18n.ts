@@ -1,0 +1,55 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { account } from '@/src/modules/account/strings';
+import { auth } from '@/src/modules/auth/strings';
+import { boards } from '@/src/modules/boards/strings';
+import { celebrations } from '@/src/modules/celebrations/strings';
+import { challenges } from '@/src/modules/challenges/strings';
+import { common } from '@/src/modules/core/strings';
+import { groups } from '@/src/modules/groups/strings';
+import { home } from '@/src/modules/home/strings';
+import { log } from '@/src/modules/log/strings';
+import { milestones } from '@/src/modules/milestones/strings';
+import { onboarding } from '@/src/modules/onboarding/strings';
+import { reminder } from '@/src/modules/reminder/strings';
+import { settings } from '@/src/modules/settings/strings';
+import { stats } from '@/src/modules/log/components/stats/strings';
+import { timer } from '@/src/modules/timer/strings';
+import { trainer } from '@/src/modules/trainer/strings';
+import { transfer } from '@/src/modules/account/components/import/strings';
+
+const english = {
+    account,
+    auth,
+    boards,
+    celebrations,
+    challenges,
+    common,
+    groups,
+    home,
+    log,
+    milestones,
+    onboarding,
+    reminder,
+    settings,
+    stats,
+    timer,
+    trainer,
+    transfer,
+};
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof english };
+    }
+}
+
+void i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: { en: { translation: english } },
+    initAsync: false,
+    showSupportNotice: false,
+    // React never treats a string as markup.
+    interpolation: { escapeValue: false },
+});
