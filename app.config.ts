@@ -71,7 +71,7 @@ const config: ExpoConfig = {
         ],
     ],
     // Only the web export sets a base: on a phone it would prefix every route and asset.
-    experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_URL },
+    experiments: { typedRoutes: true, reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
 };
 
 export default config;

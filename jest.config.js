@@ -28,7 +28,6 @@ const onPhone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}', '<rootDir>/tests/platform/**/*.test.ts'],
     moduleNameMapper: alias,
-    resolver: '<rootDir>/tests/support/releaseResolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${SHIPS_UNTRANSPILED.join('|')}))`],
 });
