@@ -1,8 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Imports run downward: a layer may use only the layers after it.
@@ -28,6 +28,15 @@ module.exports = defineConfig([
         settings: { 'import/resolver': { typescript: true } },
         rules: {
             'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+                    pathGroups: [{ pattern: '@/**', group: 'internal' }],
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
             // TypeScript checks these, and much faster.
             'import/namespace': 'off',
             'import/no-named-as-default': 'off',
@@ -45,6 +54,20 @@ module.exports = defineConfig([
         rules: {
             '@typescript-eslint/no-explicit-any': 'error',
             '@typescript-eslint/explicit-module-boundary-types': 'error',
+        },
+    },
+    {
+        files: ['src/{db,modules}/**'],
+        ignores: ['src/db/store/selectors.ts'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    name: '@reduxjs/toolkit',
+                    importNames: ['createSelector'],
+                    message: "Use accountSelector, which keeps nothing of a signed-out user's.",
+                },
+            ],
         },
     },
     {

@@ -1,6 +1,6 @@
-import { generateHistory } from '../tests/support/history';
 import { anEntry, createAccount, daysAgo } from './support/accounts';
 import { button, byId, expect, field, openTab, pickDay, saveForm, signIn, test, text } from './support/app';
+import { generateHistory } from '../tests/support/history';
 
 const entries = () => [
     anEntry({ date: daysAgo(1), minutes: 25, note: 'Flams für Jörg', source: 'timer' }),

@@ -1,6 +1,6 @@
-import { generateHistory } from '../tests/support/history';
 import { createAccount, daysAgo, newUsername } from './support/accounts';
 import { button, byId, field, inspectScreen, onboard, openTab, signIn, submitSignIn, test } from './support/app';
+import { generateHistory } from '../tests/support/history';
 
 test('the screens of a new account are accessible', async ({ page }) => {
     await page.goto('/app/');

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { createAccount, daysAgo } from './support/accounts';
+import { button, byId, expect, inspectScreen, openTab, signIn, test, text } from './support/app';
 import { CATALOGUE } from '../src/domain/catalogue';
 import { climbs } from '../tests/support/climbs';
 import { generateHistory } from '../tests/support/history';
-import { createAccount, daysAgo } from './support/accounts';
-import { button, byId, expect, inspectScreen, openTab, signIn, test, text } from './support/app';
 
 async function inspectViews(page: Page, name: string): Promise<void> {
     await byId(page, 'milestones-panel').scrollIntoViewIfNeeded();

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { CATALOGUE } from '../src/domain/catalogue';
-import { generateHistory } from '../tests/support/history';
 import { anEntry, createAccount, daysAgo } from './support/accounts';
 import { button, byId, expect, inspectScreen, logPractice, openTab, signIn, test, text } from './support/app';
+import { CATALOGUE } from '../src/domain/catalogue';
+import { generateHistory } from '../tests/support/history';
 
 const bars = (page: Page) => page.getByRole('radiogroup').getByRole('radio');
 const filledBars = (page: Page) => page.getByRole('radio', { name: /on \d+ days?$/ });

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { SESSION_ENDED } from '../src/domain/contract/apiError';
-import { DAY_MS } from '../src/domain/dates/calendar';
-import { CATALOGUE } from '../src/domain/catalogue';
 import { createAccount, daysAgo, type TestAccount } from './support/accounts';
 import { awaitOfflineCopy, button, byId, expect, inspectScreen, openTab, signIn, test, text } from './support/app';
 import { audioStates, openExercise, play, playAndRate, watchAudio } from './support/trainer';
+import { CATALOGUE } from '../src/domain/catalogue';
+import { SESSION_ENDED } from '../src/domain/contract/apiError';
+import { DAY_MS } from '../src/domain/dates/calendar';
 
 const rung = (page: Page, bpm: number) => page.getByRole('radio', { name: new RegExp(`^${bpm} BPM`) });
 const onServer = (account: TestAccount) =>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { DeletionWatcher } from '@/src/modules/account/components/DeletionWatcher';
 import { CelebrationHost } from '@/src/modules/celebrations/components/CelebrationHost';
-import { AccountStack } from '@/src/modules/shell/AccountStack';
 import { ReminderScheduler } from '@/src/modules/reminder/components/ReminderScheduler';
+import { AccountStack } from '@/src/modules/shell/AccountStack';
 import { CountdownWatcher } from '@/src/modules/timer/components/CountdownWatcher';
 import { RunRecovery } from '@/src/modules/trainer/components/RunRecovery';
 

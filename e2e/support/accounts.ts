@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, type DateKey, yearOf } from '../../src/domain/dates/calendar';
 import type { Entry } from '../../src/domain/contract/entries';
 import { MAX_PUSH_ROWS } from '../../src/domain/contract/sync';
+import { addDays, type DateKey, yearOf } from '../../src/domain/dates/calendar';
 import { localDate } from '../../src/utils/localDate';
 
 export const PASSWORD = 'paradiddle-88';

@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { type BrowserContextOptions, expect, type Locator, type Page, test as base } from '@playwright/test';
 
-import type { DateKey } from '../../src/domain/dates/calendar';
 import { daysAgo, PASSWORD } from './accounts';
+import type { DateKey } from '../../src/domain/dates/calendar';
 
 export { expect };
 

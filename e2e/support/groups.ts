@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { Group } from '../../src/domain/contract/groups';
 import { createAccount, type TestAccount } from './accounts';
 import { button, openTab, signIn } from './app';
+import type { Group } from '../../src/domain/contract/groups';
 
 export const GROUP_NAME = 'Tuesday drums';
 

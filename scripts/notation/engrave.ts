@@ -11,9 +11,9 @@ import VexFlow, {
     Voice,
 } from 'vexflow/core';
 
+import { MUSIC_FONT, Page } from './page';
 import type { Exercise } from '../../src/domain/catalogue';
 import type { Bar, Note } from '../../src/domain/catalogue/pattern';
-import { MUSIC_FONT, Page } from './page';
 
 VexFlow.setFonts(MUSIC_FONT);
 

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { type RenderedImage, Resvg } from '@resvg/resvg-js';
 import { encode } from 'fast-png';
 
-import { CATALOGUE } from '../../src/domain/catalogue';
 import { engrave } from './engrave';
+import { CATALOGUE } from '../../src/domain/catalogue';
 
 const FOLDER = path.join(__dirname, '../../assets/notation');
 

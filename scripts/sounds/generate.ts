@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { encodeWav, FULL_SCALE } from '../../src/domain/audio/wav';
 import { bell, block, cymbal, marimba, snare, tom, type Voice } from './instruments';
+import { encodeWav, FULL_SCALE } from '../../src/domain/audio/wav';
 
 const SAMPLE_RATE = 22_050;
 const PEAK = 0.8;

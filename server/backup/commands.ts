@@ -4,10 +4,10 @@ import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { type Accounts, carryOver, readAccounts } from './carryOver';
 import { type Database, type DatabaseLocation, openDatabase } from '../db/database';
 import { openPrivateFile } from '../db/sqlite';
 import { errorCode } from '../db/transact';
-import { type Accounts, carryOver, readAccounts } from './carryOver';
 
 // Each command gives the line to print.
 

@@ -2,8 +2,8 @@ import type { FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 import type { Api, Context } from '../context';
-import { errorCode } from '../db/transact';
 import { invalid, Refusal } from './refusal';
+import { errorCode } from '../db/transact';
 
 // A write past a quota or a file size limit reaches SQLite as a plain write error.
 const DISK_FULL = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', '53100']);

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
-import { type Board, type BoardName, boardSchema } from '@/src/domain/contract/boards';
 import { type Assignment, assignmentSchema, type NewAssignment } from '@/src/domain/contract/assignments';
+import { type Board, type BoardName, boardSchema } from '@/src/domain/contract/boards';
 import {
     type Award,
     awardSchema,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { type Onboarding, type Profile, type ProfileChange, profileSchema } from '@/src/domain/profile/profile';
 import type { SyncReply, SyncRequest } from '@/src/domain/contract/sync';
+import { type Onboarding, type Profile, type ProfileChange, profileSchema } from '@/src/domain/profile/profile';
 
 import type { Call } from './transport';
 

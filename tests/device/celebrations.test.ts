@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { celebrationEnded, commitPractice } from '@/src/db/milestones/celebrations';
 import { deleteEntries, restoreEntry } from '@/src/db/log/entries';
-import { changeSettings } from '@/src/db/profile/profile';
+import { celebrationEnded, commitPractice } from '@/src/db/milestones/celebrations';
 import { selectMilestones } from '@/src/db/milestones/progress';
+import { changeSettings } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
-import { addDays, DAY_MS } from '@/src/domain/dates/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
+import { addDays, DAY_MS } from '@/src/domain/dates/calendar';
 import { eventsOf } from '@/src/domain/milestones/celebrations';
 
 import { climbs, passAt } from '../support/climbs';

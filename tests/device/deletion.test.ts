@@ -2,9 +2,9 @@ import { accountCalls } from '@/src/api/accountCalls';
 import { groupCalls } from '@/src/api/groupCalls';
 import { selectHoldings } from '@/src/db/profile/holdings';
 
+import { beforeDelete, drummer, NOTE, settings } from './deletionSupport';
 import { startStandIn } from '../support/standIn';
 import { TestDevice } from '../support/testDevice';
-import { beforeDelete, drummer, NOTE, settings } from './deletionSupport';
 
 let server;
 beforeAll(async () => (server = await startStandIn()));

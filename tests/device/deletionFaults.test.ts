@@ -1,8 +1,8 @@
 import { Refusal, Unreachable } from '@/src/api/errors';
 
+import { beforeDelete, drummer, NOTE, settings } from './deletionSupport';
 import { startStandIn } from '../support/standIn';
 import { TestDevice } from '../support/testDevice';
-import { beforeDelete, drummer, NOTE, settings } from './deletionSupport';
 
 const DELETE = { method: 'DELETE', path: '/account' };
 

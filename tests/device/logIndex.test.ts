@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { accountReducer } from '@/src/db/store/accountState';
 import { newestEntries, selectLog } from '@/src/db/log/logIndex';
 import { searchLog } from '@/src/db/log/logSearch';
+import { accountReducer } from '@/src/db/store/accountState';
 import { rowsWritten } from '@/src/db/store/tables';
 import { addDays } from '@/src/domain/dates/calendar';
 import { totalsOf } from '@/src/domain/log/dayTotals';

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { syncCalls } from '@/src/api/syncCalls';
-import { commitPractice } from '@/src/db/milestones/celebrations';
 import { deleteEntries } from '@/src/db/log/entries';
-import { changeSettings } from '@/src/db/profile/profile';
+import { commitPractice } from '@/src/db/milestones/celebrations';
 import { selectAttempts, selectGoals, selectMilestones } from '@/src/db/milestones/progress';
+import { changeSettings } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
 import { addDays, toDay } from '@/src/domain/dates/calendar';
 import { goalLookup } from '@/src/domain/log/goals';

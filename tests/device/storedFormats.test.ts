@@ -1,11 +1,11 @@
 import { groupCalls } from '@/src/api/groupCalls';
-import { accountLayout } from '@/src/db/store/accountState';
 import { selectChallenges } from '@/src/db/challenges/challenges';
-import { DEVICE_LAYOUT } from '@/src/db/session/deviceState';
-import { selectProfile } from '@/src/db/profile/profile';
 import { selectLadders, selectStreaks } from '@/src/db/milestones/progress';
+import { selectProfile } from '@/src/db/profile/profile';
 import { selectReminders } from '@/src/db/profile/reminders';
 import { selectReply } from '@/src/db/remote/serverCache';
+import { DEVICE_LAYOUT } from '@/src/db/session/deviceState';
+import { accountLayout } from '@/src/db/store/accountState';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { selectTimer } from '@/src/db/timer/timer';
 import { recoverRuns } from '@/src/db/trainer/trainerRun';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteEntries, restoreEntry } from '@/src/db/log/entries';
-import { changeSettings, selectProfile } from '@/src/db/profile/profile';
 import { selectStreaks } from '@/src/db/milestones/progress';
+import { changeSettings, selectProfile } from '@/src/db/profile/profile';
+import { rowsWritten } from '@/src/db/store/tables';
 import { selectRefusedCount, selectUnsentCount } from '@/src/db/sync/queue';
 import { createScheduler } from '@/src/db/sync/scheduler';
-import { rowsWritten } from '@/src/db/store/tables';
 import { addDays } from '@/src/domain/dates/calendar';
 
 import { generateHistory } from '../support/history';

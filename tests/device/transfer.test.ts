@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
 import { draftKept } from '@/src/db/log/drafts';
+import { selectMilestones } from '@/src/db/milestones/progress';
+import { StorageWriteError } from '@/src/db/store/persistence/persist';
+import { rowsWritten } from '@/src/db/store/tables';
+import { selectUnsentCount } from '@/src/db/sync/queue';
 import { prepareExport } from '@/src/db/transfer/exportData';
 import { importRows, planRows, undoImport } from '@/src/db/transfer/importLog';
-import { StorageWriteError } from '@/src/db/store/persistence/persist';
-import { selectMilestones } from '@/src/db/milestones/progress';
-import { selectUnsentCount } from '@/src/db/sync/queue';
-import { rowsWritten } from '@/src/db/store/tables';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { readLog, withImportIds, writeLog } from '@/src/domain/transfer';
 

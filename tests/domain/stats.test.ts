@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { addDays, toDateKey, toDay } from '@/src/domain/dates/calendar';
 import { totalsOf } from '@/src/domain/log/dayTotals';
 import { changeGoal, firstGoal } from '@/src/domain/log/goals';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 import { personalBests } from '@/src/domain/stats/bests';
 import { minutesByExercise } from '@/src/domain/stats/exercises';
 import { recentPeriods, trendOf } from '@/src/domain/stats/periods';
 import { minutesScale, roundScale } from '@/src/domain/stats/scale';
 import { monthsOfYear } from '@/src/domain/stats/year';
-import { summarizeStreaks } from '@/src/domain/log/streaks';
 
 const GOALS = firstGoal(20);
 const basisOf = (rows, today, firstWeekday = 1) => ({

@@ -1,5 +1,3 @@
-import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { screen, waitFor } from 'expo-router/testing-library';
@@ -9,8 +7,9 @@ import { clearExportFiles, pickFile, shareFile } from '@/src/platform/files';
 import { notifier } from '@/src/platform/notifier';
 import { localDate } from '@/src/utils/localDate';
 
-import { generateHistory } from '../support/history';
 import { press, type } from '../support/gestures';
+import { generateHistory } from '../support/history';
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
 const history = (entries) => generateHistory({ entries, days: 5, today: localDate(Date.now()) });
 const overview = (taughtGroups = []) => ({

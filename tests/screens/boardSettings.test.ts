@@ -1,11 +1,10 @@
-import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
-
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Unreachable } from '@/src/api/errors';
 import { newId } from '@/src/platform/ids';
 
 import { press } from '../support/gestures';
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
 const LEAVE = /Remove me from the board/;
 

@@ -1,5 +1,3 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import { screen } from 'expo-router/testing-library';
 import useColorScheme from 'react-native/Libraries/Utilities/useColorScheme';
 
@@ -7,6 +5,7 @@ import { PALETTES } from '@/src/constants/palette';
 import { TimerShortcut } from '@/src/modules/shared/timer/TimerShortcut';
 
 import { press } from '../support/gestures';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 jest.mock('@/src/modules/shared/timer/TimerShortcut', () => ({ TimerShortcut: jest.fn() }));
 

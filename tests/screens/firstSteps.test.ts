@@ -1,11 +1,10 @@
-import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
-
 import { screen } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
 import { createProfile } from '@/src/domain/profile/profile';
 
 import { press, type } from '../support/gestures';
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
 test('a child starts an account, is shown a recovery code, and is asked about Drum Points', async () => {
     const onboard = jest.fn(({ body }) => createProfile('user', body, Date.now()));

@@ -1,11 +1,10 @@
-import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
-
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
 import { repliesChanged } from '@/src/db/remote/serverCache';
 
 import { press, type } from '../support/gestures';
+import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
 

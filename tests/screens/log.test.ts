@@ -1,12 +1,11 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { localDate } from '@/src/utils/localDate';
 
-import { generateHistory } from '../support/history';
 import { press, type } from '../support/gestures';
+import { generateHistory } from '../support/history';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 test('a new account shows 0 of 20 minutes, and an empty log', async () => {
     await storeAccount();

@@ -1,5 +1,3 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
@@ -10,8 +8,9 @@ import { playSound } from '@/src/platform/sounds';
 import { localDate } from '@/src/utils/localDate';
 
 import { passAt } from '../support/climbs';
-import { generateHistory } from '../support/history';
 import { press, type } from '../support/gestures';
+import { generateHistory } from '../support/history';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 const ago = (days: number): string => addDays(localDate(Date.now()), -days);
 

@@ -1,5 +1,3 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
 import { act, screen, waitFor } from 'expo-router/testing-library';
@@ -12,6 +10,7 @@ import { clockTimeOf, localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
 
 import { press, type } from '../support/gestures';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,

@@ -1,14 +1,13 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import { fireEvent, render, screen } from 'expo-router/testing-library';
 import { createElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { localDate } from '@/src/utils/localDate';
 
 import { generateHistory } from '../support/history';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 const layOut = (name) =>
     fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });

@@ -1,5 +1,3 @@
-import { startApp, storeAccount } from '../support/phoneApp';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
@@ -11,6 +9,7 @@ import { notifier } from '@/src/platform/notifier';
 import { playSound } from '@/src/platform/sounds';
 
 import { press, type } from '../support/gestures';
+import { startApp, storeAccount } from '../support/phoneApp';
 
 const MINUTE = 60_000;
 const EXERCISE = '/trainer/single-stroke-roll';

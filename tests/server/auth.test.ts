@@ -1,5 +1,5 @@
-import { onBothDatabases } from '../support/databases';
 import { ADULT, PASSWORD, refused, sharedServer, withToken } from './harness';
+import { onBothDatabases } from '../support/databases';
 
 onBothDatabases((newDatabase) => {
     const server = sharedServer(newDatabase);

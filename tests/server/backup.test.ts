@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { onPostgres, onSqlite } from '../support/databases';
 import { bundledCommand } from './command';
 import { entry, NOON, refused, signUpWith, startServer, withToken } from './harness';
+import { onPostgres, onSqlite } from '../support/databases';
 
 const { folder, run, serve } = bundledCommand();
 const newFile = () => path.join(folder, `${randomUUID()}.sqlite`);

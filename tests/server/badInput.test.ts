@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { onBothDatabases } from '../support/databases';
 import { startClass } from './classes';
 import { ADULT, attempt, challenge, entry, NOON, PASSWORD, refused, routesOf, sharedServer, TODAY } from './harness';
+import { onBothDatabases } from '../support/databases';
 
 const AWKWARD = [
     null,

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { addUsers } from './classes';
+import { attempt, entry, NOON, refused, serverPerTest } from './harness';
 import { DAY_MS } from '../../src/domain/dates/calendar';
 import { creditPoints } from '../../src/domain/trainer/points';
 import { onBothDatabases } from '../support/databases';
-import { addUsers } from './classes';
-import { attempt, entry, NOON, refused, serverPerTest } from './harness';
 
 const YOUNG = { birthYear: 2011, drumPointsEnabled: true };
 const CLOSED = refused(403, { code: 'not_on_board' });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { NOON, type Server } from './harness';
 import { transact } from '../../server/db/transact';
 import { insertUser } from '../../server/modules/users/queries';
-import { NOON, type Server } from './harness';
 
 /** A teacher, their group and one student. */
 export async function startClass({ signUp }: Pick<Server, 'signUp'>) {

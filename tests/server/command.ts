@@ -6,8 +6,8 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import type { DatabaseLocation } from '../../server/db/database';
 import { overHttp } from './harness';
+import type { DatabaseLocation } from '../../server/db/database';
 
 const ROOT = path.resolve(__dirname, '../..');
 

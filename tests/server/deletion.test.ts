@@ -7,9 +7,9 @@ import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
-import { onBothDatabases, onSqlite } from '../support/databases';
 import { startClass } from './classes';
 import { attempt, challenge, dump, entry, NOON, refused, type Server, serverPerTest } from './harness';
+import { onBothDatabases, onSqlite } from '../support/databases';
 
 const CONFIRMED = { confirm: 'DELETE', deleteGroups: true };
 const DELETED = refused(401, { code: 'account_deleted' });

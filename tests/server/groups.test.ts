@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
-import { onBothDatabases } from '../support/databases';
 import { addStudents, startClass } from './classes';
 import { entry, EXERCISE, NOON, refused, sharedServer, TODAY } from './harness';
+import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
+import { onBothDatabases } from '../support/databases';
 
 onBothDatabases((newDatabase) => {
     const server = sharedServer(newDatabase);

@@ -2,10 +2,10 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { IN_MEMORY } from '../../server/db/sqlite';
-import { startStandIn } from '../support/standIn';
 import { addStudents, startClass } from './classes';
 import { entry, overHttp, refused, sharedServer, signUpWith, withToken } from './harness';
+import { IN_MEMORY } from '../../server/db/sqlite';
+import { startStandIn } from '../support/standIn';
 
 const inMemory = async () => ({ file: IN_MEMORY });
 

@@ -1,6 +1,6 @@
-import { onSqlite } from '../support/databases';
 import { startClass } from './classes';
 import { PASSWORD, refused, serverPerTest } from './harness';
+import { onSqlite } from '../support/databases';
 
 async function statusesOf(count: number, call: (index: number) => Promise<{ status: number }>) {
     const replies = await Promise.all(Array.from({ length: count }, (_, index) => call(index)));

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { attempt, entry, EXERCISE, NOON, OTHER_EXERCISE, sharedServer, TODAY } from './harness';
 import { packTotals, unpackTotals } from '../../server/modules/users/packedTotals';
 import { addDays, DAY_MS, EARLIEST_DATE, toDateKey } from '../../src/domain/dates/calendar';
 import { totalsOf } from '../../src/domain/log/dayTotals';
-import { deriveProgress } from '../../src/domain/trainer/ladder';
 import { byDateReached, ladderMilestones, practiceMilestones } from '../../src/domain/milestones/derive';
+import { deriveProgress } from '../../src/domain/trainer/ladder';
 import { onBothDatabases } from '../support/databases';
-import { attempt, entry, EXERCISE, NOON, OTHER_EXERCISE, sharedServer, TODAY } from './harness';
 
 const live = (rows) => rows.filter((row) => !row.deleted);
 const idsOf = (rows) => rows.map(({ id }) => id).sort();

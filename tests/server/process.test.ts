@@ -3,10 +3,10 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { version } from '../../package.json';
-import { onBothDatabases, onSqlite } from '../support/databases';
 import { bundledCommand } from './command';
 import { entry, signUpWith, withToken } from './harness';
+import { version } from '../../package.json';
+import { onBothDatabases, onSqlite } from '../support/databases';
 
 const { run, serve } = bundledCommand();
 

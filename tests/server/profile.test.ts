@@ -1,6 +1,6 @@
+import { ADULT, entry, NOON, refused, sharedServer, TODAY } from './harness';
 import { DAY_MS } from '../../src/domain/dates/calendar';
 import { onBothDatabases } from '../support/databases';
-import { ADULT, entry, NOON, refused, sharedServer, TODAY } from './harness';
 
 onBothDatabases((newDatabase) => {
     const server = sharedServer(newDatabase);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { onBothDatabases } from '../support/databases';
 import { startClass } from './classes';
 import { ADULT, attempt, entry, NOON, PASSWORD, routesOf, sharedServer } from './harness';
+import { onBothDatabases } from '../support/databases';
 
 const CALLERS = ['no token', 'stranger', 'student', 'removed student', 'other teacher', 'teacher'] as const;
 

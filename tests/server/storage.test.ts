@@ -6,10 +6,10 @@ import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
+import { entry, NOON, PASSWORD, refused, serverPerTest, startServer, withToken } from './harness';
 import { openDatabase } from '../../server/db/database';
 import { onBothDatabases, onPostgres } from '../support/databases';
 import { runSql } from '../support/postgres';
-import { entry, NOON, PASSWORD, refused, serverPerTest, startServer, withToken } from './harness';
 
 const DISK = {
     sqlite: { fill: 'pragma max_page_count = 1', free: 'pragma max_page_count = 1000000' },

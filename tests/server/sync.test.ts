@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 
+import { attempt, challenge, entry, NOON, refused, sharedServer, TODAY } from './harness';
 import { syncReplySchema } from '../../server/modules/sync/replySchema';
 import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
 import { fingerprint } from '../../src/domain/text/fingerprint';
 import { onBothDatabases } from '../support/databases';
-import { attempt, challenge, entry, NOON, refused, sharedServer, TODAY } from './harness';
 
 const FUTURE = NOON + 365 * DAY_MS;
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { type Exercise, findExercise } from '../../src/domain/catalogue';
 import type { Attempt } from '../../src/domain/contract/attempts';
 import { addDays, type DateKey } from '../../src/domain/dates/calendar';
-import { type Exercise, findExercise } from '../../src/domain/catalogue';
 
 /** A minute at one rung, rated OK, which unlocks the next. */
 export function passAt(exerciseId: string, rung: number, date: DateKey, changes: Partial<Attempt> = {}): Attempt {

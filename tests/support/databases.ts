@@ -3,8 +3,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { DatabaseLocation, Engine } from '../../server/db/database';
 import { hasPostgres, type Postgres, startPostgres } from './postgres';
+import type { DatabaseLocation, Engine } from '../../server/db/database';
 
 /** Gives the place of a new, empty database, which is removed after the suite. */
 export type NewDatabase = () => Promise<DatabaseLocation>;

@@ -2,9 +2,9 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { v4 } from 'uuid';
 
-import { type DateKey, DAY_MS, toDateKey, toDay } from '../../src/domain/dates/calendar';
 import { CATALOGUE } from '../../src/domain/catalogue';
 import type { Entry } from '../../src/domain/contract/entries';
+import { type DateKey, DAY_MS, toDateKey, toDay } from '../../src/domain/dates/calendar';
 
 const PHRASES = [
     'Kept the left hand loose.',

@@ -3,13 +3,13 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 
 import { Unreachable } from '@/src/api/errors';
 import type { Call } from '@/src/api/transport';
+import { completeOnboarding } from '@/src/db/profile/profile';
+import type { Account } from '@/src/db/session/openAccount';
 import { openDevice } from '@/src/db/session/openDevice';
 import { realHost } from '@/src/db/session/realHost';
-import type { Account } from '@/src/db/session/openAccount';
-import { completeOnboarding } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
-import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
 import type { RowsByKind } from '@/src/domain/contract/sync';
+import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
 
 // An automatic mock would load expo-audio, which throws and leaves jest with two copies of React.
 jest.mock('@/src/platform/sounds', () => ({ playSound: jest.fn() }));

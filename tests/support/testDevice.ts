@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { Unreachable } from '@/src/api/errors';
 import { createTransport } from '@/src/api/transport';
-import type { Host } from '@/src/db/session/host';
-import { type Device, openDevice } from '@/src/db/session/openDevice';
 import { type EntryEdit, saveEntry } from '@/src/db/log/entries';
 import { type LoggedEntry, newestEntries, selectLog } from '@/src/db/log/logIndex';
-import type { Account } from '@/src/db/session/openAccount';
 import { completeOnboarding } from '@/src/db/profile/profile';
+import type { Host } from '@/src/db/session/host';
+import type { Account } from '@/src/db/session/openAccount';
+import { type Device, openDevice } from '@/src/db/session/openDevice';
 
 const PASSWORD = 'paradiddle-88';
 

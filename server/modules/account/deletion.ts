@@ -1,5 +1,6 @@
 import { GROUPS_NOT_CONFIRMED } from '@/src/domain/contract/account';
 
+import { taughtAmong } from './overview';
 import type { Db } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { accountDeleted, Refusal } from '../../http/refusal';
@@ -7,7 +8,6 @@ import { lockGroups } from '../groups/access';
 import { deleteGroup } from '../groups/membership';
 import { groupsOf } from '../groups/queries';
 import { lockUsers } from '../users/queries';
-import { taughtAmong } from './overview';
 
 /** Removes the account whole, or not at all. Every table that names a user cascades from `users`. */
 export function deleteAccount(db: Db, userId: string, deleteGroups: boolean, now: number): Promise<void> {

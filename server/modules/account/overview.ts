@@ -1,8 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { AccountOverview, TaughtGroup } from '@/src/domain/contract/account';
-import { practiceBetween } from '@/src/domain/log/dayTotals';
 import type { Group } from '@/src/domain/contract/groups';
+import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { allTimePoints } from '@/src/domain/trainer/points';
 
 import { countRows } from '../../db/count';

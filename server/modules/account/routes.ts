@@ -2,10 +2,10 @@ import * as z from 'zod';
 
 import { accountDeletionSchema, accountSchema, taughtGroupSchema } from '@/src/domain/contract/account';
 
-import type { Api, Context } from '../../context';
-import { NO_CONTENT } from '../../http/openApi';
 import { deleteAccount } from './deletion';
 import { readOverview } from './overview';
+import type { Api, Context } from '../../context';
+import { NO_CONTENT } from '../../http/openApi';
 
 const unconfirmedSchema = z.object({ code: z.string(), message: z.string(), groups: z.array(taughtGroupSchema) });
 

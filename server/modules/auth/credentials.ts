@@ -10,13 +10,13 @@ import {
 } from '@/src/domain/contract/credentials';
 import { firstProblem } from '@/src/domain/contract/fields';
 
+import { hashPassword, hashRecoveryCode, newRecoveryCode, passwordMatches } from './secrets';
+import { issueToken, revokeTokensOf } from './tokens';
 import type { Context } from '../../context';
 import type { Db, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
 import { accountDeleted, invalid, notFound, Refusal } from '../../http/refusal';
 import { insertUser, lockUsers, readUser } from '../users/queries';
-import { hashPassword, hashRecoveryCode, newRecoveryCode, passwordMatches } from './secrets';
-import { issueToken, revokeTokensOf } from './tokens';
 
 type Credentials = Tables['credentials'];
 

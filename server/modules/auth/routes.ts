@@ -1,9 +1,9 @@
 import { passwordChangeSchema, recoverySchema, sessionSchema, signInSchema } from '@/src/domain/contract/credentials';
 
-import type { Api, Context } from '../../context';
-import { NO_CONTENT, PUBLIC } from '../../http/openApi';
 import { changePassword, recover, signIn, usernameKey } from './credentials';
 import { revokeToken, revokeTokensOf } from './tokens';
+import type { Api, Context } from '../../context';
+import { NO_CONTENT, PUBLIC } from '../../http/openApi';
 
 export function signInRoutes(api: Api, context: Context): void {
     const { limits } = context;

@@ -1,10 +1,10 @@
 import { SESSION_ENDED } from '@/src/domain/contract/apiError';
 
+import { hashSecret, newToken } from './secrets';
 import type { Api, Context } from '../../context';
 import { precompiled } from '../../db/precompiled';
 import type { Db } from '../../db/tables';
 import { accountDeleted, Refusal } from '../../http/refusal';
-import { hashSecret, newToken } from './secrets';
 
 const selectToken = precompiled((db, hash: string) =>
     db.selectFrom('tokens').select(['user_id', 'revoked']).where('hash', '=', hash),

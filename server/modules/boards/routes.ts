@@ -3,13 +3,13 @@ import * as z from 'zod';
 import { ageGroupOf, BOARD_NAMES, boardSchema, canViewBoard, NOT_ON_BOARD } from '@/src/domain/contract/boards';
 import { yearOf } from '@/src/domain/dates/calendar';
 
+import { readBoard } from './ranking';
+import { ALL_TIME_BOARD, moveUpAgeGroups, worldwideBoard, worldYear, yearlyBoard } from './standings';
 import type { Api, Context } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { readSettledUser } from '../users/change';
 import { profileOf } from '../users/queries';
 import { localDate } from '../users/zones';
-import { readBoard } from './ranking';
-import { ALL_TIME_BOARD, moveUpAgeGroups, worldwideBoard, worldYear, yearlyBoard } from './standings';
 
 export function boardRoutes(api: Api, context: Context): void {
     const { db } = context;

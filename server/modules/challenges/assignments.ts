@@ -4,6 +4,7 @@ import type { Assignment, NewAssignment } from '@/src/domain/contract/assignment
 import type { Challenge } from '@/src/domain/contract/challenges';
 import type { FeedPage } from '@/src/domain/contract/groupFeeds';
 
+import { saveLinked, withProgress } from './linked';
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';
 import { invalid } from '../../http/refusal';
@@ -12,7 +13,6 @@ import { toPage } from '../groups/feeds';
 import { studentIdsOf } from '../groups/membership';
 import { firstNameOf, lockUsers, parseProfile } from '../users/queries';
 import { localDate } from '../users/zones';
-import { saveLinked, withProgress } from './linked';
 
 // Smaller than a feed's page, as each assignment lists a whole class.
 const PAGE_SIZE = 10;

@@ -1,9 +1,9 @@
 import { assignmentPageSchema, assignmentSchema, newAssignmentSchema } from '@/src/domain/contract/assignments';
 import { feedQuerySchema } from '@/src/domain/contract/groupFeeds';
 
+import { assign, readAssignments } from './assignments';
 import type { Api, Context } from '../../context';
 import { changeGroup, groupParams as params, requireRole } from '../groups/access';
-import { assign, readAssignments } from './assignments';
 
 export function assignmentRoutes(api: Api, { db, now }: Context): void {
     api.get(

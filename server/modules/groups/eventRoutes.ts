@@ -8,10 +8,10 @@ import {
     newEventSchema,
 } from '@/src/domain/contract/groupFeeds';
 
+import { changeGroup, groupParams as params, requireRole } from './access';
 import type { Api, Context } from '../../context';
 import { countRows } from '../../db/count';
 import { limitReached } from '../../http/refusal';
-import { changeGroup, groupParams as params, requireRole } from './access';
 
 const COLUMNS = ['id', 'group_id as groupId', 'title', 'starts_at as startsAt', 'ends_at as endsAt'] as const;
 

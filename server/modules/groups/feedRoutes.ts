@@ -15,11 +15,11 @@ import {
     postSchema,
 } from '@/src/domain/contract/groupFeeds';
 
+import { changeGroup, groupParams as params, pathId, requireRole, roleIn } from './access';
+import { addToFeed, type Feed, type FeedItem, readFeed } from './feeds';
 import type { Api, Context } from '../../context';
 import { NO_CONTENT } from '../../http/openApi';
 import { invalid } from '../../http/refusal';
-import { changeGroup, groupParams as params, pathId, requireRole, roleIn } from './access';
-import { addToFeed, type Feed, type FeedItem, readFeed } from './feeds';
 
 const toPost = ({ memberId, content, ...item }: FeedItem): Post => ({ ...item, authorId: memberId, text: content });
 const toAward = ({ memberId, content, ...item }: FeedItem): Award => ({ ...item, userId: memberId, title: content });

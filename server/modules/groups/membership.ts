@@ -12,14 +12,14 @@ import {
     tidyCode,
 } from '@/src/domain/contract/groups';
 
+import { roleIn } from './access';
+import { readGroup } from './queries';
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';
 import { invalid, limitReached, Refusal } from '../../http/refusal';
 import { randomCode } from '../auth/secrets';
 import { unlinkChallenges } from '../challenges/linked';
 import { lockUsers, profileOf, readUser } from '../users/queries';
-import { roleIn } from './access';
-import { readGroup } from './queries';
 
 // Each of these runs inside a transaction.
 

@@ -1,13 +1,13 @@
+import type { Group, Member } from '@/src/domain/contract/groups';
 import { toDay } from '@/src/domain/dates/calendar';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
-import type { Group, Member } from '@/src/domain/contract/groups';
 import { summarizeStreaks } from '@/src/domain/log/streaks';
 
+import { groupNotFound } from './access';
 import type { Db } from '../../db/tables';
 import { unpackTotals } from '../users/packedTotals';
 import { firstNameOf, parseProfile } from '../users/queries';
 import { localDate } from '../users/zones';
-import { groupNotFound } from './access';
 
 /** The groups that a user is in, as they may see them, in the order of joining. */
 export async function groupsOf(db: Db, userId: string, onlyId?: string): Promise<Group[]> {

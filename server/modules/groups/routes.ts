@@ -6,13 +6,13 @@ import {
     newGroupSchema,
 } from '@/src/domain/contract/groups';
 
+import { changeGroup, groupParams as params, pathId } from './access';
+import { createGroup, deleteGroup, joinGroup, removeStudent, unusedCode } from './membership';
+import { groupsOf, readGroup, readMembers } from './queries';
 import type { Api, Context } from '../../context';
 import { transact } from '../../db/transact';
 import { NO_CONTENT } from '../../http/openApi';
 import { conflict, type Refusal } from '../../http/refusal';
-import { changeGroup, groupParams as params, pathId } from './access';
-import { createGroup, deleteGroup, joinGroup, removeStudent, unusedCode } from './membership';
-import { groupsOf, readGroup, readMembers } from './queries';
 
 function teacherCannotLeave(): Refusal {
     return conflict('teacher_cannot_leave', 'A teacher cannot leave their own group. Delete the group instead.');

@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { type EntryRow, isDeletion } from '@/src/domain/contract/entries';
+import { type EntryRow } from '@/src/domain/contract/entries';
+import { isDeletion } from '@/src/domain/contract/rows';
 
 import { countRows } from '../../db/count';
 import type { Db, Tables } from '../../db/tables';

@@ -1,16 +1,16 @@
 import * as z from 'zod';
 
 import { yearOf } from '@/src/domain/dates/calendar';
-import { pointsTotals, pointsTotalsSchema } from '@/src/domain/trainer/points';
-import { onboardingSchema, profileChangeSchema, profileSchema } from '@/src/domain/profile/profile';
 import { summarizeStreaks } from '@/src/domain/log/streaks';
+import { onboardingSchema, profileChangeSchema, profileSchema } from '@/src/domain/profile/profile';
+import { pointsTotals, pointsTotalsSchema } from '@/src/domain/trainer/points';
 
+import { completeOnboarding, editProfile } from './changes';
 import type { Api, Context } from '../../context';
 import { notFound } from '../../http/refusal';
 import { changeUser } from '../users/change';
 import { readUserWithTotals } from '../users/queries';
 import { localDate } from '../users/zones';
-import { completeOnboarding, editProfile } from './changes';
 
 const fullProfileSchema = profileSchema.extend({
     summary: z.object({ current: z.int(), longest: z.int(), daysThisYear: z.int(), practiceDaysTotal: z.int() }),

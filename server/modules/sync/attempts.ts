@@ -3,11 +3,11 @@ import type * as z from 'zod';
 import type { Attempt, attemptSchema } from '@/src/domain/contract/attempts';
 import { creditPoints } from '@/src/domain/trainer/points';
 
+import { clampStamp } from './stamps';
+import { readStored } from './stored';
 import { updateLadders } from '../trainer/progress';
 import type { UserChange } from '../users/change';
 import { localDate } from '../users/zones';
-import { clampStamp } from './stamps';
-import { readStored } from './stored';
 
 export type SentAttempt = z.output<typeof attemptSchema>;
 

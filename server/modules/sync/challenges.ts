@@ -1,8 +1,8 @@
 import type { Challenge } from '@/src/domain/contract/challenges';
 
-import type { UserChange } from '../users/change';
 import { clampStamp } from './stamps';
 import { readStored } from './stored';
+import type { UserChange } from '../users/change';
 
 /** A device can add a challenge of its own, or cancel one. Nothing else that it sends is taken. */
 function take(held: Challenge | undefined, sent: Challenge, now: number): Challenge {

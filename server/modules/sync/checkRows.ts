@@ -2,8 +2,9 @@ import type * as z from 'zod';
 
 import { attemptSchema } from '@/src/domain/contract/attempts';
 import { type Challenge, challengeSchema } from '@/src/domain/contract/challenges';
-import { deletionSchema, type EntryRow, entrySchema, isDeletion } from '@/src/domain/contract/entries';
+import { type EntryRow, entrySchema } from '@/src/domain/contract/entries';
 import { firstProblem } from '@/src/domain/contract/fields';
+import { deletionSchema, isDeletion } from '@/src/domain/contract/rows';
 import type { SyncedKind, SyncReply } from '@/src/domain/contract/sync';
 
 import type { SentAttempt } from './attempts';

@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { type EntryRow } from '@/src/domain/contract/entries';
+import { isDeletion } from '@/src/domain/contract/rows';
 import { type Day, toDay } from '@/src/domain/dates/calendar';
 import { shiftTotals } from '@/src/domain/log/dayTotals';
-import { type EntryRow, isDeletion } from '@/src/domain/contract/entries';
 import { mergeEntry } from '@/src/domain/sync/mergeEntry';
 
+import { clampStamp, hasReceipt, receiptFor, type Receipts, withReceipt } from './stamps';
 import { precompiled } from '../../db/precompiled';
 import { ownEntries, saveNotes, withoutTexts } from '../notes/queries';
 import type { UserChange } from '../users/change';
-import { clampStamp, hasReceipt, receiptFor, type Receipts, withReceipt } from './stamps';
 
 const selectHeld = precompiled((db, userId: string, ...ids: string[]) =>
     ownEntries(db, userId).select('entries.receipts').where('entries.id', 'in', ids),

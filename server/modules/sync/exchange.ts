@@ -1,20 +1,20 @@
 import type * as z from 'zod';
 
+import { SYNCED_KINDS, type syncRequestSchema } from '@/src/domain/contract/sync';
 import { yearOf } from '@/src/domain/dates/calendar';
 import { pointsTotals } from '@/src/domain/trainer/points';
-import { SYNCED_KINDS, type syncRequestSchema } from '@/src/domain/contract/sync';
 
-import type { Context } from '../../context';
-import type { Write } from '../../http/compression';
-import { changeUser, readSettledUser, type Written } from '../users/change';
-import type { User } from '../users/queries';
-import { localDate } from '../users/zones';
 import { pushAttempts } from './attempts';
 import { pushChallenges } from './challenges';
 import { type CheckedRows, checkRows } from './checkRows';
 import { pushEntries } from './entries';
 import { pull } from './pull';
 import { type PushedRows, startReply } from './reply';
+import type { Context } from '../../context';
+import type { Write } from '../../http/compression';
+import { changeUser, readSettledUser, type Written } from '../users/change';
+import type { User } from '../users/queries';
+import { localDate } from '../users/zones';
 
 interface Pushed {
     user: User;

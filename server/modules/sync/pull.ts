@@ -3,11 +3,11 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
+import type { ReplyWriter } from './reply';
 import { precompiled } from '../../db/precompiled';
 import { type Db, PULLED_KINDS } from '../../db/tables';
 import { ownEntries } from '../notes/queries';
 import type { User } from '../users/queries';
-import type { ReplyWriter } from './reply';
 
 // A page ends early once it is this long, which bounds the memory of one reply whatever its notes hold.
 const PAGE_CHARACTERS = 8_000_000;

@@ -2,11 +2,12 @@ import * as z from 'zod';
 
 import { attemptSchema } from '@/src/domain/contract/attempts';
 import { challengeSchema } from '@/src/domain/contract/challenges';
-import { deletionSchema, entrySchema } from '@/src/domain/contract/entries';
-import { MILESTONE_TYPES } from '@/src/domain/milestones/derive';
-import { pointsTotalsSchema } from '@/src/domain/trainer/points';
-import { profileSchema } from '@/src/domain/profile/profile';
+import { entrySchema } from '@/src/domain/contract/entries';
+import { deletionSchema } from '@/src/domain/contract/rows';
 import type { SyncReply } from '@/src/domain/contract/sync';
+import { MILESTONE_TYPES } from '@/src/domain/milestones/derive';
+import { profileSchema } from '@/src/domain/profile/profile';
+import { pointsTotalsSchema } from '@/src/domain/trainer/points';
 
 const progressSchema = z.object({
     exerciseId: z.string(),

@@ -1,9 +1,9 @@
 import { syncRequestSchema } from '@/src/domain/contract/sync';
 
-import type { Api, Context } from '../../context';
-import { sendInParts } from '../../http/compression';
 import { exchange } from './exchange';
 import { syncReplySchema } from './replySchema';
+import type { Api, Context } from '../../context';
+import { sendInParts } from '../../http/compression';
 
 /** Fits 500 entries that each have every text and list at its limit. */
 const SYNC_BODY_LIMIT = 12 * 1024 * 1024;

@@ -1,8 +1,8 @@
-import { creditPoints, type PointsByYear } from '@/src/domain/trainer/points';
 import type { Profile } from '@/src/domain/profile/profile';
+import { creditPoints, type PointsByYear } from '@/src/domain/trainer/points';
 
-import type { UserChange } from '../users/change';
 import { readAttempts } from './progress';
+import type { UserChange } from '../users/change';
 
 type Switches = Profile['pointsSwitches'];
 

@@ -1,6 +1,6 @@
 import type { Attempt } from '@/src/domain/contract/attempts';
-import { deriveProgress, type LadderProgress } from '@/src/domain/trainer/ladder';
 import { ladderMilestones } from '@/src/domain/milestones/derive';
+import { deriveProgress, type LadderProgress } from '@/src/domain/trainer/ladder';
 
 import { saveMilestoneChanges } from '../milestones/store';
 import type { UserChange } from '../users/change';

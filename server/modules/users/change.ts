@@ -3,13 +3,13 @@ import type { Insertable } from 'kysely';
 import { type DateKey, toDateKey, toDay } from '@/src/domain/dates/calendar';
 import { countBefore } from '@/src/domain/log/dayTotals';
 
+import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from './queries';
+import { localDate } from './zones';
 import type { Context } from '../../context';
 import type { Db, PulledKind, SyncedRow, Tables } from '../../db/tables';
 import { upsert } from '../../db/upsert';
 import { updateStandings } from '../boards/standings';
 import { updatePracticeMilestones } from '../milestones/store';
-import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from './queries';
-import { localDate } from './zones';
 
 /** A row as devices get it. */
 export interface Written {

@@ -2,14 +2,14 @@ import { sql } from 'kysely';
 
 import { type DateKey, EARLIEST_DATE } from '@/src/domain/dates/calendar';
 import { type DayTotals, NO_PRACTICE } from '@/src/domain/log/dayTotals';
-import type { PointsByYear } from '@/src/domain/trainer/points';
 import type { Profile } from '@/src/domain/profile/profile';
+import type { PointsByYear } from '@/src/domain/trainer/points';
 
+import { packTotals, unpackTotals } from './packedTotals';
 import { precompiled } from '../../db/precompiled';
 import type { Db, Tables } from '../../db/tables';
 import { accountDeleted, conflict } from '../../http/refusal';
 import type { Receipts } from '../sync/stamps';
-import { packTotals, unpackTotals } from './packedTotals';
 
 /** What every reply to a sync needs. */
 export interface User {

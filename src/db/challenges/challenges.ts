@@ -1,12 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
-
-import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 import { type ChallengeProgress, challengeProgress } from '@/src/domain/challenges/progress';
 import type { Challenge, ChallengeTerms } from '@/src/domain/contract/challenges';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 
+import { type LogIndex, selectLog } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit, stampAfter } from '../store/commit';
-import { type LogIndex, selectLog } from '../log/logIndex';
+import { accountSelector } from '../store/selectors';
 import { selectToday } from '../store/status';
 import { allRows, findRow, rowsWritten } from '../store/tables';
 
@@ -19,16 +18,16 @@ function track(challenge: Challenge, { byDay }: LogIndex, today: DateKey): Track
     return { ...challenge, ...challengeProgress(challenge, entries, today) };
 }
 
-const selectNewestFirst = createSelector([(state: AccountState) => state.challenges], (table) =>
+const selectNewestFirst = accountSelector([(state: AccountState) => state.challenges], (table) =>
     allRows(table).sort((a, b) => toDay(b.startDate) - toDay(a.startDate) || b.updatedAt - a.updatedAt),
 );
 
-export const selectChallenges = createSelector([selectNewestFirst, selectLog, selectToday], (challenges, log, today) =>
+export const selectChallenges = accountSelector([selectNewestFirst, selectLog, selectToday], (challenges, log, today) =>
     challenges.map((challenge) => track(challenge, log, today)),
 );
 
 /** Skips challenges that are over without working them out, as Home asks after every save. */
-export const selectActiveChallenges = createSelector(
+export const selectActiveChallenges = accountSelector(
     [selectNewestFirst, selectLog, selectToday],
     (challenges, log, today) =>
         challenges

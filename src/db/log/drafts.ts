@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isDeletion } from '@/src/domain/contract/rows';
 import type { DateKey } from '@/src/domain/dates/calendar';
-import { isDeletion } from '@/src/domain/contract/entries';
 
 import { rowsWritten } from '../store/tables';
 

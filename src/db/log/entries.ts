@@ -1,19 +1,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import {
-    type Deletion,
-    type Entry,
-    type EntryContent,
-    type EntrySource,
-    isDeletion,
-    MAX_REPLACED_NOTES,
-} from '@/src/domain/contract/entries';
+import { type Entry, type EntryContent, type EntrySource, MAX_REPLACED_NOTES } from '@/src/domain/contract/entries';
+import { type Deletion, isDeletion } from '@/src/domain/contract/rows';
 import { fingerprint } from '@/src/domain/text/fingerprint';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
-import { commitPractice } from '../milestones/celebrations';
-import { stampAfter } from '../store/commit';
 import type { LoggedEntry } from './logIndex';
+import { commitPractice } from '../milestones/celebrations';
+import type { AccountState, AccountThunk } from '../store/accountState';
+import { stampAfter } from '../store/commit';
 import { findRow, rowsWritten } from '../store/tables';
 
 export function selectEntry(state: AccountState, id: string): LoggedEntry | undefined {

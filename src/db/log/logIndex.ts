@@ -1,8 +1,10 @@
+import { type Entry, type EntryRow } from '@/src/domain/contract/entries';
+import { isDeletion } from '@/src/domain/contract/rows';
 import { type DateKey, type Day, toDay } from '@/src/domain/dates/calendar';
 import { type DayTotals, minutesOn, NO_PRACTICE, shiftTotals } from '@/src/domain/log/dayTotals';
-import { type Entry, type EntryRow, isDeletion } from '@/src/domain/contract/entries';
 
 import type { AccountState } from '../store/accountState';
+import { perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
 import type { Stored, Table } from '../store/tables';
 
@@ -63,17 +65,18 @@ function newestFirst(a: Entry, b: Entry): number {
     return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }
 
-let indexedTable: Table<EntryRow> = {};
-let index: LogIndex = { byDay: new Map(), totals: NO_PRACTICE, entryCount: 0 };
-
 /** Reads only the buckets that differ from the last call, so a save costs the same in any log. */
-export function selectLog({ entries }: AccountState): LogIndex {
-    if (entries !== indexedTable) {
-        index = applyChanges(index, changesByDate(indexedTable, entries));
-        indexedTable = entries;
-    }
-    return index;
-}
+export const selectLog = perAccount(() => {
+    let indexedTable: Table<EntryRow> = {};
+    let index: LogIndex = { byDay: new Map(), totals: NO_PRACTICE, entryCount: 0 };
+    return ({ entries }): LogIndex => {
+        if (entries !== indexedTable) {
+            index = applyChanges(index, changesByDate(indexedTable, entries));
+            indexedTable = entries;
+        }
+        return index;
+    };
+});
 
 export function selectTotals(state: AccountState): DayTotals {
     return selectLog(state).totals;

@@ -1,7 +1,7 @@
-import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 import { findExercise } from '@/src/domain/catalogue';
-import { countBefore } from '@/src/domain/log/dayTotals';
 import type { EntrySource } from '@/src/domain/contract/entries';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
+import { countBefore } from '@/src/domain/log/dayTotals';
 import { foldText, hasTerms } from '@/src/domain/text/search';
 
 import type { LoggedDay, LoggedEntry, LogIndex } from './logIndex';

@@ -1,10 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { findExercise } from '@/src/domain/catalogue';
 
-import type { AccountState } from '../store/accountState';
 import { type LoggedEntry, type LogIndex, newestEntries, selectLog } from './logIndex';
 import { selectProfile } from '../profile/profile';
+import type { AccountState } from '../store/accountState';
+import { accountSelector } from '../store/selectors';
 
 const RECENT_EXERCISES = 6;
 const RECENT_ENTRIES = 200;
@@ -22,7 +21,7 @@ export function latestEntries(
     return found;
 }
 
-export const selectRecentExerciseIds = createSelector([selectLog], (log) => {
+export const selectRecentExerciseIds = accountSelector([selectLog], (log) => {
     const ids = new Set(latestEntries(log, RECENT_ENTRIES).flatMap(({ exerciseIds }) => exerciseIds));
     return [...ids].filter(findExercise).slice(0, RECENT_EXERCISES);
 });

@@ -1,6 +1,7 @@
 import { createAction, createReducer, type UnknownAction } from '@reduxjs/toolkit';
 
 import { toDay } from '@/src/domain/dates/calendar';
+import { goalLookup } from '@/src/domain/log/goals';
 import {
     type Celebrated,
     type Celebration,
@@ -9,12 +10,11 @@ import {
     remember,
     type Standing,
 } from '@/src/domain/milestones/celebrations';
-import { goalLookup } from '@/src/domain/log/goals';
 
+import { selectGoals, selectMilestones, selectStreaks } from './progress';
+import { selectMinutesToday } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit } from '../store/commit';
-import { selectMinutesToday } from '../log/logIndex';
-import { selectGoals, selectMilestones, selectStreaks } from './progress';
 import { selectToday } from '../store/status';
 import { signedOutKeepingUnsent } from '../sync/events';
 

@@ -1,22 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { AccountOverview } from '@/src/domain/contract/account';
+import type { PointsTotals } from '@/src/domain/contract/sync';
 import { yearOf } from '@/src/domain/dates/calendar';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { creditPoints, pointsTotals } from '@/src/domain/trainer/points';
-import type { PointsTotals } from '@/src/domain/contract/sync';
 
-import type { AccountState } from '../store/accountState';
-import { newestEntries, selectLog } from '../log/logIndex';
 import { selectProfileIfAny } from './profile';
+import { newestEntries, selectLog } from '../log/logIndex';
 import { selectAttempts, selectMilestones } from '../milestones/progress';
+import type { AccountState } from '../store/accountState';
+import { accountSelector } from '../store/selectors';
 import { selectToday } from '../store/status';
 import { allRows } from '../store/tables';
 
 export type Holdings = AccountOverview['counts'];
 
 /** The server's totals, with the runs that it has not seen yet. */
-export const selectPointsHeld = createSelector(
+export const selectPointsHeld = accountSelector(
     [(state: AccountState) => state.profile.points, selectAttempts, selectProfileIfAny, selectToday],
     (confirmed, attempts, profile, today): PointsTotals => {
         const unsent = attempts.filter((attempt) => attempt.unsent && !attempt.refused);
@@ -32,7 +31,7 @@ export const selectPointsHeld = createSelector(
     },
 );
 
-const selectCountsHere = createSelector(
+const selectCountsHere = accountSelector(
     [
         selectLog,
         (state: AccountState) => (state.profile.confirmed ? selectMilestones(state).length : 0),

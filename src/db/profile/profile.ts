@@ -1,7 +1,8 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isRefusal } from '@/src/api/errors';
 import { syncCalls } from '@/src/api/syncCalls';
+import type { PointsTotals } from '@/src/domain/contract/sync';
 import {
     applyProfileChange,
     type Onboarding,
@@ -10,11 +11,11 @@ import {
     type ProfileSettings,
     profileAsChanges,
 } from '@/src/domain/profile/profile';
-import type { PointsTotals } from '@/src/domain/contract/sync';
 
+import { selectMinutesToday } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit, stampAfter } from '../store/commit';
-import { selectMinutesToday } from '../log/logIndex';
+import { accountSelector } from '../store/selectors';
 import { selectToday } from '../store/status';
 import { resendRequested, signedIn, signedOutKeepingUnsent, syncReplied } from '../sync/events';
 
@@ -63,7 +64,7 @@ export const profileReducer = slice.reducer;
 export const { changeAnswered } = slice.actions;
 
 /** The profile with this device's unsent changes applied, or null before onboarding. */
-export const selectProfileIfAny = createSelector(
+export const selectProfileIfAny = accountSelector(
     [(state: AccountState) => state.profile.confirmed, (state: AccountState) => state.profile.pending, selectToday],
     (confirmed, pending, date) =>
         confirmed &&

@@ -2,12 +2,12 @@ import { isRefusal, Unreachable } from '@/src/api/errors';
 import { boardCall, groupCalls, groupIdIn, GROUPS_PATH } from '@/src/api/groupCalls';
 import type { Call } from '@/src/api/transport';
 import { BOARD_NAMES, canViewBoard } from '@/src/domain/contract/boards';
-import { type AnyFeedPage, withoutFormerMembers } from '@/src/domain/groups/formerMembers';
 import { type Group, GROUP_NOT_FOUND, type GroupDetail } from '@/src/domain/contract/groups';
+import { type AnyFeedPage, withoutFormerMembers } from '@/src/domain/groups/formerMembers';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
-import { selectProfileIfAny } from '../profile/profile';
 import { repliesChanged, repliesOutdated, selectHeldPaths, selectReply, selectRevision } from './serverCache';
+import { selectProfileIfAny } from '../profile/profile';
+import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
 import { selectRefusedCount, selectUnsentCount } from '../sync/queue';
 

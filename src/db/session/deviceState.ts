@@ -1,9 +1,9 @@
 import { combineReducers, createAction, createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
 
-import type { ImportReceipt } from '../transfer/importLog';
+import type { Credentials } from './credentials';
 import type { Account } from './openAccount';
 import type { StoreLayout } from '../store/persistence/rows';
-import type { Credentials } from './credentials';
+import type { ImportReceipt } from '../transfer/importLog';
 
 export type Appearance = 'light' | 'dark' | 'system';
 

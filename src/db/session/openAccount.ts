@@ -5,12 +5,12 @@ import type { Call } from '@/src/api/transport';
 import { ACCOUNT_DELETED, SESSION_ENDED } from '@/src/domain/contract/apiError';
 import { localDate, nextLocalMidnight } from '@/src/utils/localDate';
 
-import { accountLayout, accountReducer, type AccountServices, type AccountState } from '../store/accountState';
 import type { Host } from './host';
-import { persist } from '../store/persistence/persist';
-import { openRows } from '../store/persistence/rows';
 import { changeSettings, selectProfileIfAny } from '../profile/profile';
 import { tidyServerCache } from '../remote/serverData';
+import { accountLayout, accountReducer, type AccountServices, type AccountState } from '../store/accountState';
+import { persist } from '../store/persistence/persist';
+import { openRows } from '../store/persistence/rows';
 import { START_STATUS, type Status, statusChanged } from '../store/status';
 import { createScheduler } from '../sync/scheduler';
 import { syncAccount } from '../sync/syncAccount';

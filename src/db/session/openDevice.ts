@@ -6,11 +6,6 @@ import type { Call, Transport } from '@/src/api/transport';
 import { ACCOUNT_DELETED, SESSION_ENDED } from '@/src/domain/contract/apiError';
 import type { Recovery, Session, SignIn } from '@/src/domain/contract/credentials';
 
-import { accountLayout } from '../store/accountState';
-import { type Account, openAccount, type SessionEnd } from './openAccount';
-import { persist } from '../store/persistence/persist';
-import { openRows } from '../store/persistence/rows';
-import { signedIn, signedOutKeepingUnsent } from '../sync/events';
 import { type Credentials, readCredentials, removeCredentials, writeCredentials } from './credentials';
 import { type DeletionOutcome, requestDeletion, saysDeleted } from './deletion';
 import {
@@ -27,6 +22,11 @@ import {
     sessionChanged,
 } from './deviceState';
 import type { Host } from './host';
+import { type Account, openAccount, type SessionEnd } from './openAccount';
+import { accountLayout } from '../store/accountState';
+import { persist } from '../store/persistence/persist';
+import { openRows } from '../store/persistence/rows';
+import { signedIn, signedOutKeepingUnsent } from '../sync/events';
 
 /** The app's life on one device: who is signed in, and what is left of those who are not. */
 export interface Device {

@@ -3,15 +3,15 @@ import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/
 import type { Call } from '@/src/api/transport';
 import { SYNCED_KINDS } from '@/src/domain/contract/sync';
 
-import { celebratedReducer, celebrationQueueReducer } from '../milestones/celebrations';
+import { statusReducer } from './status';
+import { tableReducer } from './tables';
 import { draftsReducer } from '../log/drafts';
+import { celebratedReducer, celebrationQueueReducer } from '../milestones/celebrations';
 import type { StoreLayout } from './persistence/rows';
 import { profileReducer } from '../profile/profile';
 import { remindersReducer } from '../profile/reminders';
 import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache';
-import { statusReducer } from './status';
 import { cursorReducer } from '../sync/cursor';
-import { tableReducer } from './tables';
 import { timerReducer } from '../timer/timer';
 import { trainerRunReducer } from '../trainer/trainerRun';
 
@@ -32,6 +32,8 @@ export const accountReducer = combineReducers({
     entries: tableReducer('entries'),
     attempts: tableReducer('attempts'),
     challenges: tableReducer('challenges'),
+    // An object of its own for each store, by which selectors keep their memory apart.
+    identity: (identity: object = {}) => identity,
     status: statusReducer,
     serverReplies: serverRepliesReducer,
     celebrationQueue: celebrationQueueReducer,

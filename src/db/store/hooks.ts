@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import type { AccountState } from './accountState';
 import type { DeviceState, OpenSession } from '../session/deviceState';
-import type { Device } from '../session/openDevice';
 import type { AccountDispatch } from '../session/openAccount';
+import type { Device } from '../session/openDevice';
 
 export const DeviceContext = createContext<Device | null>(null);
 export const SessionContext = createContext<OpenSession | null>(null);

@@ -1,8 +1,8 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
 import type { FieldProblem } from '@/src/domain/contract/fields';
-import { fingerprint } from '@/src/domain/text/fingerprint';
 import type { RowsByKind, SyncedKind, SyncedRows } from '@/src/domain/contract/sync';
+import { fingerprint } from '@/src/domain/text/fingerprint';
 
 import { resendRequested, signedOutKeepingUnsent, syncReplied } from '../sync/events';
 

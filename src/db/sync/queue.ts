@@ -1,8 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { MAX_PUSH_ROWS, type RowsByKind } from '@/src/domain/contract/sync';
 
 import type { AccountState } from '../store/accountState';
+import { accountSelector } from '../store/selectors';
 import { type Stored, type SyncMarks, type Table, withoutMarks } from '../store/tables';
 
 interface Counts {
@@ -23,7 +22,7 @@ function countsOf(bucket: readonly SyncMarks[]): Counts {
     return counts;
 }
 
-const selectCounts = createSelector(
+const selectCounts = accountSelector(
     [
         (state: AccountState) => state.entries,
         (state: AccountState) => state.attempts,

@@ -2,11 +2,11 @@ import { isRefusal } from '@/src/api/errors';
 import { syncCalls } from '@/src/api/syncCalls';
 import { MAX_PULL_ROWS, type RowsByKind } from '@/src/domain/contract/sync';
 
-import type { AccountThunk } from '../store/accountState';
-import { rememberStanding } from '../milestones/celebrations';
-import { changeAnswered } from '../profile/profile';
 import { resendRequested, syncReplied } from './events';
 import { nextBatch } from './queue';
+import { rememberStanding } from '../milestones/celebrations';
+import { changeAnswered } from '../profile/profile';
+import type { AccountThunk } from '../store/accountState';
 
 const NOTHING: RowsByKind = { entries: [], attempts: [], challenges: [] };
 

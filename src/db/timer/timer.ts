@@ -4,9 +4,9 @@ import { toDay } from '@/src/domain/dates/calendar';
 import { type SessionTimer, trainerMinutesDuring } from '@/src/domain/timer/sessionTimer';
 import { localDate } from '@/src/utils/localDate';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
 import { draftDropped } from '../log/drafts';
 import { type LoggedEntry, newestDays, selectLog } from '../log/logIndex';
+import type { AccountState, AccountThunk } from '../store/accountState';
 import { signedIn } from '../sync/events';
 
 interface TimerState {

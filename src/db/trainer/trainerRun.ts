@@ -1,17 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Rating } from '@/src/domain/contract/attempts';
 import type { Exercise } from '@/src/domain/catalogue';
+import type { Rating } from '@/src/domain/contract/attempts';
 import { type LadderProgress, unplayedLadder } from '@/src/domain/trainer/ladder';
 import { pointsFor } from '@/src/domain/trainer/points';
 import { CHECKPOINT_SECONDS, countedSeconds, entryOfRun, type TrainerRun } from '@/src/domain/trainer/trainerRun';
 import { localDate } from '@/src/utils/localDate';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
 import { commitPractice } from '../milestones/celebrations';
-import { stampAfter } from '../store/commit';
-import { selectProfile } from '../profile/profile';
 import { selectLadders } from '../milestones/progress';
+import { selectProfile } from '../profile/profile';
+import type { AccountState, AccountThunk } from '../store/accountState';
+import { stampAfter } from '../store/commit';
 import { findRow, rowsWritten } from '../store/tables';
 
 /** Checkpoints by id. There is more than one only after a failed write. */

@@ -1,17 +1,17 @@
 import { fetchOwnGroupContent } from '@/src/api/ownGroupContent';
-import { toDay } from '@/src/domain/dates/calendar';
 import { challengeProgress } from '@/src/domain/challenges/progress';
+import { toDay } from '@/src/domain/dates/calendar';
 import { writeLog } from '@/src/domain/transfer';
 import type { TextFile } from '@/src/platform/fileTypes';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
-import { catchUpBriefly } from '../sync/catchUp';
-import { selectPointsHeld } from '../profile/holdings';
 import { type LoggedEntry, newestEntries, selectLog } from '../log/logIndex';
-import { selectProfile } from '../profile/profile';
 import { selectAttempts, selectLadders, selectMilestones, selectStreaks } from '../milestones/progress';
+import { selectPointsHeld } from '../profile/holdings';
+import { selectProfile } from '../profile/profile';
+import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
 import { allRows, withoutMarks } from '../store/tables';
+import { catchUpBriefly } from '../sync/catchUp';
 
 /**
  * What an export may lack.

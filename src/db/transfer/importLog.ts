@@ -1,9 +1,10 @@
+import { type Entry } from '@/src/domain/contract/entries';
+import { type Deletion, isDeletion } from '@/src/domain/contract/rows';
 import type { DateKey } from '@/src/domain/dates/calendar';
-import { type Deletion, type Entry, isDeletion } from '@/src/domain/contract/entries';
 import { type ImportPlan, isImportId, planImport, type PortableEntry } from '@/src/domain/transfer';
 
-import type { AccountState, AccountThunk } from '../store/accountState';
 import { commitPractice } from '../milestones/celebrations';
+import type { AccountState, AccountThunk } from '../store/accountState';
 import { stampAfter } from '../store/commit';
 import { allRows, rowsWritten } from '../store/tables';
 

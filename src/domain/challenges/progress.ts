@@ -1,6 +1,6 @@
-import { type DateKey, toDateKey, toDay } from '../dates/calendar';
-import type { Entry } from '../contract/entries';
 import type { Challenge } from '../contract/challenges';
+import type { Entry } from '../contract/entries';
+import { type DateKey, toDateKey, toDay } from '../dates/calendar';
 
 export const CHALLENGE_STATUSES = ['active', 'completed', 'failed', 'cancelled'] as const;
 

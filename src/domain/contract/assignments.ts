@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
+import { challengeFormSchema, challengeTermsSchema } from './challenges';
 import { idField } from './fields';
 import { pageOf } from './groupFeeds';
 import { onceId } from './groups';
 import { CHALLENGE_STATUSES } from '../challenges/progress';
-import { challengeFormSchema, challengeTermsSchema } from './challenges';
 
 /** Without `userId`, every current student gets the challenge. It starts on each student's own today. */
 export const newAssignmentSchema = challengeTermsSchema.extend({ id: onceId, userId: idField.nullish() });

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { latestToday } from '../dates/calendar';
 import { findExercise } from '../catalogue';
 import { MAX_ENTRY_MINUTES } from './entries';
 import { dateUpTo, idField, instantField, wholeNumber } from './fields';
+import { latestToday } from '../dates/calendar';
 
 export const RATINGS = ['hard', 'ok', 'easy'] as const;
 export const MAX_ATTEMPT_SECONDS = MAX_ENTRY_MINUTES * 60;

@@ -54,6 +54,15 @@ export const instantField = wholeNumber(0, LATEST_INSTANT, 'Give the time in mil
 
 export const idField = z.guid('Give a UUID.');
 
+/** A catalogue exercise or a piece. Unknown ids pass, so that a newer app can sync with an older server. */
+export const itemIdField = z
+    .string('This is not an exercise id.')
+    .regex(/^[\w-]{1,64}$/, 'This is not an exercise id.');
+
+export const MIN_TEMPO = 20;
+export const MAX_TEMPO = 400;
+export const tempoField = wholeNumber(MIN_TEMPO, MAX_TEMPO, `Enter a tempo from ${MIN_TEMPO} to ${MAX_TEMPO} BPM.`);
+
 /** The first thing wrong with a value, as the API and the forms report it. */
 export interface FieldProblem {
     field: string;

@@ -2,11 +2,12 @@ import * as z from 'zod';
 
 import type { Attempt } from './attempts';
 import type { Challenge } from './challenges';
-import type { Deletion, EntryRow } from './entries';
+import type { EntryRow } from './entries';
 import type { FieldProblem } from './fields';
-import type { LadderProgress } from '../trainer/ladder';
+import type { Deletion } from './rows';
 import type { Milestone } from '../milestones/derive';
 import type { Profile } from '../profile/profile';
+import type { LadderProgress } from '../trainer/ladder';
 
 export const MAX_PUSH_ROWS = 500;
 export const MAX_PULL_ROWS = 10_000;

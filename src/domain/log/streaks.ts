@@ -1,5 +1,5 @@
-import { type DateKey, firstDayOfMonth, toDay, yearOf } from '../dates/calendar';
 import { countBefore, type DayTotals } from './dayTotals';
+import { type DateKey, firstDayOfMonth, toDay, yearOf } from '../dates/calendar';
 
 export interface StreakSummary {
     current: number;

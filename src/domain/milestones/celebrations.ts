@@ -1,6 +1,6 @@
-import type { DateKey } from '../dates/calendar';
 import { byImportance } from './badges';
 import type { Milestone } from './derive';
+import type { DateKey } from '../dates/calendar';
 
 /** What a drummer has achieved at one moment. */
 export interface Standing {

@@ -1,9 +1,9 @@
-import { type DateKey, DAY_MS, toDateKey, toDay } from '../dates/calendar';
 import { CATALOGUE, findExercise, LEVELS } from '../catalogue';
+import { type CountedType, stepValue } from './steps';
+import { type DateKey, DAY_MS, toDateKey, toDay } from '../dates/calendar';
 import { countBefore, type DayTotals } from '../log/dayTotals';
 import { goalLookup, type GoalPeriod } from '../log/goals';
 import type { LadderProgress } from '../trainer/ladder';
-import { type CountedType, stepValue } from './steps';
 
 export const MILESTONE_TYPES = ['streak', 'totalMinutes', 'goalDays', 'tempoUnlocked', 'levelUp'] as const;
 

@@ -1,11 +1,11 @@
-import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
 import { CATALOGUE, type Exercise, LEVELS } from '../catalogue';
-import { countBefore, type DayTotals } from '../log/dayTotals';
-import { goalLookup, type GoalPeriod } from '../log/goals';
-import type { LadderProgress } from '../trainer/ladder';
-import type { StreakSummary } from '../log/streaks';
 import { type Badge, badgeOf, stepOf } from './badges';
 import { COUNTED_TYPES, type CountedType, stepsReached, stepValue } from './steps';
+import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
+import { countBefore, type DayTotals } from '../log/dayTotals';
+import { goalLookup, type GoalPeriod } from '../log/goals';
+import type { StreakSummary } from '../log/streaks';
+import type { LadderProgress } from '../trainer/ladder';
 
 const RECENT_DAYS = 28;
 const SHORTEST_WINDOW = 7;

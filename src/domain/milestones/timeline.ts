@@ -1,7 +1,7 @@
-import { type DateKey, type Day, toDay, yearOf } from '../dates/calendar';
-import { countBefore, type DayTotals } from '../log/dayTotals';
 import { byImportance } from './badges';
 import type { Milestone } from './derive';
+import { type DateKey, type Day, toDay, yearOf } from '../dates/calendar';
+import { countBefore, type DayTotals } from '../log/dayTotals';
 
 /** The hours curve has about this many points, besides those that are marked. */
 const CURVE_POINTS = 60;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { type DateKey, latestToday, yearOf } from '../dates/calendar';
 import { dateField, instantField, requiredText, wholeMinutes } from '../contract/fields';
+import { type DateKey, latestToday, yearOf } from '../dates/calendar';
 import { changeGoal, firstGoal, type GoalDay } from '../log/goals';
 
 export const DEFAULT_GOAL_MINUTES = 20;

@@ -1,6 +1,6 @@
+import { periodOf, type Practice, type StatsBasis } from './periods';
 import { type Day, toDay } from '../dates/calendar';
 import { countBefore } from '../log/dayTotals';
-import { periodOf, type Practice, type StatsBasis } from './periods';
 
 export const BEST_KINDS = ['day', 'week', 'month', 'streak'] as const;
 

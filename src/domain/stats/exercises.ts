@@ -1,7 +1,7 @@
+import type { Span } from './periods';
+import type { Entry } from '../contract/entries';
 import type { Day } from '../dates/calendar';
 import { countBefore, type DayTotals } from '../log/dayTotals';
-import type { Entry } from '../contract/entries';
-import type { Span } from './periods';
 
 type DayEntries = readonly Pick<Entry, 'minutes' | 'exerciseIds'>[];
 

@@ -1,6 +1,6 @@
+import { type Practice, practiceIn, type StatsBasis } from './periods';
 import { type Day, firstDayOfMonth, startOfWeek, toDay } from '../dates/calendar';
 import { minutesOn } from '../log/dayTotals';
-import { type Practice, practiceIn, type StatsBasis } from './periods';
 
 export interface DayCell {
     day: Day;

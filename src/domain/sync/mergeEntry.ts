@@ -1,4 +1,5 @@
-import { type Entry, type EntryRow, isDeletion, MAX_OTHER_NOTES } from '../contract/entries';
+import { type Entry, type EntryRow, MAX_OTHER_NOTES } from '../contract/entries';
+import { isDeletion } from '../contract/rows';
 import { fingerprint } from '../text/fingerprint';
 
 function tieBreaker(row: EntryRow): string {

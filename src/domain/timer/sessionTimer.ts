@@ -1,6 +1,6 @@
-import type { DateKey } from '../dates/calendar';
 import type { Entry } from '../contract/entries';
 import { wholeMinutes } from '../contract/fields';
+import type { DateKey } from '../dates/calendar';
 
 const MINUTE_MS = 60_000;
 

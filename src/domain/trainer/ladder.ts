@@ -1,6 +1,6 @@
+import { findExercise } from '../catalogue';
 import type { Attempt } from '../contract/attempts';
 import type { DateKey } from '../dates/calendar';
-import { findExercise } from '../catalogue';
 
 export const UNLOCK_SECONDS = 60;
 export const EASY_RATINGS_TO_MASTER = 2;

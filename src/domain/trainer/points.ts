@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import type { Attempt } from '../contract/attempts';
+import type { PointsTotals } from '../contract/sync';
 import { yearOf } from '../dates/calendar';
 import { isYoungDrummer, type Profile } from '../profile/profile';
-import type { PointsTotals } from '../contract/sync';
 
 /** Drum Points by the year in which they were earned. */
 export type PointsByYear = Readonly<Record<number, number>>;

@@ -1,6 +1,6 @@
-import { type DateKey, firstDayOfMonth, toDateKey } from '../dates/calendar';
 import type { DateOrder } from './types';
 import { fold, wordSet } from './words';
+import { type DateKey, firstDayOfMonth, toDateKey } from '../dates/calendar';
 
 /** A cell's date under each order in which it is a real date. */
 export type DateReadings = Partial<Record<DateOrder, DateKey>>;

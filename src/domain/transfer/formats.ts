@@ -1,4 +1,3 @@
-import { MAX_ENTRY_MINUTES } from '../contract/entries';
 import type { Columns } from './columns';
 import { DATE_ORDERS, readDate, withoutTime } from './dates';
 import { CLOCK_FORMATS, DURATION_UNITS, readDuration, unitsIn } from './durations';
@@ -6,6 +5,7 @@ import { message } from './messages';
 import type { Row } from './rows';
 import type { Table } from './table';
 import type { ClockFormat, DateOrder, DurationUnit, ImportAnswers, ImportQuestion } from './types';
+import { MAX_ENTRY_MINUTES } from '../contract/entries';
 
 /** How a file writes its dates and durations. One notation holds for the whole file. */
 export interface Notation {

@@ -1,4 +1,14 @@
-import type { DateKey } from '../dates/calendar';
+import type { Columns } from './columns';
+import { readDate, withoutTime } from './dates';
+import { readDuration } from './durations';
+import type { Notation } from './formats';
+import { isTotalLabel } from './headers';
+import { type ImportMessage, message } from './messages';
+import { readExercises, restoreNote } from './ownFormat';
+import type { Row } from './rows';
+import type { Table } from './table';
+import type { ImportPreview, PortableEntry, SkippedRow } from './types';
+import { remembering } from './words';
 import {
     ENTRY_SOURCES,
     MAX_ENTRY_MINUTES,
@@ -8,17 +18,7 @@ import {
     noteField,
 } from '../contract/entries';
 import { dateUpTo } from '../contract/fields';
-import type { Columns } from './columns';
-import { readDate, withoutTime } from './dates';
-import { readDuration } from './durations';
-import { isTotalLabel } from './headers';
-import { type ImportMessage, message } from './messages';
-import type { Notation } from './formats';
-import { readExercises, restoreNote } from './ownFormat';
-import type { Row } from './rows';
-import type { Table } from './table';
-import type { ImportPreview, PortableEntry, SkippedRow } from './types';
-import { remembering } from './words';
+import type { DateKey } from '../dates/calendar';
 
 function cellAt(cells: string[], column: number | null): string {
     return (column !== null && cells[column]) || '';

@@ -1,14 +1,14 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import type { DateKey } from '../dates/calendar';
 import { findColumns } from './columns';
-import { MAX_IMPORT_BYTES, refusal, TOO_LARGE } from './limits';
 import { findNotation } from './formats';
+import { MAX_IMPORT_BYTES, refusal, TOO_LARGE } from './limits';
 import { UNDECODED } from './ownFormat';
 import { buildPreview } from './preview';
 import { countLines } from './rows';
 import { readTable } from './table';
 import type { ImportAnswers, ImportRefusal, ImportResult } from './types';
+import type { DateKey } from '../dates/calendar';
 
 // Workbooks and pictures hold NULs within their first bytes. The rest are PDF, RTF, JSON, XML and HTML.
 const OTHER_FORMAT = /\0[^]*\0|^\s*(?:%PDF|\{\\rtf|\{\s*"|\[\s*\{|<[?!a-z])/i;

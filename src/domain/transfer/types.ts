@@ -1,5 +1,5 @@
-import type { Entry, EntryContent } from '../contract/entries';
 import type { ImportMessage } from './messages';
+import type { Entry, EntryContent } from '../contract/entries';
 
 export type PortableEntry = EntryContent & Pick<Entry, 'source'>;
 

@@ -1,9 +1,9 @@
 import './i18n';
 
+import FontAwesome from '@expo/vector-icons/FontAwesome';
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import FontAwesome from '@expo/vector-icons/FontAwesome';
 import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DeviceContext, useDeviceState, useStage } from '@/src/db/store/hooks';
-
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
-import { dismissToast } from '@/src/modules/core/utils/toasts';
 import { Interruption } from '@/src/modules/core/components/Interruption';
+import { dismissToast } from '@/src/modules/core/utils/toasts';
+
 import { PageStack } from './PageStack';
 import { StorageTrouble } from './StorageTrouble';
 import { Themed } from './Themed';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Interruption } from '@/src/modules/core/components/Interruption';
+
 import { Themed } from './Themed';
 
 /** Takes the place of the whole app, providers included, so the stored appearance is out of reach. */

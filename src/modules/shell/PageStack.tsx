@@ -1,13 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { typeface } from '@/src/constants/metrics';
-
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { goBack } from '@/src/modules/core/utils/navigation';
-import { useTranslation } from 'react-i18next';
 
 /** A stack with the app's header. Each screen names itself through Page. */
 export function PageStack({ children }: { children?: ReactNode }): ReactElement {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { realHost } from '@/src/db/session/realHost';
 import { DamagedRowsError, NewerFormatError } from '@/src/db/store/persistence/rows';
-
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Interruption } from '@/src/modules/core/components/Interruption';
 

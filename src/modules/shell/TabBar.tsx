@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gap, typeface } from '@/src/constants/metrics';
-
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 

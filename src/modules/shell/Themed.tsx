@@ -5,7 +5,6 @@ import { useColorScheme } from 'react-native';
 
 import { PALETTES } from '@/src/constants/palette';
 import type { Appearance } from '@/src/db/session/deviceState';
-
 import { SchemeContext } from '@/src/modules/core/hooks/usePalette';
 
 /** Gives the app, its navigators and the status bar the chosen colours. */

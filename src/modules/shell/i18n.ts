@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { transfer } from '@/src/modules/account/components/import/strings';
 import { account } from '@/src/modules/account/strings';
 import { auth } from '@/src/modules/auth/strings';
 import { boards } from '@/src/modules/boards/strings';
@@ -9,15 +10,14 @@ import { challenges } from '@/src/modules/challenges/strings';
 import { common } from '@/src/modules/core/strings';
 import { groups } from '@/src/modules/groups/strings';
 import { home } from '@/src/modules/home/strings';
+import { stats } from '@/src/modules/log/components/stats/strings';
 import { log } from '@/src/modules/log/strings';
 import { milestones } from '@/src/modules/milestones/strings';
 import { onboarding } from '@/src/modules/onboarding/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
-import { stats } from '@/src/modules/log/components/stats/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
-import { transfer } from '@/src/modules/account/components/import/strings';
 
 const english = {
     account,

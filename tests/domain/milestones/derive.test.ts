@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { firstGoal } from '@/src/domain/log/goals';
 
+import { ago, daily, drummer, TODAY } from './support';
 import { climbs, passAt } from '../../support/climbs';
 import { generateHistory } from '../../support/history';
 import { datesById, referenceMilestones } from '../../support/milestoneReference';
-import { ago, daily, drummer, TODAY } from './support';
 
 const FOUNDATION = CATALOGUE.filter(({ level }) => level === 'foundation');
 

@@ -1,10 +1,10 @@
 import { addDays } from '@/src/domain/dates/calendar';
 import { totalsOf } from '@/src/domain/log/dayTotals';
 import { firstGoal } from '@/src/domain/log/goals';
-import { deriveProgress } from '@/src/domain/trainer/ladder';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 import { byDateReached, ladderMilestones, practiceMilestones } from '@/src/domain/milestones/derive';
 import { outlookOf } from '@/src/domain/milestones/targets';
-import { summarizeStreaks } from '@/src/domain/log/streaks';
+import { deriveProgress } from '@/src/domain/trainer/ladder';
 
 export const TODAY = '2027-01-06';
 

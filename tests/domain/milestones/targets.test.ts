@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { nextTargets } from '@/src/domain/milestones/targets';
 
+import { ago, daily, drummer, TODAY } from './support';
 import { climbs, passAt } from '../../support/climbs';
 import { generateHistory } from '../../support/history';
-import { ago, daily, drummer, TODAY } from './support';
 
 function targets(entries, attempts = []) {
     const { outlook, ladders } = drummer(entries, attempts);

@@ -1,11 +1,11 @@
-import { toDay } from '@/src/domain/dates/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
+import { toDay } from '@/src/domain/dates/calendar';
 import { findBadge, rankOf } from '@/src/domain/milestones/badges';
 import { neighboursOf, previousMilestone, shelvesOf } from '@/src/domain/milestones/collection';
 import { hoursCurve, latestMilestone, timelineRows } from '@/src/domain/milestones/timeline';
 
-import { climbs, passAt } from '../../support/climbs';
 import { ago, daily, drummer, TODAY } from './support';
+import { climbs, passAt } from '../../support/climbs';
 
 const veteran = drummer(daily(45, 3649), climbs(CATALOGUE, TODAY, 3400));
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { toDateKey, toDay } from '@/src/domain/dates/calendar';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { ENTRY_SOURCES, entrySchema } from '@/src/domain/contract/entries';
+import { toDateKey, toDay } from '@/src/domain/dates/calendar';
 import { inEnglish, planImport, readLog, writeLog } from '@/src/domain/transfer';
 
 import { entry, read, TODAY } from './support';

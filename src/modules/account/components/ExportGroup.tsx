@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ExportChoice, type PreparedExport, prepareExport } from '@/src/db/transfer/exportData';
 import { useAccountDispatch, useDevice, useSession } from '@/src/db/store/hooks';
+import { type ExportChoice, type PreparedExport, prepareExport } from '@/src/db/transfer/exportData';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { ListRow } from '@/src/modules/core/components/ListRow';

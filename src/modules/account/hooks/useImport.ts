@@ -1,11 +1,11 @@
 import i18next from 'i18next';
 import { useState } from 'react';
 
-import { catchUpBriefly } from '@/src/db/sync/catchUp';
 import { importMade } from '@/src/db/session/deviceState';
 import { useAccountDispatch, useDevice, useSession } from '@/src/db/store/hooks';
-import { type ImportReceipt, importRows, type ImportRow, planRows, undoImport } from '@/src/db/transfer/importLog';
 import { selectToday } from '@/src/db/store/status';
+import { catchUpBriefly } from '@/src/db/sync/catchUp';
+import { type ImportReceipt, importRows, type ImportRow, planRows, undoImport } from '@/src/db/transfer/importLog';
 import {
     type ImportAnswers,
     type ImportPlan,

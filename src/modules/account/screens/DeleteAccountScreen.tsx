@@ -8,8 +8,8 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { SignedIn } from '@/src/modules/shared/session/SignedIn';
 import { goBack } from '@/src/modules/core/utils/navigation';
+import { SignedIn } from '@/src/modules/shared/session/SignedIn';
 
 import { DeletionForm } from '../components/deletion/DeletionForm';
 

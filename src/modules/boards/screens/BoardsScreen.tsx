@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { boardCall } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { BOARD_NAMES, type BoardName, canViewBoard } from '@/src/domain/contract/boards';
 import { isYoungDrummer } from '@/src/domain/profile/profile';

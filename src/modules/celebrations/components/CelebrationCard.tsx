@@ -8,8 +8,8 @@ import { Fill } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 
-import { SLIDE_MS, type Showing } from '../hooks/useCelebration';
 import { Emblem } from './Emblem';
+import { SLIDE_MS, type Showing } from '../hooks/useCelebration';
 
 // Far enough to take the card, at its largest text, below the edge of the screen.
 const DROP = 360;

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gap } from '@/src/constants/metrics';
 
-import { useCelebration } from '../hooks/useCelebration';
 import { CelebrationCard } from './CelebrationCard';
+import { useCelebration } from '../hooks/useCelebration';
 
 // Clear of the tab bar, or of a screen's footer button.
 const CLEARANCE = 80;

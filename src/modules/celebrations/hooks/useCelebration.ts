@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { celebrationEnded } from '@/src/db/milestones/celebrations';
-import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { type CelebratedEvent, eventsOf } from '@/src/domain/milestones/celebrations';
 import { playSound } from '@/src/platform/sounds';
 

@@ -10,14 +10,14 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Question } from '@/src/modules/core/components/Question';
+import { dateText } from '@/src/modules/core/utils/formatting';
+import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
 import {
     challengeSubject,
     challengeTitle,
     daysMetText,
     todayText,
 } from '@/src/modules/shared/challenges/challengeWording';
-import { dateText } from '@/src/modules/core/utils/formatting';
-import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
 
 import { CheckOff } from './CheckOff';
 

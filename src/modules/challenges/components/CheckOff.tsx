@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
-import type { DateKey } from '@/src/domain/dates/calendar';
 import type { ChallengeDay } from '@/src/domain/challenges/progress';
+import type { DateKey } from '@/src/domain/dates/calendar';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';

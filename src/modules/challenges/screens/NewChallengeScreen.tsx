@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { startChallenge } from '@/src/db/challenges/challenges';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import { challengeFormSchema } from '@/src/domain/contract/challenges';
-import { ChallengeFields, STARTING_TERMS } from '@/src/modules/shared/challenges/ChallengeFields';
-import { FormPage } from '@/src/modules/shared/remote/FormPage';
 import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { ChallengeFields, STARTING_TERMS } from '@/src/modules/shared/challenges/ChallengeFields';
+import { FormPage } from '@/src/modules/shared/remote/FormPage';
 
 export default function NewChallengeScreen(): ReactElement {
     const { t } = useTranslation();

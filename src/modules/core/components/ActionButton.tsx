@@ -4,10 +4,10 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { gap, radius } from '@/src/constants/metrics';
 import type { Palette } from '@/src/constants/palette';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable, type TappableProps } from './Tappable';
+import { usePalette } from '../hooks/usePalette';
 
 const LOOKS = {
     solid: { ground: 'accent', border: 'accent', text: 'onAccent' },

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { GlyphButton } from './GlyphButton';
+import { usePalette } from '../hooks/usePalette';
 
 const SIZE = 60;
 

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Fill, Line } from './Line';
+import { usePalette } from '../hooks/usePalette';
 
 const TONES = {
     plain: { ground: 'well', mark: 'softInk' },

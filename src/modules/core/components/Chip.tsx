@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable, type TappableProps } from './Tappable';
+import { usePalette } from '../hooks/usePalette';
 
 interface ChipProps extends Omit<TappableProps, 'children'> {
     label: string;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
+import { usePalette } from '../hooks/usePalette';
 
 interface EmptyBoxProps {
     icon: GlyphName;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MIN_PASSWORD_LENGTH } from '@/src/domain/contract/credentials';
 
-import { translateProblem } from '../utils/problems';
 import { GlyphButton } from './GlyphButton';
 import { TextField, type TextFieldProps } from './TextField';
+import { translateProblem } from '../utils/problems';
 
 export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
     control: Control<Values, unknown, Output>;

@@ -3,8 +3,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { Tappable } from './Tappable';
+import { usePalette } from '../hooks/usePalette';
 
 interface PanelProps {
     children: ReactNode;

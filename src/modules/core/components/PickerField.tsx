@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Fill } from './Line';
 import { Tappable } from './Tappable';
 import { FieldError } from './TextField';
+import { usePalette } from '../hooks/usePalette';
 
 interface PickerFieldProps {
     label: string;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Panel } from './Panel';
+import { usePalette } from '../hooks/usePalette';
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
     return (

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
+import { usePalette } from '../hooks/usePalette';
 
 interface SegmentsProps<Value> {
     options: readonly { value: Value; label: string }[];

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, gap, radius } from '@/src/constants/metrics';
 
-import { RevealContext, useFieldReveal } from '../hooks/useFieldReveal';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
 import { Fill, Line } from './Line';
+import { RevealContext, useFieldReveal } from '../hooks/useFieldReveal';
+import { usePalette } from '../hooks/usePalette';
 
 interface SheetProps {
     title: string;

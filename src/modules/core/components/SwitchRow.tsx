@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { ListRow, type ListRowProps } from './ListRow';
+import { usePalette } from '../hooks/usePalette';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'disabled'> {
     on: boolean;

@@ -3,11 +3,11 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { gap, radius, typeface } from '@/src/constants/metrics';
 
-import { RevealContext } from '../hooks/useFieldReveal';
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Fill, Line } from './Line';
+import { RevealContext } from '../hooks/useFieldReveal';
+import { usePalette } from '../hooks/usePalette';
 
 export interface TextFieldProps extends TextInputProps {
     label: string;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ClockTime } from '@/src/domain/profile/reminders';
 import { timeDialog, TimeInput } from '@/src/platform/timePicker';
 
-import { SchemeContext } from '../hooks/usePalette';
-import { useTask } from '../hooks/useTask';
 import { ActionButton } from './ActionButton';
 import { FailureBanner } from './FailureBanner';
 import { Sheet } from './Sheet';
+import { SchemeContext } from '../hooks/usePalette';
+import { useTask } from '../hooks/useTask';
 
 interface TimeSheetProps {
     label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { clockText } from '../utils/clockText';
 import { PickerField } from './PickerField';
 import { type TimeChoice, TimeChooser } from './TimeChooser';
+import { clockText } from '../utils/clockText';
 
 export function TimeField(choice: TimeChoice): ReactElement {
     return (

@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
+import { usePalette } from '../hooks/usePalette';
 
 export function Waiting({ message }: { message: string }): ReactElement {
     return (

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectOffline } from '@/src/db/remote/serverData';
+import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
-import { FormPage, type FormPageProps } from '@/src/modules/shared/remote/FormPage';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { goBack } from '@/src/modules/core/utils/navigation';
+import { FormPage, type FormPageProps } from '@/src/modules/shared/remote/FormPage';
 
 import { useGroupId } from '../hooks/useGroup';
 

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls, type Removable } from '@/src/api/groupCalls';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { changeServer, selectOffline } from '@/src/db/remote/serverData';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import type { ButtonLook } from '@/src/modules/core/components/ActionButton';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Question } from '@/src/modules/core/components/Question';

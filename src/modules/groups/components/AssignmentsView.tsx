@@ -11,8 +11,8 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
-import { challengeSubject, challengeTitle, daysMetText } from '@/src/modules/shared/challenges/challengeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
+import { challengeSubject, challengeTitle, daysMetText } from '@/src/modules/shared/challenges/challengeWording';
 import { localDate } from '@/src/utils/localDate';
 
 import { AddAction } from './Additions';

@@ -4,24 +4,24 @@ import { StyleSheet } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectReply } from '@/src/db/remote/serverCache';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import { type DateKey, monthStart, toDateKey } from '@/src/domain/dates/calendar';
 import type { GroupEvent } from '@/src/domain/contract/groupFeeds';
 import type { GroupDetail } from '@/src/domain/contract/groups';
+import { type DateKey, monthStart, toDateKey } from '@/src/domain/dates/calendar';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ListRow } from '@/src/modules/core/components/ListRow';
-import { type DayMark, MonthCalendar } from '@/src/modules/shared/calendar/MonthCalendar';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { type DayMark, MonthCalendar } from '@/src/modules/shared/calendar/MonthCalendar';
 import { ServerData } from '@/src/modules/shared/remote/ServerData';
 import { localInstant } from '@/src/utils/clockTime';
 
-import { eventDays, eventTimeText } from '../utils/when';
 import { AddAction } from './Additions';
 import { RemoveButton } from './AskFirst';
+import { eventDays, eventTimeText } from '../utils/when';
 
 /** A month in the viewer's zone, over its events or those of the chosen day. */
 export function EventsView({ group }: { group: GroupDetail }): ReactElement {

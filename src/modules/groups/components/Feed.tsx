@@ -6,8 +6,8 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ServerData } from '@/src/modules/shared/remote/ServerData';
 
-import { useGroupId } from '../hooks/useGroup';
 import { ADDITIONS } from './Additions';
+import { useGroupId } from '../hooks/useGroup';
 
 interface FeedProps<Name extends FeedName> {
     name: Name;

@@ -12,10 +12,10 @@ import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 
-import { whenText } from '../utils/when';
 import { AddAction } from './Additions';
 import { RemoveButton } from './AskFirst';
 import { Feed } from './Feed';
+import { whenText } from '../utils/when';
 
 export const CHEER_ICONS: Record<CheerPreset, GlyphName> = {
     greatJob: 'thumbs-up',

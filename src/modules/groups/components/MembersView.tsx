@@ -9,9 +9,9 @@ import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 
-import { useLeaving } from '../hooks/useLeaving';
 import { AskFirst } from './AskFirst';
 import { InviteCode } from './InviteCode';
+import { useLeaving } from '../hooks/useLeaving';
 
 export function MemberRow({ member, trailing }: { member: Member; trailing?: ReactNode }): ReactElement {
     const { t } = useTranslation();

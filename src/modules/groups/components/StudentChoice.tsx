@@ -9,9 +9,9 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Chip } from '@/src/modules/core/components/Chip';
 import { Line } from '@/src/modules/core/components/Line';
-import { ServerData } from '@/src/modules/shared/remote/ServerData';
 import { FieldError } from '@/src/modules/core/components/TextField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
+import { ServerData } from '@/src/modules/shared/remote/ServerData';
 
 import { useGroupId } from '../hooks/useGroup';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountDispatch } from '@/src/db/store/hooks';
 import { changeServer } from '@/src/db/remote/serverData';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import { type GroupDetail, type Member, studentsOf } from '@/src/domain/contract/groups';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectReply } from '@/src/db/remote/serverCache';
+import { useAccountState } from '@/src/db/store/hooks';
 import type { Group } from '@/src/domain/contract/groups';
 
 /** The group that the screen's address names. */

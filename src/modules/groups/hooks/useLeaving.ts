@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import type { Call } from '@/src/api/transport';
-import { useAccountDispatch } from '@/src/db/store/hooks';
 import { changeServer, forgetGroups } from '@/src/db/remote/serverData';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 
 import { useGroupId } from './useGroup';
 

@@ -3,8 +3,8 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 
 import type { Call } from '@/src/api/transport';
-import { useAccountDispatch } from '@/src/db/store/hooks';
 import { changeServer } from '@/src/db/remote/serverData';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
 import { type SchemaForm, useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { toastDone } from '@/src/modules/core/utils/toasts';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountDispatch } from '@/src/db/store/hooks';
 import { changeServer } from '@/src/db/remote/serverData';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectOffline } from '@/src/db/remote/serverData';
+import { useAccountState } from '@/src/db/store/hooks';
 import type { Group } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';

@@ -8,18 +8,18 @@ import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { dateField } from '@/src/domain/contract/fields';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { FieldError } from '@/src/modules/core/components/TextField';
 import { TimeField } from '@/src/modules/core/components/TimeField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
 
 import { AdditionPage } from '../components/Additions';
-import { anHourAfter, eventFormSchema, type LocalTime } from '../utils/eventForm';
 import { useGroupId } from '../hooks/useGroup';
 import { useServerForm } from '../hooks/useServerForm';
+import { anHourAfter, eventFormSchema, type LocalTime } from '../utils/eventForm';
 
 interface LocalTimeFieldsProps {
     dateLabel: string;

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
-import type { DateKey } from '@/src/domain/dates/calendar';
 import type { GroupEvent } from '@/src/domain/contract/groupFeeds';
+import type { DateKey } from '@/src/domain/dates/calendar';
 import { dayName, timeText } from '@/src/modules/core/utils/formatting';
 import { localDate } from '@/src/utils/localDate';
 

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMilestones, selectOutlook } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { nextCountedTargets } from '@/src/domain/milestones/targets';
 import { latestMilestone } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
-import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { dayName } from '@/src/modules/core/utils/formatting';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 
 const BADGE_SIZE = 64;
 

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMinutesToday } from '@/src/db/log/logIndex';
-import { selectProfile } from '@/src/db/profile/profile';
 import { selectStreaks } from '@/src/db/milestones/progress';
+import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
-
 import { TimerShortcut } from '@/src/modules/shared/timer/TimerShortcut';
 
 /** One sentence on where today stands. It encourages, and never mentions a missed day. */

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLog } from '@/src/db/log/logIndex';
 import { latestEntries } from '@/src/db/log/recentPractice';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { dayName, minutesText } from '@/src/modules/core/utils/formatting';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 const SHOWN = 3;
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMinutesToday } from '@/src/db/log/logIndex';
-import { selectProfile } from '@/src/db/profile/profile';
 import { selectStreaks } from '@/src/db/milestones/progress';
+import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { Figure } from '@/src/modules/core/components/Figure';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectTotals } from '@/src/db/log/logIndex';
 import { selectGoals } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { addDays, toDay } from '@/src/domain/dates/calendar';
 import { minutesOn } from '@/src/domain/log/dayTotals';

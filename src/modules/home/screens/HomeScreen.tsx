@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountState, useSession } from '@/src/db/store/hooks';
-import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
+import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
 
 import { ChallengesPanel } from '../components/ChallengesPanel';

@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLog } from '@/src/db/log/logIndex';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, monthStart, toDay } from '@/src/domain/dates/calendar';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
-import { MonthCalendar } from '@/src/modules/shared/calendar/MonthCalendar';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { ShadeLegend } from '@/src/modules/shared/calendar/ShadeLegend';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { MonthCalendar } from '@/src/modules/shared/calendar/MonthCalendar';
+import { ShadeLegend } from '@/src/modules/shared/calendar/ShadeLegend';
 
-import { useDayShading } from '../hooks/useDayShading';
 import { DayList } from './DayList';
+import { useDayShading } from '../hooks/useDayShading';
 
 /** A month shaded by minutes, over the entries of the chosen day. */
 export function CalendarView({ date }: { date: DateKey }): ReactElement {

@@ -2,8 +2,8 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useSession } from '@/src/db/store/hooks';
 import type { LoggedDay, LoggedEntry } from '@/src/db/log/logIndex';
+import { useSession } from '@/src/db/store/hooks';
 import type { Day } from '@/src/domain/dates/calendar';
 import { ADD_BUTTON_CLEARANCE } from '@/src/modules/core/components/AddButton';
 import { pageColumn, usePullToRefresh } from '@/src/modules/core/components/Page';

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { newestDays, selectLog } from '@/src/db/log/logIndex';
 import type { LogFilter } from '@/src/db/log/logSearch';
-import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
+import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
@@ -15,10 +14,11 @@ import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { SearchField } from '@/src/modules/core/components/SearchField';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 
-import { isFiltering, useLogSearch } from '../hooks/useLogSearch';
 import { DayList } from './DayList';
 import { FilterPanel } from './FilterPanel';
+import { isFiltering, useLogSearch } from '../hooks/useLogSearch';
 
 /** The whole log by day, with search and filters. */
 export function EntriesView(): ReactElement {

@@ -9,8 +9,8 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { Mark } from './Mark';
 import { Marked } from './Marked';

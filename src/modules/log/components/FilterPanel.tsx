@@ -6,12 +6,12 @@ import type { LogFilter } from '@/src/db/log/logSearch';
 import { ENTRY_SOURCES } from '@/src/domain/contract/entries';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
-import { DateField } from '@/src/modules/shared/calendar/DateField';
-import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { PickerField } from '@/src/modules/core/components/PickerField';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
+import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 
 export function FilterPanel({
     filter,

@@ -1,10 +1,10 @@
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectTotals } from '@/src/db/log/logIndex';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 import { minutesOn } from '@/src/domain/log/dayTotals';
-import type { DayMark } from '@/src/modules/shared/calendar/MonthCalendar';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import type { DayMark } from '@/src/modules/shared/calendar/MonthCalendar';
 import { shadeFor } from '@/src/modules/shared/calendar/shades';
 
 /** Shades a calendar's days by their minutes, and dims those still to come. */

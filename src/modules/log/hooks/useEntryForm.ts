@@ -7,9 +7,9 @@ import { draftDropped, draftKept, type EntryDraft, minutesUsed } from '@/src/db/
 import { saveEntry, selectEntry } from '@/src/db/log/entries';
 import { useSession } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import type { DateKey } from '@/src/domain/dates/calendar';
 import { type EntryContent, type EntrySource, minutesField, noteField } from '@/src/domain/contract/entries';
 import { dateUpTo, typedNumber } from '@/src/domain/contract/fields';
+import type { DateKey } from '@/src/domain/dates/calendar';
 import { type SchemaForm, useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { toastDone } from '@/src/modules/core/utils/toasts';

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteEntries, restoreEntry, selectEntry } from '@/src/db/log/entries';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import type { LoggedEntry } from '@/src/db/log/logIndex';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Line } from '@/src/modules/core/components/Line';
-import { useTask } from '@/src/modules/core/hooks/useTask';
 import NotFoundScreen from '@/src/modules/core/components/NotFoundScreen';
+import { useTask } from '@/src/modules/core/hooks/useTask';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectEntry } from '@/src/db/log/entries';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectUsualMinutes } from '@/src/db/log/recentPractice';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { dateField } from '@/src/domain/contract/fields';
 

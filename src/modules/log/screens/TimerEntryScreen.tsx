@@ -10,9 +10,9 @@ import { MAX_ENTRY_MINUTES } from '@/src/domain/contract/entries';
 import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
-import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { goBack } from '@/src/modules/core/utils/navigation';
+import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 
 import { EntryForm } from '../components/form/EntryForm';
 import { useEntryForm } from '../hooks/useEntryForm';

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTENT_WIDTH, gap, radius } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMilestonesById } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import type { Badge } from '@/src/domain/milestones/badges';
-import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Tappable } from '@/src/modules/core/components/Tappable';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
+import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 
 const BADGE_SIZE = 72;
 const TILE_WIDTH = 104;

@@ -2,8 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMilestones } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { type Shelf, shelvesOf } from '@/src/domain/milestones/collection';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
@@ -12,8 +12,8 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
-import { openBadge } from '../utils/openBadge';
 import { BadgeGrid } from './BadgeGrid';
+import { openBadge } from '../utils/openBadge';
 
 function ShelfPanel({ shelf: { type, level, badges, earned, total } }: { shelf: Shelf }): ReactElement {
     const { t } = useTranslation();

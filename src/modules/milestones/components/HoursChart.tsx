@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectTotals } from '@/src/db/log/logIndex';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, toDateKey, yearOf } from '@/src/domain/dates/calendar';
 import { rankOf } from '@/src/domain/milestones/badges';
 import type { Milestone } from '@/src/domain/milestones/derive';
 import { hoursCurve } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { metalFor } from '@/src/modules/shared/badges/metals';
-import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
+import { metalFor } from '@/src/modules/shared/badges/metals';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 
 const YEAR_DAYS = 365;
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Outlook, Target } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { estimateText, wayBackText } from '@/src/modules/shared/badges/targetWording';
 
 export function LockedDetails({ target, outlook }: { target: Target; outlook: Outlook }): ReactElement {

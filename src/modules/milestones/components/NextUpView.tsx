@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLadders, selectMilestones, selectOutlook } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { nextTargets } from '@/src/domain/milestones/targets';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Figure } from '@/src/modules/core/components/Figure';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { numberText } from '@/src/modules/core/utils/formatting';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { adviceText } from '@/src/modules/shared/badges/targetWording';
 
-import { openBadge } from '../utils/openBadge';
 import { RisingBadge } from './RisingBadge';
+import { openBadge } from '../utils/openBadge';
 
 // From 100 hours on, a decimal would not fit a small phone.
 const TENTHS_BELOW_MINUTES = 6000;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectTotals } from '@/src/db/log/logIndex';
 import { selectMilestones } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { toDay } from '@/src/domain/dates/calendar';
 import { previousMilestone } from '@/src/domain/milestones/collection';
 import type { Milestone } from '@/src/domain/milestones/derive';
@@ -12,9 +12,9 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { useTask } from '@/src/modules/core/hooks/useTask';
-import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { shareText } from '@/src/platform/files';
 
 import { spanText } from '../utils/spanText';

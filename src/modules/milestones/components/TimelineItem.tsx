@@ -6,14 +6,14 @@ import { gap } from '@/src/constants/metrics';
 import type { DateKey } from '@/src/domain/dates/calendar';
 import type { TimelineRow } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
 import { ListRow, type ListRowProps } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { SectionLabel } from '@/src/modules/core/components/RowGroup';
-import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 import { dateText } from '@/src/modules/core/utils/formatting';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
+import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 
 import { openBadge } from '../utils/openBadge';
 

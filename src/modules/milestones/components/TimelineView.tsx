@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectMilestones } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import type { DateKey } from '@/src/domain/dates/calendar';
 import { MILESTONE_TYPES, type MilestoneType } from '@/src/domain/milestones/derive';
 import { timelineRows } from '@/src/domain/milestones/timeline';

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLadders, selectMilestones, selectMilestonesById, selectOutlook } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { type Badge, findBadge } from '@/src/domain/milestones/badges';
 import { neighboursOf } from '@/src/domain/milestones/collection';
 import { targetFor } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { PageFrame, ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
 
 import { BadgeGrid } from '../components/BadgeGrid';

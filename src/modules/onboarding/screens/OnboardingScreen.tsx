@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { completeOnboarding } from '@/src/db/profile/profile';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { isYoungDrummer } from '@/src/domain/profile/profile';
 import { useTask } from '@/src/modules/core/hooks/useTask';

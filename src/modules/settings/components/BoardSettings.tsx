@@ -2,14 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectPointsHeld } from '@/src/db/profile/holdings';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { isYoungDrummer } from '@/src/domain/profile/profile';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Question } from '@/src/modules/core/components/Question';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
+
 import { useSettingChange } from '../hooks/useSettingChange';
 
 export function BoardSettings(): ReactElement {

@@ -5,8 +5,8 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { gap } from '@/src/constants/metrics';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
-import { askToNotify, useNotifierPermission } from '@/src/modules/shared/alerts/useNotifierPermission';
 import { useTask } from '@/src/modules/core/hooks/useTask';
+import { askToNotify, useNotifierPermission } from '@/src/modules/shared/alerts/useNotifierPermission';
 
 /** Says why alerts will not come, with the way to change that. */
 export function NotificationHint({ reminderOn }: { reminderOn: boolean }): ReactElement | null {

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { typedNumber } from '@/src/domain/contract/fields';
 import { firstNameField, goalField } from '@/src/domain/profile/profile';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
-import { useSettingChange } from '../hooks/useSettingChange';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { ReminderRow } from './ReminderRow';
 import { SettingEditor } from './SettingEditor';
+import { useSettingChange } from '../hooks/useSettingChange';
 
 export function PracticeSettings(): ReactElement {
     const { t } = useTranslation();

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
 import { FIRST_REMINDER_TIME } from '@/src/domain/profile/reminders';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { TimeChooser } from '@/src/modules/core/components/TimeChooser';
-import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
-import { useSettingChange } from '../hooks/useSettingChange';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { clockText } from '@/src/modules/core/utils/clockText';
+import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
 
 import { NotificationHint } from './NotificationHint';
+import { useSettingChange } from '../hooks/useSettingChange';
 
 export function ReminderRow(): ReactElement {
     const { t } = useTranslation();

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useAccountDispatch } from '@/src/db/store/hooks';
 import { changeSettings } from '@/src/db/profile/profile';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { ProfileSettings } from '@/src/domain/profile/profile';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';

@@ -5,8 +5,8 @@ import Svg, { Defs, G, LinearGradient, Path, Stop, Text } from 'react-native-svg
 import { typeface } from '@/src/constants/metrics';
 import { PALETTES } from '@/src/constants/palette';
 import { type Badge, rankOf } from '@/src/domain/milestones/badges';
-
 import { SchemeContext } from '@/src/modules/core/hooks/usePalette';
+
 import { badgeNumber } from './badgeWording';
 import { type Metal, metalFor, UNEARNED } from './metals';
 import { BACK_ORNAMENTS, FRONT_ORNAMENTS, MOTIFS, OUTLINES, RIBBON, type Shape } from './shapes';

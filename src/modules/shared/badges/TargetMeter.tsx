@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import type { Target } from '@/src/domain/milestones/targets';
-
-import { badgeText } from './badgeWording';
-import { leftText } from './targetWording';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
+
+import { badgeText } from './badgeWording';
+import { leftText } from './targetWording';
 
 /** How far along a target is, and what is left. */
 export function TargetMeter({ target }: { target: Target }): ReactElement {

@@ -2,7 +2,6 @@ import i18next from 'i18next';
 
 import { findExercise, LEVELS } from '@/src/domain/catalogue';
 import { type Badge, rankOf, stepOf, TIERS, TOP_RANK } from '@/src/domain/milestones/badges';
-
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 /** The number that a badge is known by. Practice time is stored in minutes, and spoken of in hours. */

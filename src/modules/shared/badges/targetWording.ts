@@ -2,9 +2,9 @@ import i18next from 'i18next';
 
 import { toDateKey, toDay, yearOf } from '@/src/domain/dates/calendar';
 import type { Outlook, Target } from '@/src/domain/milestones/targets';
+import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
 
 import { badgeNumber, badgeText } from './badgeWording';
-import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
 
 /** "40 minutes to 10 hours". */
 export function leftText({ badge, have, need }: Target): string {

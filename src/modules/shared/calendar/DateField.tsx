@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import type { DateKey } from '@/src/domain/dates/calendar';
-
-import { dayName } from '@/src/modules/core/utils/formatting';
-import { type DayMark, MonthCalendar } from './MonthCalendar';
 import { PickerField } from '@/src/modules/core/components/PickerField';
 import { Sheet } from '@/src/modules/core/components/Sheet';
+import { dayName } from '@/src/modules/core/utils/formatting';
+
+import { type DayMark, MonthCalendar } from './MonthCalendar';
 
 interface DateFieldProps {
     label: string;

@@ -9,14 +9,13 @@ import type { Palette } from '@/src/constants/palette';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, monthStart, startOfWeek, toDateKey } from '@/src/domain/dates/calendar';
-import { firstWeekday } from '@/src/platform/locale';
-
-import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { dateText } from '@/src/modules/core/utils/formatting';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Tappable } from '@/src/modules/core/components/Tappable';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { dateText } from '@/src/modules/core/utils/formatting';
+import { firstWeekday } from '@/src/platform/locale';
 
 export interface DayMark {
     ground?: keyof Palette;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-
-import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { SHADES } from './shades';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
+import { usePalette } from '@/src/modules/core/hooks/usePalette';
+
+import { SHADES } from './shades';
 
 export function ShadeLegend(): ReactElement {
     const { t } = useTranslation();

@@ -3,13 +3,12 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TypedTerms } from '@/src/domain/contract/challenges';
-
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { PickerField } from '@/src/modules/core/components/PickerField';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
+import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 
 export const STARTING_TERMS: TypedTerms = { exerciseId: null, minutesPerDay: '10', days: '7' };
 

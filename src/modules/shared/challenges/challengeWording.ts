@@ -1,9 +1,8 @@
 import i18next from 'i18next';
 
 import type { TrackedChallenge } from '@/src/db/challenges/challenges';
-import type { DateKey } from '@/src/domain/dates/calendar';
 import type { ChallengeTerms } from '@/src/domain/contract/challenges';
-
+import type { DateKey } from '@/src/domain/dates/calendar';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 /** "3 min a day for 7 days". */

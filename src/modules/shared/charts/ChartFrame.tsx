@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/modules/core/components/AppText';
+
 import { HEADROOM, PLOT_HEIGHT } from './axisLook';
 
 const LABEL_WIDTH = 72;

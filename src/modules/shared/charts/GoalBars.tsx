@@ -4,6 +4,7 @@ import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
+
 import { axisLook, HEADROOM, PLOT_HEIGHT, type ValueAxis } from './axisLook';
 import { FootLabel } from './ChartFrame';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 
 import { roundScale } from '@/src/domain/stats/scale';
-
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { numberText } from '@/src/modules/core/utils/formatting';
+
 import { axisLook, valueAxis } from './axisLook';
 import { ChartFrame, FootLabel } from './ChartFrame';
 

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectRecentExerciseIds } from '@/src/db/log/recentPractice';
+import { useAccountState } from '@/src/db/store/hooks';
 import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
 import { foldText, hasTerms, searchTerms } from '@/src/domain/text/search';
-
-import { exerciseName } from './exerciseName';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { ChoiceRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SearchField } from '@/src/modules/core/components/SearchField';
 import { Sheet } from '@/src/modules/core/components/Sheet';
+
+import { exerciseName } from './exerciseName';
 
 interface ExercisePickerProps {
     chosen: readonly string[];

@@ -4,14 +4,14 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectOffline } from '@/src/db/remote/serverData';
-
-import type { SchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
+import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
 import { Question } from '@/src/modules/core/components/Question';
+import type { SchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
+
 import { OfflineBanner } from './ServerData';
 
 export interface FormPageProps<Values extends FieldValues, Output> {

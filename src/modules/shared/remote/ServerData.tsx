@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { isRefusal } from '@/src/api/errors';
 import type { Call } from '@/src/api/transport';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { refreshServerData, selectOffline } from '@/src/db/remote/serverData';
-
-import { useServerData } from './useServerData';
-import { describeFailure } from '@/src/modules/core/utils/problems';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Page } from '@/src/modules/core/components/Page';
 import { Waiting } from '@/src/modules/core/components/Waiting';
+import { describeFailure } from '@/src/modules/core/utils/problems';
+
+import { useServerData } from './useServerData';
 
 function useRefresh(): () => Promise<unknown> {
     const dispatch = useAccountDispatch();

@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Call } from '@/src/api/transport';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectReply, selectRevision } from '@/src/db/remote/serverCache';
 import { readServer, selectOffline } from '@/src/db/remote/serverData';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { onWakeUp } from '@/src/platform/wakeUps';
 

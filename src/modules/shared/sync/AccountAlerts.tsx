@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { selectRefusedCount } from '@/src/db/sync/queue';
-
-import { toastFailure } from '@/src/modules/core/utils/toasts';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
+import { toastFailure } from '@/src/modules/core/utils/toasts';
 
 /** Trouble with storage or sync that the user needs to know about. Usually nothing. */
 export function AccountAlerts({ onShowRefused }: { onShowRefused(): void }): ReactElement {

@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 import { gap } from '@/src/constants/metrics';
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { selectUnsentCount } from '@/src/db/sync/queue';
-
-import { toastDone, toastInfo } from '@/src/modules/core/utils/toasts';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Tappable } from '@/src/modules/core/components/Tappable';
+import { toastDone, toastInfo } from '@/src/modules/core/utils/toasts';
 
 function SyncStatus(): ReactElement | null {
     const { t } = useTranslation();

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import { discardTimer } from '@/src/db/timer/timer';
 import type { SessionTimer } from '@/src/domain/timer/sessionTimer';
-
-import { toastFailure } from '@/src/modules/core/utils/toasts';
 import { Question } from '@/src/modules/core/components/Question';
+import { toastFailure } from '@/src/modules/core/utils/toasts';
 
 interface DiscardTimerQuestionProps {
     timer: SessionTimer;

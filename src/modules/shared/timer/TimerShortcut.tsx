@@ -13,9 +13,10 @@ import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill } from '@/src/modules/core/components/Line';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { useTimerReading } from './useTimerReading';
 import { minutesText, timeText } from '@/src/modules/core/utils/formatting';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
+
+import { useTimerReading } from './useTimerReading';
 
 const openTimer = (): void => router.navigate('/timer');
 

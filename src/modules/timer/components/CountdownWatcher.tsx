@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectTimer } from '@/src/db/timer/timer';
 import { alarmTime } from '@/src/domain/timer/sessionTimer';
-import { useAlertUpdate } from '@/src/modules/shared/alerts/useAlertUpdate';
 import { toastInfo } from '@/src/modules/core/utils/toasts';
+import { useAlertUpdate } from '@/src/modules/shared/alerts/useAlertUpdate';
 import { playSound } from '@/src/platform/sounds';
 import { onWakeUp } from '@/src/platform/wakeUps';
 

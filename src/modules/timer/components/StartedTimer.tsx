@@ -8,12 +8,12 @@ import { stopTimer } from '@/src/db/timer/timer';
 import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { useTimerReading } from '@/src/modules/shared/timer/useTimerReading';
 import { dayName, minutesText, timeText } from '@/src/modules/core/utils/formatting';
 import { toastFailure } from '@/src/modules/core/utils/toasts';
+import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
+import { useTimerReading } from '@/src/modules/shared/timer/useTimerReading';
 
 import { TimerFace } from './TimerFace';
 

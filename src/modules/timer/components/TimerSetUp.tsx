@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { startTimer } from '@/src/db/timer/timer';
 import { typedNumber } from '@/src/domain/contract/fields';
 import { countdownField, MAX_COUNTDOWN_MINUTES } from '@/src/domain/timer/sessionTimer';
@@ -14,9 +14,9 @@ import { FormField } from '@/src/modules/core/components/FormField';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { toastFailure } from '@/src/modules/core/utils/toasts';
+import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
 import { newId } from '@/src/platform/ids';
 
 import { TimerFace } from './TimerFace';

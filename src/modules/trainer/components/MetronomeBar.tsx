@@ -9,8 +9,8 @@ import { Banner } from '@/src/modules/core/components/Banner';
 import { Line } from '@/src/modules/core/components/Line';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
 
-import type { RunControls } from '../hooks/useRun';
 import { BeatPulse } from './BeatPulse';
+import type { RunControls } from '../hooks/useRun';
 
 interface MetronomeBarProps {
     exercise: Exercise;

@@ -7,7 +7,6 @@ import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { RATINGS } from '@/src/domain/contract/attempts';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
@@ -17,6 +16,7 @@ import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, dayName } from '@/src/modules/core/utils/formatting';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
+import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 import { localDate } from '@/src/utils/localDate';
 
 import { type RatedAttempt, useRatedAttempts } from '../hooks/useRatedAttempts';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectAttempts } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import type { Attempt, Rating } from '@/src/domain/contract/attempts';
 
 export type RatedAttempt = Attempt & { rating: Rating };

@@ -4,12 +4,12 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import { checkpointRun, keepRun, newRun, recordRun, type RunResult } from '@/src/db/trainer/trainerRun';
-import { MAX_ATTEMPT_SECONDS, type Rating } from '@/src/domain/contract/attempts';
 import type { Exercise } from '@/src/domain/catalogue';
+import { MAX_ATTEMPT_SECONDS, type Rating } from '@/src/domain/contract/attempts';
 import { countedSeconds, type TrainerRun } from '@/src/domain/trainer/trainerRun';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { toastDone, toastFailure, toastInfo } from '@/src/modules/core/utils/toasts';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { newId } from '@/src/platform/ids';
 import { metronome } from '@/src/platform/metronome';
 

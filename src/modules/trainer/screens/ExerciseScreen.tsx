@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLadders } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { ladderOf } from '@/src/db/trainer/trainerRun';
 import { type Exercise, findExercise } from '@/src/domain/catalogue';
+import NotFoundScreen from '@/src/modules/core/components/NotFoundScreen';
 import { Page } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
-import NotFoundScreen from '@/src/modules/core/components/NotFoundScreen';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { Ladder } from '../components/Ladder';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { isRefusal } from '@/src/api/errors';
-import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { selectProfileIfAny } from '@/src/db/profile/profile';
+import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { DELETE_WORD } from '@/src/domain/contract/account';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';

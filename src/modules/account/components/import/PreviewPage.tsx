@@ -11,9 +11,9 @@ import { Banner } from '@/src/modules/core/components/Banner';
 import { pageColumn, PageFrame } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 
+import { PreviewSummary } from './PreviewSummary';
 import type { PreviewStep } from '../../hooks/useImport';
 import { importText } from '../../utils/importText';
-import { PreviewSummary } from './PreviewSummary';
 
 function Skipped({ row, reason }: SkippedRow): ReactElement {
     const { t } = useTranslation();

@@ -11,11 +11,11 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup, SectionLabel } from '@/src/modules/core/components/RowGroup';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { dateText, minutesText, numberText } from '@/src/modules/core/utils/formatting';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
-import type { PreviewStep } from '../../hooks/useImport';
 import { FileName } from './FileName';
+import type { PreviewStep } from '../../hooks/useImport';
 
 const SAMPLE_ROWS = 3;
 const SAMPLE_NAMES = 8;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
+import { DateField } from '@/src/modules/shared/calendar/DateField';
 
 import { useDayShading } from '../../hooks/useDayShading';
 import type { EntryFormState } from '../../hooks/useEntryForm';

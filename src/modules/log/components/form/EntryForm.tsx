@@ -6,12 +6,12 @@ import { Banner } from '@/src/modules/core/components/Banner';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
 
-import type { EntryFormState } from '../../hooks/useEntryForm';
 import { EntryDateField } from './EntryDateField';
 import { ExercisesField } from './ExercisesField';
 import { MinutesField } from './MinutesField';
 import { NoteField } from './NoteField';
 import { OtherNotes } from './OtherNotes';
+import type { EntryFormState } from '../../hooks/useEntryForm';
 
 interface EntryFormProps {
     title: string;

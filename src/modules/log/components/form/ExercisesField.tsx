@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLog } from '@/src/db/log/logIndex';
 import { latestEntries } from '@/src/db/log/recentPractice';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import type { DateKey } from '@/src/domain/dates/calendar';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
-import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 import { Line } from '@/src/modules/core/components/Line';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { dayName } from '@/src/modules/core/utils/formatting';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
+import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 
 import type { EntryFormState } from '../../hooks/useEntryForm';
 

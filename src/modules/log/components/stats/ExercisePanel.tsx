@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectLog } from '@/src/db/log/logIndex';
+import { useAccountState } from '@/src/db/store/hooks';
 import { type DateKey, type Day, monthStart, toDay } from '@/src/domain/dates/calendar';
 import { minutesByExercise } from '@/src/domain/stats/exercises';
 import { PERIODS_SHOWN } from '@/src/domain/stats/periods';
@@ -13,8 +13,8 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { Section } from './Section';
 import { labelled } from './statsText';

@@ -6,12 +6,12 @@ import { radius } from '@/src/constants/metrics';
 import type { Period, PeriodUnit } from '@/src/domain/stats/periods';
 import { minutesScale } from '@/src/domain/stats/scale';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { valueAxis } from '@/src/modules/shared/charts/axisLook';
-import { CHART_HEIGHT, ChartFrame } from '@/src/modules/shared/charts/ChartFrame';
-import { GoalBars } from '@/src/modules/shared/charts/GoalBars';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { valueAxis } from '@/src/modules/shared/charts/axisLook';
+import { CHART_HEIGHT, ChartFrame } from '@/src/modules/shared/charts/ChartFrame';
+import { GoalBars } from '@/src/modules/shared/charts/GoalBars';
 
 import { dayText, labelled, periodText, practiceText } from './statsText';
 

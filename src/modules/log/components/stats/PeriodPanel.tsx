@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectGoals } from '@/src/db/milestones/progress';
+import { useAccountState } from '@/src/db/store/hooks';
 import { PERIODS_SHOWN, type PeriodUnit, practiceIn, recentPeriods, type StatsBasis } from '@/src/domain/stats/periods';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { GOAL_DASHES } from '@/src/modules/shared/charts/GoalBars';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Segments } from '@/src/modules/core/components/Segments';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { GOAL_DASHES } from '@/src/modules/shared/charts/GoalBars';
 
 import { PeriodChart } from './PeriodChart';
 import { labelled, periodText, practiceText } from './statsText';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState } from '@/src/db/store/hooks';
 import { selectTotals } from '@/src/db/log/logIndex';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { personalBests } from '@/src/domain/stats/bests';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
