@@ -1,1 +1,1 @@
-export { default } from '@/src/modules/account/screens/ImportScreen';
+export { default } from '@/src/modules/transfer/screens/ImportScreen';

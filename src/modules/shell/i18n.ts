@@ -1,7 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { transfer } from '@/src/modules/account/components/import/strings';
 import { account } from '@/src/modules/account/strings';
 import { auth } from '@/src/modules/auth/strings';
 import { boards } from '@/src/modules/boards/strings';
@@ -16,8 +15,10 @@ import { milestones } from '@/src/modules/milestones/strings';
 import { onboarding } from '@/src/modules/onboarding/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
+import { dataExport } from '@/src/modules/shared/export/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
+import { transfer } from '@/src/modules/transfer/strings';
 
 const english = {
     account,
@@ -26,6 +27,7 @@ const english = {
     celebrations,
     challenges,
     common,
+    dataExport,
     groups,
     home,
     log,

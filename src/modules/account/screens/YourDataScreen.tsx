@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Page } from '@/src/modules/core/components/Page';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { ExportGroup } from '@/src/modules/shared/export/ExportGroup';
 
-import { ExportGroup } from '../components/ExportGroup';
 import { SignOutOthersRow } from '../components/SignOutOthersRow';
 
 const KINDS = [
@@ -21,7 +21,7 @@ export default function YourDataScreen(): ReactElement {
     const { t } = useTranslation();
     return (
         <Page title={t('account.yourData')}>
-            <ExportGroup title={t('transfer.export.title')} />
+            <ExportGroup title={t('dataExport.title')} />
             <RowGroup title={t('transfer.import.title')}>
                 <ListRow
                     icon="upload"

@@ -14,11 +14,11 @@ import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { TextField } from '@/src/modules/core/components/TextField';
 import { useTask } from '@/src/modules/core/hooks/useTask';
+import { ExportGroup } from '@/src/modules/shared/export/ExportGroup';
 
-import { useDeletion } from '../../hooks/useDeletion';
-import { ExportGroup } from '../ExportGroup';
 import { TaughtGroups } from './TaughtGroups';
 import { WhatGoes } from './WhatGoes';
+import { useDeletion } from '../../hooks/useDeletion';
 
 /** The device acts on whatever the server answers to this call. */
 function InDoubt(): ReactElement {

@@ -12,8 +12,8 @@ import { pageColumn, PageFrame } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 
 import { PreviewSummary } from './PreviewSummary';
-import type { PreviewStep } from '../../hooks/useImport';
-import { importText } from '../../utils/importText';
+import type { PreviewStep } from '../hooks/useImport';
+import { importText } from '../utils/importText';
 
 function Skipped({ row, reason }: SkippedRow): ReactElement {
     const { t } = useTranslation();

@@ -13,10 +13,10 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { Waiting } from '@/src/modules/core/components/Waiting';
 
-import { FileExample } from '../components/import/FileExample';
-import { FileName } from '../components/import/FileName';
-import { LastImport } from '../components/import/LastImport';
-import { PreviewPage } from '../components/import/PreviewPage';
+import { FileExample } from '../components/FileExample';
+import { FileName } from '../components/FileName';
+import { LastImport } from '../components/LastImport';
+import { PreviewPage } from '../components/PreviewPage';
 import { type ImportFlow, useImport } from '../hooks/useImport';
 import { importText } from '../utils/importText';
 

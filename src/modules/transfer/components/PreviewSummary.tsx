@@ -15,7 +15,7 @@ import { dateText, minutesText, numberText } from '@/src/modules/core/utils/form
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 import { FileName } from './FileName';
-import type { PreviewStep } from '../../hooks/useImport';
+import type { PreviewStep } from '../hooks/useImport';
 
 const SAMPLE_ROWS = 3;
 const SAMPLE_NAMES = 8;

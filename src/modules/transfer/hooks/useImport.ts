@@ -18,10 +18,9 @@ import {
 } from '@/src/domain/transfer';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { afterPaint } from '@/src/modules/shared/export/afterPaint';
 import { pickFile } from '@/src/platform/files';
 import type { PickedFile } from '@/src/platform/fileTypes';
-
-import { afterPaint } from '../utils/afterPaint';
 
 export interface PreviewStep extends Omit<ImportPreview, 'entries'>, ImportPlan<ImportRow> {
     fileName: string;

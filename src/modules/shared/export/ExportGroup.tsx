@@ -12,7 +12,7 @@ import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { shareFile } from '@/src/platform/files';
 
-import { afterPaint } from '../utils/afterPaint';
+import { afterPaint } from './afterPaint';
 
 const FORMATS = [
     { format: 'csv', icon: 'table' },
@@ -34,9 +34,9 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
         // After a sign-out or a deletion, nothing would ever clear the cached file.
         if (device.store.getState().session?.account !== account) return;
         await shareFile(account.userId, file);
-        const gaps = missing.map((gap) => t(`transfer.export.missing.${gap}`));
+        const gaps = missing.map((gap) => t(`dataExport.missing.${gap}`));
         setMade({
-            message: [t('transfer.export.done', { name: file.name }), ...gaps].join(' '),
+            message: [t('dataExport.done', { name: file.name }), ...gaps].join(' '),
             whole: gaps.length === 0,
         });
     }
@@ -55,8 +55,8 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
             <RowGroup title={title}>
                 <SwitchRow
                     icon="lock"
-                    title={t('transfer.export.withNotes')}
-                    detail={t('transfer.export.withNotesDetail')}
+                    title={t('dataExport.withNotes')}
+                    detail={t('dataExport.withNotesDetail')}
                     on={withNotes}
                     disabled={busy}
                     onChange={setWithNotes}
@@ -65,10 +65,8 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
                     <ListRow
                         key={format}
                         icon={icon}
-                        title={t(`transfer.export.${format}.title`)}
-                        detail={t(
-                            busy && working === format ? 'transfer.export.working' : `transfer.export.${format}.detail`,
-                        )}
+                        title={t(`dataExport.${format}.title`)}
+                        detail={t(busy && working === format ? 'dataExport.working' : `dataExport.${format}.detail`)}
                         trailing={<Glyph name="download" tone="accent" />}
                         disabled={busy}
                         onPress={() => run(() => start(format))}
@@ -84,11 +82,11 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
             )}
             {partial && (
                 <Question
-                    title={t('transfer.export.partial.title')}
-                    message={t('transfer.export.partial.message')}
+                    title={t('dataExport.partial.title')}
+                    message={t('dataExport.partial.message')}
                     answers={[
                         {
-                            label: t('transfer.export.partial.confirm'),
+                            label: t('dataExport.partial.confirm'),
                             look: 'outline',
                             onPress: () => run(() => share(partial)),
                         },
