@@ -43,10 +43,24 @@ test.each([
     ['strasse', '🥁 Straße', ['Straße']],
     ["don't", 'Don’t rush', ['Don’t']],
     ['(a+b)', 'x (a+b) y', ['(a+b)']],
-])('searching for %s ignores case and accents', (query, text, found) => {
+    ['hi-hat', 'open hi hat', ['hi hat']],
+    ['hihat', 'Hi Hats, then hi–hat', ['Hi Hat', 'hi–hat']],
+    ['hi hat', 'hihat', ['hihat']],
+    ['paradiddle', 'a para-diddle', ['para-diddle']],
+    ['p12', 'Stick Control p 12.', ['p 12']],
+    ['１２０', 'at 120', ['120']],
+])('searching for %s ignores case, accents, hyphens and spaces', (query, text, found) => {
     const terms = searchTerms(query);
     expect(hasTerms(foldText(text), terms)).toBe(true);
     expect(markTerms(text, terms).flatMap((run) => (run.found ? [run.text] : []))).toEqual(found);
+});
+
+test.each([
+    ['tom', 'hard to make'],
+    ['rest', 'more steady'],
+    ['hihat', 'hi\nhat'],
+])('"%s" is not found by chance across the words of %j', (query, text) => {
+    expect(hasTerms(foldText(text), searchTerms(query))).toBe(false);
 });
 
 test('marking never changes the text', () => {

@@ -1,4 +1,4 @@
-// Letters that Unicode does not split into a base and an accent.
+// Letters that Unicode does not split into a base and an accent, and the look-alikes of two signs.
 const PLAIN_FORMS: Record<string, string> = {
     ß: 'ss',
     æ: 'ae',
@@ -9,29 +9,63 @@ const PLAIN_FORMS: Record<string, string> = {
     ı: 'i',
     ς: 'σ',
     '’': "'",
+    '\u2010': '-',
+    '–': '-',
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 const ACCENTS = /[\u0300-\u036f]/g;
 const NOT_ASCII = /[^\0-\x7f]/;
+const WORD_LETTER = /[\p{L}\p{N}']/u;
+const SHORTEST_WORD_START = 3;
 
-/** Text without case or accents, for comparing. */
+/** Text without case, accents or wide forms, for comparing. */
 export function foldText(text: string): string {
-    const lower = text.toLowerCase();
-    if (!NOT_ASCII.test(lower)) return lower;
-    return lower
-        .normalize('NFD')
+    if (!NOT_ASCII.test(text)) return text.toLowerCase();
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
         .replace(ACCENTS, '')
         .replace(SPECIAL_LETTERS, (letter) => PLAIN_FORMS[letter]);
 }
 
 export function searchTerms(query: string): string[] {
-    return foldText(query).split(/\s+/).filter(Boolean);
+    return foldText(query).replace(/-/g, '').split(/\s+/).filter(Boolean);
 }
 
-/** Whether folded text holds every term, in any order. */
+const patternsByTerms = new WeakMap<readonly string[], RegExp[]>();
+
+/** Each term as a pattern that lets hyphens and spaces come between its letters. */
+function patternsOf(terms: readonly string[]): RegExp[] {
+    let patterns = patternsByTerms.get(terms);
+    if (!patterns) {
+        const escape = (letter: string): string => letter.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+        patterns = terms.map((term) => new RegExp([...term].map(escape).join('[- ]{0,3}'), 'g'));
+        patternsByTerms.set(terms, patterns);
+    }
+    return patterns;
+}
+
+/** Across a space, a match must be made of words: "hihat" is in "hi hats", but "tom" is not in "to make". */
+function joinsWords(folded: string, { 0: found, index }: RegExpExecArray): boolean {
+    const lastSpace = found.lastIndexOf(' ');
+    if (lastSpace < 0) return true;
+    if (WORD_LETTER.test(folded.charAt(index - 1))) return false;
+    return found.length - lastSpace > SHORTEST_WORD_START || !WORD_LETTER.test(folded.charAt(index + found.length));
+}
+
+function findTerm(folded: string, pattern: RegExp, from = 0): RegExpExecArray | null {
+    pattern.lastIndex = from;
+    let match = pattern.exec(folded);
+    while (match && !joinsWords(folded, match)) {
+        pattern.lastIndex = match.index + 1;
+        match = pattern.exec(folded);
+    }
+    return match;
+}
+
+/** Whether folded text holds every term, in any order, whatever hyphens or spaces it has inside one. */
 export function hasTerms(folded: string, terms: readonly string[]): boolean {
-    for (const term of terms) if (!folded.includes(term)) return false;
-    return true;
+    return patternsOf(terms).every((pattern) => findTerm(folded, pattern));
 }
 
 export interface TextRun {
@@ -45,9 +79,9 @@ export function markTerms(text: string, terms: readonly string[]): TextRun[] {
     const foldedLetters = letters.map(foldText);
     const folded = foldedLetters.join('');
     const covered = new Uint8Array(folded.length);
-    for (const term of terms) {
-        for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1))
-            covered.fill(1, at, at + term.length);
+    for (const pattern of patternsOf(terms)) {
+        for (let match = findTerm(folded, pattern); match; match = findTerm(folded, pattern, match.index + 1))
+            covered.fill(1, match.index, match.index + match[0].length);
     }
 
     const runs: TextRun[] = [];
