@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typeface } from '@/src/constants/metrics';
@@ -10,6 +10,7 @@ export interface AppTextProps extends TextProps {
     variant?: Exclude<keyof typeof styles, 'centered'>;
     tone?: keyof Palette;
     centered?: boolean;
+    ref?: Ref<Text>;
 }
 
 const SOFT_VARIANTS = new Set(['detail', 'caption', 'capitals']);

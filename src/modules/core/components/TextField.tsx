@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, use, useRef, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type Text, TextInput, type TextInputProps, View } from 'react-native';
 
 import { gap, radius, typeface } from '@/src/constants/metrics';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Fill, Line } from './Line';
-import { RevealContext } from '../hooks/useFieldReveal';
+import { RevealContext, useErrorRef } from '../hooks/useFieldReveal';
 import { usePalette } from '../hooks/usePalette';
 
 export interface TextFieldProps extends TextInputProps {
@@ -24,9 +24,10 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+    const ref = useErrorRef<Text>(Boolean(message));
     if (!message) return null;
     return (
-        <AppText role="alert" aria-live="polite" variant="detail" tone="danger">
+        <AppText ref={ref} role="alert" aria-live="polite" variant="detail" tone="danger">
             {message}
         </AppText>
     );
@@ -73,12 +74,12 @@ export function TextField({
                     placeholderTextColor={palette.softInk}
                     onFocus={(event) => {
                         setFocused(true);
-                        reveal(field.current);
+                        reveal.focus(field.current);
                         onFocus?.(event);
                     }}
                     onBlur={(event) => {
                         setFocused(false);
-                        reveal(null);
+                        reveal.focus(null);
                         onBlur?.(event);
                     }}
                     style={[

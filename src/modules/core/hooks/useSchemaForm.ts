@@ -5,6 +5,7 @@ import type * as z from 'zod';
 
 import { Refusal } from '@/src/api/errors';
 
+import { useErrorReveal } from './useFieldReveal';
 import { describeFailure } from '../utils/problems';
 
 export interface SchemaForm<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
@@ -17,7 +18,7 @@ export interface SchemaForm<Values extends FieldValues, Output> extends UseFormR
 /**
  * A form checked by a domain schema. A second submit while one runs is ignored. If `onValid`
  * throws, the reason appears at the field that the server named or else in `failure`, and
- * what was typed stays.
+ * what was typed stays. An error that is out of view is scrolled to.
  */
 export function useSchemaForm<Values extends FieldValues, Output>(
     schema: z.ZodType<Output, Values>,
@@ -26,6 +27,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
 ): SchemaForm<Values, Output> {
     const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
     const running = useRef(false);
+    const revealError = useErrorReveal();
 
     async function send(values: Output): Promise<void> {
         try {
@@ -45,6 +47,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
         await form
             .handleSubmit(send)()
             .finally(() => (running.current = false));
+        revealError();
     }
 
     return { ...form, submit, busy: form.formState.isSubmitting, failure: form.formState.errors.root?.message };
