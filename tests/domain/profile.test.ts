@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { addDays, toDay } from '@/src/domain/dates/calendar';
-import { goalLookup } from '@/src/domain/log/goals';
+import { totalsOf } from '@/src/domain/log/dayTotals';
+import { dayGoal, goalLookup } from '@/src/domain/log/goals';
 import { applyProfileChange, createProfile, profileAsChanges } from '@/src/domain/profile/profile';
 
 const TODAY = '2027-01-06';
@@ -21,17 +22,27 @@ test('raising the goal on a day that is already met leaves that day met', () => 
     expect([goalOn(profile, TODAY), goalOn(profile, addDays(TODAY, 1)), profile.dailyGoalMin]).toEqual([20, 60, 60]);
 });
 
+test('46 minutes at a goal of 20 leave nothing to go when the goal becomes 60', () => {
+    const { goals } = apply(fresh, { dailyGoalMin: 60, updatedAt: 1, goalDay: { date: TODAY, minutes: 46 } });
+    const totals = totalsOf([{ date: TODAY, minutes: 46 }]);
+    expect(dayGoal(totals, goals, toDay(TODAY))).toEqual({ minutes: 46, goal: 20, met: true, left: 0 });
+    expect(dayGoal(totals, goals, toDay(TODAY) + 1)).toEqual({ minutes: 0, goal: 60, met: false, left: 60 });
+});
+
 const change = fc.record(
     {
         updatedAt: fc.integer({ min: 1, max: 6 }),
         goalDay: fc.integer({ min: -3, max: 0 }).map((offset) => ({ date: addDays(TODAY, offset), minutes: 0 })),
+        goalWeek: fc.constantFrom('2026-12-31', '2027-01-07').map((date) => ({ date, days: 0 })),
+        weeklyGoalDays: fc.constantFrom(3, 5, 7),
+        firstWeekday: fc.constantFrom(0, 1, 6),
         firstName: fc.constantFrom('Mia', 'Leo'),
         dailyGoalMin: fc.constantFrom(10, 30, 45),
         worldwideOptIn: fc.boolean(),
         drumPointsEnabled: fc.boolean(),
         reminderTime: fc.constantFrom(null, '17:30'),
     },
-    { requiredKeys: ['updatedAt', 'goalDay'] },
+    { requiredKeys: ['updatedAt', 'goalDay', 'goalWeek'] },
 );
 
 test('the profile is the same whatever order changes arrive in, and however often', () => {

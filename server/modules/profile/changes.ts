@@ -1,4 +1,4 @@
-import { latestToday, toDay } from '@/src/domain/dates/calendar';
+import { addDays, latestToday, toDay } from '@/src/domain/dates/calendar';
 import { minutesOn } from '@/src/domain/log/dayTotals';
 import {
     applyProfileChange,
@@ -48,8 +48,9 @@ async function applyEdit(change: UserChange, edit: ProfileChange): Promise<Profi
 
     const today = localDate({ timeZone: edit.timeZone ?? profile.timeZone }, now);
     const goalDay = edit.goalDay && edit.goalDay.date <= latestToday(now) ? edit.goalDay : undefined;
+    const goalWeek = edit.goalWeek && edit.goalWeek.date <= addDays(latestToday(now), 3) ? edit.goalWeek : undefined;
     const ownGoalDay = { date: today, minutes: minutesOn(user.totals, toDay(today)) };
-    return replaceProfile(change, applyProfileChange(profile, { ...edit, updatedAt, goalDay }, ownGoalDay));
+    return replaceProfile(change, applyProfileChange(profile, { ...edit, updatedAt, goalDay, goalWeek }, ownGoalDay));
 }
 
 export async function editProfile(change: UserChange, edit: ProfileChange): Promise<Profile> {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { type DateKey, EARLIEST_DATE } from '@/src/domain/dates/calendar';
 import { type DayTotals, NO_PRACTICE } from '@/src/domain/log/dayTotals';
-import type { Profile } from '@/src/domain/profile/profile';
+import { type Profile, profileSchema } from '@/src/domain/profile/profile';
 import type { PointsByYear } from '@/src/domain/trainer/points';
 
 import { packTotals, unpackTotals } from './packedTotals';
@@ -54,7 +54,7 @@ const updateUser = precompiled(
 );
 
 export function parseProfile(json: string | null): Profile | null {
-    return json === null ? null : JSON.parse(json);
+    return json === null ? null : profileSchema.parse(JSON.parse(json));
 }
 
 export function profileOf({ profile }: User): Profile {

@@ -26,3 +26,23 @@ export function sharesOf({ minutes, exerciseIds, parts }: LinkedPractice): Share
     for (const share of shares) if (!share.timed) share.minutes = left;
     return shares;
 }
+
+/**
+ * Like `sharesOf`, by canonical id. Links that were merged into one item make one share, with the faster tempo,
+ * in which what the others leave counts once.
+ */
+export function itemSharesOf(entry: LinkedPractice, canonicalId: (id: string) => string): Share[] {
+    const items: Share[] = [];
+    for (const share of sharesOf(entry)) {
+        const exerciseId = canonicalId(share.exerciseId);
+        const item = items.find((each) => each.exerciseId === exerciseId);
+        if (!item) {
+            items.push({ ...share, exerciseId });
+            continue;
+        }
+        if (item.timed || share.timed) item.minutes += share.minutes;
+        item.timed &&= share.timed;
+        item.bpm = Math.max(item.bpm ?? 0, share.bpm ?? 0) || undefined;
+    }
+    return items;
+}

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
-import { dateField, instantField, requiredText, wholeMinutes } from '../contract/fields';
-import { type DateKey, latestToday, yearOf } from '../dates/calendar';
+import { dateField, instantField, requiredText, wholeMinutes, wholeNumber } from '../contract/fields';
+import { type DateKey, latestToday, toDay, yearOf } from '../dates/calendar';
 import { changeGoal, firstGoal, type GoalDay } from '../log/goals';
+import { DEFAULT_FIRST_WEEKDAY, DEFAULT_WEEKLY_GOAL, firstWeeklyGoal, middleOfWeek } from '../log/weeks';
 
 export const DEFAULT_GOAL_MINUTES = 20;
 export const MAX_GOAL_MINUTES = 240;
@@ -15,6 +16,8 @@ export const goalField = wholeMinutes(MAX_GOAL_MINUTES);
 export const birthYearField = z
     .int(BIRTH_YEAR_MESSAGE)
     .refine((year) => year >= 1900 && year <= yearOf(latestToday(Date.now())), BIRTH_YEAR_MESSAGE);
+const weeklyGoalField = wholeNumber(1, 7, 'Choose from 1 to 7 days.');
+const weekdayField = wholeNumber(0, 6, 'Give a day from 0, Sunday, to 6, Saturday.');
 const timeZoneField = z
     .string('Give a time zone.')
     .regex(/^[\w+\-/:]{1,64}$/, 'Give a time zone, such as Europe/Prague.');
@@ -23,6 +26,8 @@ const settingsSchema = z.object({
     firstName: firstNameField,
     timeZone: timeZoneField,
     dailyGoalMin: goalField,
+    weeklyGoalDays: weeklyGoalField,
+    firstWeekday: weekdayField,
     drumPointsEnabled: z.boolean(),
     drumPointsAsked: z.boolean(),
     worldwideOptIn: z.boolean(),
@@ -41,15 +46,21 @@ export const profileChangeSchema = settingsSchema.partial().extend({
     updatedAt: instantField,
     /** With `dailyGoalMin`: the device's date and its minutes so far. The server works it out otherwise. */
     goalDay: z.object({ date: dateField, minutes: z.int().min(0) }).optional(),
+    /** With `weeklyGoalDays`: the middle day of the device's week, and its practice days so far. */
+    goalWeek: z.object({ date: dateField, days: z.int().min(0) }).optional(),
 });
+
+const goalPeriodSchema = z.object({ from: z.string(), updatedAt: z.int(), alreadyMet: z.int().optional() });
 
 export const profileSchema = settingsSchema.extend({
     id: z.string(),
     birthYear: z.int(),
     createdAt: z.int(),
-    goals: z.array(
-        z.object({ from: z.string(), minutes: z.int(), updatedAt: z.int(), alreadyMet: z.int().optional() }),
-    ),
+    goals: z.array(goalPeriodSchema.extend({ minutes: z.int() })),
+    weeklyGoalDays: weeklyGoalField.default(DEFAULT_WEEKLY_GOAL),
+    weeklyGoals: z.array(goalPeriodSchema.extend({ days: z.int() })).default(() => firstWeeklyGoal()),
+    /** 0 is Sunday. It is null until a device has given its own. */
+    firstWeekday: weekdayField.nullable().default(null),
     /** Every change of `drumPointsEnabled`, oldest first. Points follow the switch at the time of practice. */
     pointsSwitches: z.array(z.object({ at: z.int(), on: z.boolean() })),
     /** When each setting last changed. */
@@ -71,6 +82,10 @@ export function isYoungDrummer(date: DateKey, birthYear: number): boolean {
     return ageOn(date, birthYear) <= MAX_POINTS_AGE;
 }
 
+export function firstWeekdayOf({ firstWeekday }: Pick<Profile, 'firstWeekday'>): number {
+    return firstWeekday ?? DEFAULT_FIRST_WEEKDAY;
+}
+
 export function createProfile(id: string, answers: Onboarding, createdAt: number): Profile {
     return {
         drumPointsEnabled: false,
@@ -78,10 +93,13 @@ export function createProfile(id: string, answers: Onboarding, createdAt: number
         worldwideOptIn: false,
         soundsOn: true,
         reminderTime: null,
+        weeklyGoalDays: DEFAULT_WEEKLY_GOAL,
+        firstWeekday: null,
         ...answers,
         id,
         createdAt,
         goals: firstGoal(answers.dailyGoalMin),
+        weeklyGoals: firstWeeklyGoal(answers.weeklyGoalDays),
         pointsSwitches: answers.drumPointsEnabled ? [{ at: createdAt, on: true }] : [],
         stamps: {},
     };
@@ -94,7 +112,7 @@ function winsTie(value: unknown, current: unknown): boolean {
 
 /** Merges field by field, last write winning. `goalDay` dates a change of goal that names no day itself. */
 export function applyProfileChange(profile: Profile, change: ProfileChange, goalDay: GoalDay): Profile {
-    const { updatedAt, dailyGoalMin, drumPointsEnabled } = change;
+    const { updatedAt, dailyGoalMin, weeklyGoalDays, drumPointsEnabled } = change;
     const next = { ...profile, stamps: { ...profile.stamps } };
     for (const name of SETTING_NAMES) {
         const value = change[name];
@@ -105,8 +123,13 @@ export function applyProfileChange(profile: Profile, change: ProfileChange, goal
         next.stamps[name] = updatedAt;
     }
     if (dailyGoalMin !== undefined) {
-        next.goals = changeGoal(profile.goals, dailyGoalMin, change.goalDay ?? goalDay, updatedAt);
+        next.goals = changeGoal('minutes', profile.goals, dailyGoalMin, change.goalDay ?? goalDay, updatedAt);
         next.dailyGoalMin = next.goals[next.goals.length - 1].minutes;
+    }
+    if (weeklyGoalDays !== undefined) {
+        const week = change.goalWeek ?? { date: middleOfWeek(toDay(goalDay.date), firstWeekdayOf(next)), days: 0 };
+        next.weeklyGoals = changeGoal('days', profile.weeklyGoals, weeklyGoalDays, week, updatedAt);
+        next.weeklyGoalDays = next.weeklyGoals[next.weeklyGoals.length - 1].days;
     }
     if (drumPointsEnabled !== undefined) {
         const twin = profile.pointsSwitches.find(({ at }) => at === updatedAt);
@@ -120,7 +143,7 @@ export function applyProfileChange(profile: Profile, change: ProfileChange, goal
 
 /** The changes that bring an older copy of a profile up to this one. */
 export function profileAsChanges(profile: Profile): ProfileChange[] {
-    const { dailyGoalMin, drumPointsEnabled, ...plainStamps } = profile.stamps;
+    const { dailyGoalMin, weeklyGoalDays, drumPointsEnabled, ...plainStamps } = profile.stamps;
     return [
         ...Object.entries(plainStamps).map(([name, updatedAt]) => ({
             [name]: profile[name as keyof ProfileSettings],
@@ -130,6 +153,11 @@ export function profileAsChanges(profile: Profile): ProfileChange[] {
         ...profile.goals.slice(1).map(({ from, minutes, updatedAt, alreadyMet = 0 }) => ({
             dailyGoalMin: minutes,
             goalDay: { date: from, minutes: alreadyMet },
+            updatedAt,
+        })),
+        ...profile.weeklyGoals.slice(1).map(({ from, days, updatedAt, alreadyMet = 0 }) => ({
+            weeklyGoalDays: days,
+            goalWeek: { date: from, days: alreadyMet },
             updatedAt,
         })),
     ];

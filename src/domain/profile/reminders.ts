@@ -1,6 +1,6 @@
 import { type DateKey, toDateKey, toDay } from '../dates/calendar';
-import { type DayTotals, minutesOn } from '../log/dayTotals';
-import { goalLookup, type GoalPeriod } from '../log/goals';
+import type { DayTotals } from '../log/dayTotals';
+import { dayGoal, type GoalPeriod } from '../log/goals';
 
 /** A time of day on the wall clock, as `HH:mm`. */
 export type ClockTime = string;
@@ -17,9 +17,8 @@ export interface ScheduledReminder {
 
 /** The dates from today on that get a reminder: those whose goal is not met yet. */
 export function reminderDates(totals: DayTotals, goals: readonly GoalPeriod[], today: DateKey): DateKey[] {
-    const goalOn = goalLookup(goals);
     return Array.from({ length: REMINDER_DAYS }, (_, index) => toDay(today) + index)
-        .filter((day) => minutesOn(totals, day) < goalOn(day))
+        .filter((day) => !dayGoal(totals, goals, day).met)
         .map(toDateKey);
 }
 

@@ -1,0 +1,69 @@
+import fc from 'fast-check';
+
+import { CATALOGUE } from '@/src/domain/catalogue';
+import { itemSharesOf } from '@/src/domain/log/shares';
+import { itemTitle, itemWithTitle } from '@/src/domain/pieces/items';
+import { resolvePieces } from '@/src/domain/pieces/resolvePieces';
+
+const [EXERCISE] = CATALOGUE;
+const BLANK = { folder: null, targetBpm: null, earlierTargets: [], archived: false, mergedInto: null };
+const piece = (id, title, more = {}) => ({ ...BLANK, id, title, ...more });
+
+test('pieces that differ only in case, accents or spacing are one, with the details of both', () => {
+    const pieces = resolvePieces([
+        piece('b', 'cafe  groove', { targetBpm: 90, archived: true }),
+        piece('a', 'Café Groove', { folder: 'Grooves' }),
+    ]);
+    expect([...pieces.byId.values()]).toMatchObject([
+        { id: 'a', title: 'Café Groove', folder: 'Grooves', targetBpm: 90, archived: false, twinIds: ['a', 'b'] },
+    ]);
+    expect([pieces.canonicalId('b'), pieces.memberIds('a')]).toEqual(['a', ['a', 'b']]);
+});
+
+test('pages 1-2, page 12 and page 1 2 are three pieces', () => {
+    expect(resolvePieces([piece('a', 'p. 1-2'), piece('b', 'p. 12'), piece('c', 'p. 1 2')]).byId.size).toBe(3);
+});
+
+test('a merged piece counts as its target, under either title, until the target is gone', () => {
+    const typo = piece('a', 'Rosana', { mergedInto: 'b' });
+    const pieces = resolvePieces([typo, piece('b', 'Rosanna'), piece('c', 'Singles', { mergedInto: EXERCISE.id })]);
+    expect(['a', 'c', 'unknown'].map((id) => itemTitle(pieces, id))).toEqual(['Rosanna', EXERCISE.name, undefined]);
+    expect([' rosana', EXERCISE.name.toUpperCase(), 'Africa'].map((title) => itemWithTitle(pieces, title))).toEqual([
+        'b',
+        EXERCISE.id,
+        undefined,
+    ]);
+    expect(itemTitle(resolvePieces([typo]), 'a')).toBe('Rosana');
+});
+
+test('any merges, circles included, give every piece one item that can be shown, in any order of arrival', () => {
+    const ids = [...'abcdef'];
+    const details = fc.tuple(fc.constantFrom(...'PpQRS'), fc.constantFrom(null, 'gone', EXERCISE.id, ...ids));
+    const orders = fc
+        .array(details, { maxLength: ids.length })
+        .map((all) => all.map(([title, mergedInto], index) => piece(ids[index], title, { mergedInto })))
+        .chain((stored) => fc.tuple(fc.constant(stored), fc.shuffledSubarray(stored, { minLength: stored.length })));
+    fc.assert(
+        fc.property(orders, ([stored, shuffled]) => {
+            const [pieces, again] = [resolvePieces(stored), resolvePieces(shuffled)];
+            expect([again.byId, again.aliases]).toEqual([pieces.byId, pieces.aliases]);
+            for (const { id, title } of stored) {
+                const canonical = pieces.canonicalId(id);
+                expect(pieces.canonicalId(canonical)).toBe(canonical);
+                expect(itemTitle(pieces, id)).toBeDefined();
+                expect(itemWithTitle(pieces, title)).toBe(canonical);
+                expect(pieces.memberIds(canonical)).toContain(id);
+            }
+        }),
+        { seed: 42, numRuns: 500 },
+    );
+});
+
+test.each([
+    ['neither has minutes', [], 30],
+    ['one has minutes', [{ exerciseId: 'a', minutes: 10 }], 30],
+    ['both have minutes', ['a', 'b'].map((exerciseId) => ({ exerciseId, minutes: 10 })), 20],
+])('an entry that links two merged pieces counts once for them when %s', (_case, parts, minutes) => {
+    const shares = itemSharesOf({ minutes: 30, exerciseIds: ['a', 'b'], parts }, () => 'a');
+    expect(shares).toMatchObject([{ exerciseId: 'a', minutes }]);
+});
