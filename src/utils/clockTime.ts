@@ -1,11 +1,11 @@
-import moment from 'moment';
-
 import type { DateKey } from '@/src/domain/dates/calendar';
 import type { ClockTime } from '@/src/domain/profile/reminders';
 
+import { instantShowing, wallClockAt } from './wallClock';
+
 /** When the device's clock shows `time` on `date`. A time that the clocks skip falls an hour later. */
 export function localInstant(date: DateKey, time: ClockTime): number {
-    return moment(`${date}T${time}`).valueOf();
+    return instantShowing(Date.parse(`${date}T${time}Z`));
 }
 
 /** `time` on a day without a clock change, for pickers and formatters that want a date. */
@@ -14,5 +14,5 @@ export function timeAsDate(time: ClockTime): Date {
 }
 
 export function clockTimeOf(date: Date): ClockTime {
-    return moment(date).format('HH:mm');
+    return new Date(wallClockAt(date.getTime())).toISOString().slice(11, 16);
 }

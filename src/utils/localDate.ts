@@ -1,12 +1,13 @@
-import moment from 'moment';
+import { addDays, type DateKey, DAY_MS, toDateKey } from '@/src/domain/dates/calendar';
 
-import type { DateKey } from '@/src/domain/dates/calendar';
+import { localInstant } from './clockTime';
+import { wallClockAt } from './wallClock';
 
 /** The date of an instant in the device's zone. */
 export function localDate(instant: number): DateKey {
-    return moment(instant).format('YYYY-MM-DD');
+    return toDateKey(Math.floor(wallClockAt(instant) / DAY_MS));
 }
 
 export function nextLocalMidnight(instant: number): number {
-    return moment(instant).add(1, 'day').startOf('day').valueOf();
+    return localInstant(addDays(localDate(instant), 1), '00:00');
 }

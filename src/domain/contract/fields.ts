@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type DateKey, EARLIEST_DATE } from '../dates/calendar';
+import { latinDigits } from '../text/digits';
 
 // Messages in the domain's schemas are whole English sentences. The API sends them as they are,
 // and the app uses each as its own translation key.
@@ -34,12 +35,15 @@ export function wholeMinutes(max: number): z.ZodInt {
     return wholeNumber(1, max, `Enter whole minutes from 1 to ${max}.`);
 }
 
+/** The whole number that was typed, in the digits of any keyboard, or NaN. */
+export function readWholeNumber(typed: string): number {
+    const text = latinDigits(typed).trim();
+    return /^\d+([.,٫．]0{1,2})?$/.test(text) ? parseInt(text, 10) : NaN;
+}
+
 /** Lets a form apply a number's rule to what was typed. */
 export function typedNumber(rule: z.ZodType<number, number>): z.ZodType<number, string> {
-    return z
-        .string()
-        .transform((text) => (/^\d+([.,]0{1,2})?$/.test(text.trim()) ? parseInt(text, 10) : NaN))
-        .pipe(rule);
+    return z.string().transform(readWholeNumber).pipe(rule);
 }
 
 export const dateField = z.iso

@@ -31,8 +31,11 @@ export type DateStyle = keyof typeof DATE_STYLES;
 const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 let numberFormat: Intl.NumberFormat | undefined;
 
+/** Every grid and date here is Gregorian. The tag says so, as Hermes on iOS does not know the option's name for it. */
+const gregorianLocale = (): string => `${deviceLocale().split('-u-')[0]}-u-ca-gregory`;
+
 export function dateText(date: DateKey, style: DateStyle = 'medium'): string {
-    dateFormats[style] ??= new Intl.DateTimeFormat(deviceLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
+    dateFormats[style] ??= new Intl.DateTimeFormat(gregorianLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
     return dateFormats[style].format(Date.parse(date));
 }
 
