@@ -1,11 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { PlatformPressable } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gap, typeface } from '@/src/constants/metrics';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { admitTap } from '@/src/platform/doubleTaps';
 
 const TABS = [
     { route: '(home)', title: 'home', icon: 'home' },
@@ -39,6 +42,12 @@ export default function TabBar(): ReactElement {
                     name={route}
                     options={{
                         title: t(`common.tabs.${title}`),
+                        tabBarButton: ({ onPress, ...props }) => (
+                            <PlatformPressable
+                                {...props}
+                                onPress={(event) => admitTap(event as GestureResponderEvent, route) && onPress?.(event)}
+                            />
+                        ),
                         tabBarIcon: ({ focused }) => (
                             <Glyph name={icon} size={22} tone={focused ? 'accent' : 'softInk'} />
                         ),

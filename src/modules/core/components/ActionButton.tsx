@@ -48,7 +48,13 @@ export function ActionButton({
         borderColor: border ? palette[border] : 'transparent',
     };
     return (
-        <Tappable aria-busy={busy} disabled={disabled || busy} style={[styles.button, colors, style]} {...props}>
+        <Tappable
+            purpose={label}
+            aria-busy={busy}
+            disabled={disabled || busy}
+            style={[styles.button, colors, style]}
+            {...props}
+        >
             {busy ? <ActivityIndicator aria-hidden color={palette[text]} /> : icon && <Glyph name={icon} tone={text} />}
             <AppText variant="strong" tone={text} centered style={styles.label}>
                 {label}

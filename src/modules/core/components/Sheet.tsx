@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, gap, radius } from '@/src/constants/metrics';
@@ -8,6 +8,7 @@ import { CONTENT_WIDTH, gap, radius } from '@/src/constants/metrics';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
 import { Fill, Line } from './Line';
+import { Tappable } from './Tappable';
 import { RevealContext, useFieldReveal } from '../hooks/useFieldReveal';
 import { usePalette } from '../hooks/usePalette';
 
@@ -52,7 +53,7 @@ export function Sheet({ title, onClose, tall, header, footer, children }: SheetP
                     </ScrollView>
                     {footer && <View style={styles.section}>{footer}</View>}
                 </View>
-                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+                <Tappable role="none" aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
             </KeyboardAvoidingView>
         </Modal>
     );
@@ -60,7 +61,7 @@ export function Sheet({ title, onClose, tall, header, footer, children }: SheetP
 
 const styles = StyleSheet.create({
     scrim: { flex: 1, flexDirection: 'column-reverse' },
-    outside: { flexGrow: 1 },
+    outside: { flexGrow: 1, minHeight: 0 },
     sheet: {
         flexShrink: 1,
         width: '100%',
