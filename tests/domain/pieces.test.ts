@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
 import { CATALOGUE } from '@/src/domain/catalogue';
+import { challengeProgress } from '@/src/domain/challenges/progress';
+import { newAssignmentSchema } from '@/src/domain/contract/assignments';
+import { challengeSchema } from '@/src/domain/contract/challenges';
 import { itemSharesOf } from '@/src/domain/log/shares';
 import { itemTitle, itemWithTitle } from '@/src/domain/pieces/items';
 import { resolvePieces } from '@/src/domain/pieces/resolvePieces';
@@ -66,4 +69,23 @@ test.each([
 ])('an entry that links two merged pieces counts once for them when %s', (_case, parts, minutes) => {
     const shares = itemSharesOf({ minutes: 30, exerciseIds: ['a', 'b'], parts }, () => 'a');
     expect(shares).toMatchObject([{ exerciseId: 'a', minutes }]);
+});
+
+test('a challenge on a piece counts its share of an entry, and follows a merge', () => {
+    const date = '2027-01-06';
+    const plan = { exerciseId: 'a', minutesPerDay: 15, days: 1, startDate: date, cancelled: false };
+    const entries = [
+        { date, minutes: 30, exerciseIds: ['a', 'c'], parts: [{ exerciseId: 'c', minutes: 20 }] },
+        { date, minutes: 5, exerciseIds: ['b'] },
+    ];
+    const { canonicalId } = resolvePieces([piece('a', 'Rosana', { mergedInto: 'b' }), piece('b', 'Rosanna')]);
+    expect(challengeProgress(plan, entries, date).checkOff).toEqual([{ date, minutes: 10, state: 'open' }]);
+    expect(challengeProgress(plan, entries, date, canonicalId).status).toBe('completed');
+});
+
+test('an own challenge takes a piece, and a teacher’s does not', () => {
+    const id = '3f0e8a52-6f0b-4c55-9d0e-0d1c2b3a4f5e';
+    const terms = { id, exerciseId: id, minutesPerDay: 5, days: 3, startDate: '2027-01-06', updatedAt: 1 };
+    expect(challengeSchema.safeParse(terms).success).toBe(true);
+    expect(newAssignmentSchema.safeParse(terms).error.issues).toMatchObject([{ path: ['exerciseId'] }]);
 });

@@ -21,6 +21,8 @@ export interface ResolvedPieces {
     canonicalId: (id: string) => string;
     /** Every id that counts for a canonical one, starting with its own. */
     memberIds: (id: string) => string[];
+    /** The present and earlier targets of everything that counts for a canonical id. */
+    targetsOf: (id: string) => number[];
 }
 
 /** Stored pieces with one title, lowest id first. */
@@ -92,11 +94,13 @@ export function resolvePieces(stored: Iterable<PieceContent>): ResolvedPieces {
     const aliases = new Map<string, string>();
     const aliasesOf = new Map<string, string[]>();
     const byTitle = new Map<string, string>();
+    const targets = new Map<string, number[]>();
     twinsByTitle.forEach((twins, key) => {
         const canonical = ends.get(twins[0].id) ?? twins[0].id;
         byTitle.set(key, canonical);
         if (canonical === twins[0].id) byId.set(canonical, combineTwins(twins));
-        for (const { id } of twins) {
+        for (const { id, targetBpm, earlierTargets } of twins) {
+            for (const target of [...earlierTargets, targetBpm]) if (target) addTo(targets, canonical, target);
             if (id === canonical) continue;
             aliases.set(id, canonical);
             addTo(aliasesOf, canonical, id);
@@ -108,6 +112,7 @@ export function resolvePieces(stored: Iterable<PieceContent>): ResolvedPieces {
         byTitle,
         canonicalId: (id) => aliases.get(id) ?? id,
         memberIds: (id) => [id, ...(aliasesOf.get(id) ?? [])],
+        targetsOf: (id) => [...new Set(targets.get(id))],
     };
 }
 
