@@ -20,6 +20,8 @@ export interface TextFieldProps extends TextInputProps {
     trailing?: ReactNode;
     hint?: string;
     error?: string;
+    /** Marks a narrow field whose error is written under its whole row. */
+    invalid?: boolean;
     ref?: Ref<TextInput>;
 }
 
@@ -41,6 +43,7 @@ export function TextField({
     trailing,
     hint,
     error,
+    invalid = Boolean(error),
     onFocus,
     onBlur,
     style,
@@ -50,7 +53,7 @@ export function TextField({
     const reveal = use(RevealContext);
     const field = useRef<View>(null);
     const [focused, setFocused] = useState(false);
-    const borderColor = error ? palette.danger : focused ? palette.accent : palette.controlOutline;
+    const borderColor = invalid ? palette.danger : focused ? palette.accent : palette.controlOutline;
     return (
         <View ref={field} collapsable={false} style={styles.field}>
             {!labelHidden && (

@@ -18,34 +18,39 @@ interface DateFieldProps {
     error?: string;
 }
 
-export function DateField({ label, value, onChange, markFor, error }: DateFieldProps): ReactElement {
-    const { t } = useTranslation();
+interface DateSheetProps extends Omit<DateFieldProps, 'error'> {
+    onClose(): void;
+}
+
+/** A calendar that closes once a day is chosen. It is open while it is mounted. */
+export function DateSheet({ label, value, onChange, markFor, onClose }: DateSheetProps): ReactElement {
     const today = useAccountState(selectToday);
-    const [month, setMonth] = useState<DateKey>();
+    const [month, setMonth] = useState(value ?? today);
     const choose = (date: DateKey): void => {
-        setMonth(undefined);
+        onClose();
         onChange(date);
     };
     return (
+        <Sheet title={label} onClose={onClose}>
+            <MonthCalendar month={month} onMonthChange={setMonth} chosen={value} onChoose={choose} markFor={markFor} />
+        </Sheet>
+    );
+}
+
+export function DateField({ error, ...props }: DateFieldProps): ReactElement {
+    const { t } = useTranslation();
+    const today = useAccountState(selectToday);
+    const [open, setOpen] = useState(false);
+    return (
         <>
             <PickerField
-                label={label}
-                value={value ? dayName(value, today) : t('common.anyDate')}
+                label={props.label}
+                value={props.value ? dayName(props.value, today) : t('common.anyDate')}
                 icon="calendar"
                 error={error}
-                onPress={() => setMonth(value ?? today)}
+                onPress={() => setOpen(true)}
             />
-            {month && (
-                <Sheet title={label} onClose={() => setMonth(undefined)}>
-                    <MonthCalendar
-                        month={month}
-                        onMonthChange={setMonth}
-                        chosen={value}
-                        onChoose={choose}
-                        markFor={markFor}
-                    />
-                </Sheet>
-            )}
+            {open && <DateSheet {...props} onClose={() => setOpen(false)} />}
         </>
     );
 }
