@@ -18,6 +18,8 @@ import { assignmentRoutes } from './modules/challenges/routes';
 import { eventRoutes } from './modules/groups/eventRoutes';
 import { feedRoutes } from './modules/groups/feedRoutes';
 import { groupRoutes } from './modules/groups/routes';
+import type { Operator } from './modules/operator/privacyPage';
+import { operatorRoutes } from './modules/operator/routes';
 import { profileRoutes } from './modules/profile/routes';
 import { syncRoutes } from './modules/sync/routes';
 
@@ -44,6 +46,7 @@ export interface AppOptions {
     rateLimitScale?: number;
     /** The addresses of proxies whose X-Forwarded-For is believed, separated by commas. */
     trustProxy?: string;
+    operator?: Operator;
     log?: (line: string) => void;
 }
 
@@ -77,6 +80,9 @@ export async function buildApp(options: AppOptions): Promise<Api> {
     }).withTypeProvider<ZodTypeProvider>();
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializerCompiler);
+    app.addHook('onRequest', async (_request, reply) => {
+        reply.header('x-content-type-options', 'nosniff');
+    });
     allowEmptyJson(app);
     answerErrors(app, context);
 
@@ -87,7 +93,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
 
     app.register(async (api: Api) => {
         api.addHook('onRequest', (_request, reply, done) => {
-            reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+            reply.header('cache-control', 'no-store');
             done();
         });
         const response = { 200: z.object({ status: z.literal('ok') }) };
@@ -95,6 +101,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
             await context.db.selectFrom('meta').select('name').execute();
             return { status: 'ok' as const };
         });
+        operatorRoutes(api, options.operator ?? {});
         signInRoutes(api, context);
         api.register(async (signedIn: Api) => {
             requireToken(signedIn, context);

@@ -1,5 +1,3 @@
-import './smallHeap';
-
 import { parseArgs } from 'node:util';
 
 import { version } from '@/package.json';
@@ -28,6 +26,9 @@ Settings, as environment variables:
   DATA_DIR          Folder of the SQLite database (${DEFAULT_DATA_DIR})
   DATABASE_URL      A postgres:// address, to use PostgreSQL instead
   WEB_DIR           Folder of the built web app (the one in this package)
+  OPERATOR_NAME     Who runs this server, for its privacy page
+  OPERATOR_CONTACT  How users and parents reach you, such as an e-mail address
+  PRIVACY_NOTE      A paragraph for that page: where the server is, how long backups are kept
   TRUST_PROXY       Addresses of your proxies, separated by commas (none)
   RATE_LIMIT_SCALE  Multiplies every rate limit; 0 switches them off (1)`;
 

@@ -26,6 +26,8 @@ export async function serve({ host, port, location, ...options }: Settings): Pro
         console.log(`Drum Practice Log is running at http://${name}:${(app.server.address() as AddressInfo).port}`);
         console.log('file' in location ? `Data is kept in ${location.file}` : 'Data is kept in PostgreSQL');
         if (!hasWebApp(options.webDir)) console.log('The web app is not built, so only the API is served');
+        if (!options.operator.contact)
+            console.log('Set OPERATOR_NAME and OPERATOR_CONTACT, so that users can reach you');
 
         await stopped;
         // A kept-alive connection turns idle once its call is answered, and would hold the process open.

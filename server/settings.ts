@@ -6,11 +6,15 @@ import * as z from 'zod';
 import { firstProblem, typedNumber, wholeNumber } from '@/src/domain/contract/fields';
 
 import type { DatabaseLocation } from './db/database';
+import { isProxyList } from './http/network';
+import type { Operator } from './modules/operator/privacyPage';
 
 export const DEFAULT_PORT = 3000;
 export const DEFAULT_DATA_DIR = envPaths('drum-practice-log', { suffix: '' }).data;
 
 const SCALE_MESSAGE = 'Give a number from 0 upwards.';
+const PROXY_MESSAGE =
+    'Give the addresses of your proxies, such as 10.0.0.0/8, or "loopback" for one on this machine. A count of hops or "true" cannot be used.';
 
 const environmentSchema = z.object({
     PORT: typedNumber(wholeNumber(0, 65_535, 'Give a port from 0 to 65535.')).default(DEFAULT_PORT),
@@ -21,7 +25,10 @@ const environmentSchema = z.object({
         .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address.')
         .optional(),
     WEB_DIR: z.string().default(path.join(__dirname, 'web')),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z.string().refine(isProxyList, PROXY_MESSAGE).optional(),
+    OPERATOR_NAME: z.string().trim().optional(),
+    OPERATOR_CONTACT: z.string().trim().optional(),
+    PRIVACY_NOTE: z.string().trim().optional(),
     RATE_LIMIT_SCALE: z.coerce.number(SCALE_MESSAGE).min(0, SCALE_MESSAGE).default(1),
 });
 
@@ -32,11 +39,12 @@ export interface Settings {
     webDir: string;
     trustProxy?: string;
     rateLimitScale: number;
+    operator: Operator;
 }
 
 /** An empty variable counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-    const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+    const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
     const { data, error } = environmentSchema.safeParse(given);
     if (error) {
         const { field, message } = firstProblem(error);
@@ -51,5 +59,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
         webDir: data.WEB_DIR,
         trustProxy: data.TRUST_PROXY,
         rateLimitScale: data.RATE_LIMIT_SCALE,
+        operator: { name: data.OPERATOR_NAME, contact: data.OPERATOR_CONTACT, note: data.PRIVACY_NOTE },
     };
 }

@@ -1,5 +1,6 @@
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
+import { networkOf } from './network';
 import { Refusal } from './refusal';
 
 // Limits by address are wide enough for a class of 40 behind one router.
@@ -18,6 +19,11 @@ type LimitName = keyof typeof LIMITS;
 
 /** The key to count against, for each limit that applies. */
 type Keys = Partial<Record<LimitName, string>>;
+
+/** The key of a limit by address starts with that address, which stands for its whole network. */
+function keyFor(name: LimitName, keys: Keys): string | undefined {
+    return name.endsWith('FromAddress') ? keys[name]?.replace(/^\S+/, networkOf) : keys[name];
+}
 
 export interface RateLimits {
     /** Counts one use, or refuses with 429. */
@@ -43,7 +49,7 @@ export function createRateLimits(scale: number): RateLimits {
         const refunds: (() => Promise<unknown>)[] = [];
         const refund = (): Promise<unknown> => Promise.all(refunds.map((undo) => undo()));
         for (const { name, limiter } of limiters) {
-            const key = keys[name];
+            const key = keyFor(name, keys);
             if (key === undefined) continue;
             refunds.push(() => limiter.reward(key));
             await limiter.consume(key).catch(async (state: RateLimiterRes) => {

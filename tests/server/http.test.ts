@@ -40,6 +40,7 @@ describe('the web app', () => {
         expect(headers).toMatchObject({
             'content-encoding': 'gzip',
             'cache-control': expect.stringContaining('immutable'),
+            'x-content-type-options': 'nosniff',
         });
         expect(await server.call('GET', '/app/_expo/old.js')).toMatchObject(refused(404));
     });

@@ -52,15 +52,24 @@ onSqlite((newDatabase) => {
 
     describe('behind a trusted proxy', () => {
         const server = serverPerTest(newDatabase, { rateLimitScale: 0.1, trustProxy: 'loopback' });
+        const guess = async (forwardedFor: string) => {
+            const body = { username: 'nobody', password: 'guess' };
+            return (await server.call('POST', '/auth/signin', body, { 'x-forwarded-for': forwardedFor })).status;
+        };
 
         it('counts the client that the proxy saw', async () => {
-            const guess = async (forwardedFor: string) => {
-                const body = { username: 'nobody', password: 'guess' };
-                return (await server.call('POST', '/auth/signin', body, { 'x-forwarded-for': forwardedFor })).status;
-            };
             expect(await guess('192.0.2.1')).toBe(404);
             expect(await guess('192.0.2.99, 192.0.2.1')).toBe(429);
             expect(await guess('192.0.2.2')).toBe(404);
+        });
+
+        it('counts an IPv6 client by its /64, and an IPv4 one alike in both its forms', async () => {
+            expect(await guess('2001:db8:0:1::1')).toBe(404);
+            expect(await guess('2001:DB8::1:aaaa:bbbb:cccc:dddd')).toBe(429);
+            expect(await guess('2001:db8:0:2::1')).toBe(404);
+            expect(await guess('::ffff:192.0.2.1')).toBe(404);
+            expect(await guess('192.0.2.1')).toBe(429);
+            expect(await guess('::ffff:192.0.2.2')).toBe(404);
         });
     });
 });
