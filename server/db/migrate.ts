@@ -3,12 +3,14 @@ import { type Migration, Migrator } from 'kysely';
 import type { Engine } from './database';
 import { initialSchema } from './migrations/0001-initial';
 import { receiptsAndRunTimes } from './migrations/0002-receipts-and-run-times';
+import { signInTimesAndOfferedCodes } from './migrations/0004-sign-in-times-and-offered-codes';
 import type { Db } from './tables';
 
 // A released migration never changes. Add a new one at the end.
 const MIGRATIONS: Record<string, (engine: Engine) => Migration> = {
     '0001-initial': initialSchema,
     '0002-receipts-and-run-times': receiptsAndRunTimes,
+    '0004-sign-in-times-and-offered-codes': signInTimesAndOfferedCodes,
 };
 
 /** Safe to run from several instances at once. */

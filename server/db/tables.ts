@@ -45,9 +45,13 @@ export interface Tables {
         username_key: string;
         password_hash: string;
         recovery_hash: string;
+        /** JSON: the hashes of further codes that work. Null once the owner has confirmed one. */
+        offered_hashes: string | null;
+        /** The hash of the token or recovery code that last set the password, by which a repeat is known. */
+        password_set_by: string | null;
     };
     /** `user_id` is null once the account is deleted. */
-    tokens: { hash: string; user_id: string | null; revoked: number };
+    tokens: { hash: string; user_id: string | null; revoked: number; issued_at: number; droppable: number };
     /** `body` has no note. `date` is null for a deletion. */
     entries: SyncedRow & { date: string | null; receipts: string | null };
     /** `texts` is JSON: the entry's `note`, and any `otherNotes`. */

@@ -66,6 +66,7 @@ onBothDatabases((newDatabase) => {
         const user = await fillAccount(server, 'Zebedee', 230);
         expect(await user.ok('GET', '/account')).toEqual({
             username: 'Zebedee-username',
+            passwordNeeded: false,
             counts: {
                 entries: 1,
                 notes: 1,

@@ -1,106 +1,56 @@
-import { randomUUID } from 'node:crypto';
+import { usernameKey } from '@/src/domain/contract/credentials';
 
-import { UNKNOWN_USERNAME, WRONG_PASSWORD } from '@/src/domain/contract/apiError';
-import {
-    newPasswordField,
-    type PasswordChange,
-    type Recovery,
-    type Session,
-    type SignIn,
-} from '@/src/domain/contract/credentials';
-import { firstProblem } from '@/src/domain/contract/fields';
-
-import { hashPassword, hashRecoveryCode, newRecoveryCode, passwordMatches } from './secrets';
-import { issueToken, revokeTokensOf } from './tokens';
-import type { Context } from '../../context';
 import type { Db, Tables } from '../../db/tables';
 import { transact } from '../../db/transact';
-import { accountDeleted, invalid, notFound, Refusal } from '../../http/refusal';
-import { insertUser, lockUsers, readUser } from '../users/queries';
+import { accountDeleted } from '../../http/refusal';
+import { lockUsers } from '../users/queries';
 
-type Credentials = Tables['credentials'];
+export type Credentials = Tables['credentials'];
 
-export function usernameKey(username: string): string {
-    return username.normalize('NFKC').toLowerCase();
+export function findCredentials(db: Db, username: string): Promise<Credentials | undefined> {
+    return db
+        .selectFrom('credentials')
+        .selectAll()
+        .where('username_key', '=', usernameKey(username))
+        .executeTakeFirst();
 }
 
-function findCredentials(db: Db, by: 'user_id' | 'username_key', value: string): Promise<Credentials | undefined> {
-    return db.selectFrom('credentials').selectAll().where(by, '=', value).executeTakeFirst();
+export function credentialsOf(db: Db, userId: string): Promise<Credentials> {
+    return db
+        .selectFrom('credentials')
+        .selectAll()
+        .where('user_id', '=', userId)
+        .executeTakeFirstOrThrow(accountDeleted);
 }
 
-/** Hashing happens outside transactions. This locks the user, and tells whether what was checked still holds. */
-async function stillCurrent(trx: Db, checked: Credentials): Promise<boolean> {
-    await lockUsers(trx, [checked.user_id]);
-    return (await findCredentials(trx, 'user_id', checked.user_id))?.password_hash === checked.password_hash;
+export async function updateCredentials(trx: Db, userId: string, changes: Partial<Credentials>): Promise<void> {
+    await trx.updateTable('credentials').set(changes).where('user_id', '=', userId).execute();
 }
 
-async function startSession(trx: Db, userId: string, serverTime: number, recoveryCode?: string): Promise<Session> {
-    const token = await issueToken(trx, userId);
-    return { token, userId, profile: (await readUser(trx, userId)).profile, recoveryCode, serverTime };
-}
-
-/** Gives nothing if someone took the name meanwhile. */
-async function signUp({ db, now }: Context, { username, password }: SignIn): Promise<Session | undefined> {
-    const { error } = newPasswordField.safeParse(password);
-    if (error) throw invalid('password', firstProblem(error).message);
-    const recoveryCode = newRecoveryCode();
-    const credentials: Credentials = {
-        user_id: randomUUID(),
-        username,
-        username_key: usernameKey(username),
-        password_hash: await hashPassword(password),
-        recovery_hash: hashRecoveryCode(recoveryCode),
-    };
+/** Runs `work` in a transaction, with the user locked and their credentials as they are now. */
+export function withCredentials<Result>(
+    db: Db,
+    userId: string,
+    work: (trx: Db, current: Credentials) => Promise<Result>,
+): Promise<Result> {
     return transact(db, async (trx) => {
-        if (await findCredentials(trx, 'username_key', credentials.username_key)) return undefined;
-        await insertUser(trx, credentials.user_id);
-        await trx.insertInto('credentials').values(credentials).execute();
-        return startSession(trx, credentials.user_id, now(), recoveryCode);
+        await lockUsers(trx, [userId]);
+        return work(trx, await credentialsOf(trx, userId));
     });
 }
 
-export async function signIn(context: Context, request: SignIn, address: string): Promise<Session> {
-    const { db, now, limits } = context;
-    const found = await findCredentials(db, 'username_key', usernameKey(request.username));
-    if (!found) {
-        if (!request.create) throw notFound('There is no account with this username.', UNKNOWN_USERNAME);
-        await limits.spend({ signUpsFromAddress: address });
-        return (await signUp(context, request)) ?? signIn(context, request, address);
-    }
-    const wrong = { code: WRONG_PASSWORD, message: 'That password is not right.', field: 'password' };
-    if (!(await passwordMatches(request.password, found.password_hash))) throw new Refusal(401, wrong);
+/**
+ * Passwords are hashed outside transactions, so one can change between its check and the work that it allows.
+ * This gives undefined when it has, or when the account has gone, and the caller starts again.
+ */
+export function ifPasswordUnchanged<Result>(
+    db: Db,
+    checked: Credentials,
+    work: (trx: Db, current: Credentials) => Promise<Result>,
+): Promise<Result | undefined> {
     return transact(db, async (trx) => {
-        if (!(await stillCurrent(trx, found))) throw new Refusal(401, wrong);
-        return startSession(trx, found.user_id, now());
-    });
-}
-
-export async function recover({ db, now }: Context, request: Recovery): Promise<Session> {
-    const found = await findCredentials(db, 'username_key', usernameKey(request.username));
-    const wrongCode = invalid('recoveryCode', 'That recovery code does not go with this username.');
-    if (found?.recovery_hash !== hashRecoveryCode(request.recoveryCode)) throw wrongCode;
-    const recoveryCode = newRecoveryCode();
-    const hashes = {
-        password_hash: await hashPassword(request.password),
-        recovery_hash: hashRecoveryCode(recoveryCode),
-    };
-    return transact(db, async (trx) => {
-        if (!(await stillCurrent(trx, found))) throw wrongCode;
-        await trx.updateTable('credentials').set(hashes).where('user_id', '=', found.user_id).execute();
-        await revokeTokensOf(trx, found.user_id);
-        return startSession(trx, found.user_id, now(), recoveryCode);
-    });
-}
-
-export async function changePassword(db: Db, userId: string, tokenHash: string, change: PasswordChange): Promise<void> {
-    const found = await findCredentials(db, 'user_id', userId);
-    if (!found) throw accountDeleted();
-    const wrongPassword = invalid('currentPassword', 'That password is not right.');
-    if (!(await passwordMatches(change.currentPassword, found.password_hash))) throw wrongPassword;
-    const hashes = { password_hash: await hashPassword(change.password) };
-    await transact(db, async (trx) => {
-        if (!(await stillCurrent(trx, found))) throw wrongPassword;
-        await trx.updateTable('credentials').set(hashes).where('user_id', '=', userId).execute();
-        await revokeTokensOf(trx, userId, tokenHash);
+        await lockUsers(trx, [checked.user_id]);
+        const current = await findCredentials(trx, checked.username);
+        return current?.password_hash === checked.password_hash ? work(trx, current) : undefined;
     });
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { ownerProofSchema } from './credentials';
+
 export const DELETE_WORD = 'DELETE';
 
 /** The 409 to a teacher who has not confirmed that their groups go too. Its body lists `groups`. */
@@ -25,10 +27,16 @@ export const accountSchema = z.object({
     taughtGroups: z.array(taughtGroupSchema),
 });
 
-export const accountDeletionSchema = z.object({
+export const deletionPreviewSchema = accountSchema.extend({
+    /** Whether the sign-in is too old to delete without the password or recovery code. */
+    passwordNeeded: z.boolean(),
+});
+
+export const accountDeletionSchema = ownerProofSchema.extend({
     confirm: z.literal(DELETE_WORD, `Type ${DELETE_WORD} to confirm.`),
     deleteGroups: z.boolean().optional(),
 });
 
 export type TaughtGroup = z.output<typeof taughtGroupSchema>;
 export type AccountOverview = z.output<typeof accountSchema>;
+export type DeletionPreview = z.output<typeof deletionPreviewSchema>;

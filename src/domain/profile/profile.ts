@@ -10,12 +10,19 @@ export const MAX_GOAL_MINUTES = 240;
 export const MAX_POINTS_AGE = 16;
 
 const BIRTH_YEAR_MESSAGE = 'Enter the year you were born, such as 2012.';
+const FIRST_NAME_MESSAGE = 'Enter your first name.';
+const YOUNGEST_AGE = 3;
+// Beside spaces and marks: the Hangul fillers and the empty Braille cell, which count as letters or symbols.
+const INVISIBLE = /^[\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]*$/u;
 
-export const firstNameField = requiredText(30, 'Enter your first name.');
+export const firstNameField = requiredText(30, FIRST_NAME_MESSAGE).refine(
+    (name) => !INVISIBLE.test(name),
+    FIRST_NAME_MESSAGE,
+);
 export const goalField = wholeMinutes(MAX_GOAL_MINUTES);
 export const birthYearField = z
     .int(BIRTH_YEAR_MESSAGE)
-    .refine((year) => year >= 1900 && year <= yearOf(latestToday(Date.now())), BIRTH_YEAR_MESSAGE);
+    .refine((year) => year >= 1900 && ageOn(latestToday(Date.now()), year) >= YOUNGEST_AGE, BIRTH_YEAR_MESSAGE);
 const weeklyGoalField = wholeNumber(1, 7, 'Choose from 1 to 7 days.');
 const weekdayField = wholeNumber(0, 6, 'Give a day from 0, Sunday, to 6, Saturday.');
 const timeZoneField = z
@@ -54,6 +61,7 @@ const goalPeriodSchema = z.object({ from: z.string(), updatedAt: z.int(), alread
 
 export const profileSchema = settingsSchema.extend({
     id: z.string(),
+    firstName: z.string(),
     birthYear: z.int(),
     createdAt: z.int(),
     goals: z.array(goalPeriodSchema.extend({ minutes: z.int() })),
