@@ -29,6 +29,7 @@ export function anEntry(content: Partial<Entry> = {}): Entry {
 export interface TestAccount {
     username: string;
     userId: string;
+    recoveryCode: string;
     token: string;
     /** Calls the API as this account, and throws unless it succeeds. */
     call<Reply = Record<string, unknown>>(method: string, path: string, body?: unknown): Promise<Reply>;
@@ -71,12 +72,14 @@ export async function createAccount({
         }
     }
 
-    const session = await call<{ token: string; userId: string }>('POST', '/auth/signin', {
+    const session = await call<{ token: string; userId: string; recoveryCode: string }>('POST', '/auth/signin', {
         username,
         password: PASSWORD,
         create: true,
     });
     token = session.token;
+    const { recoveryCode } = session;
+    await call('POST', '/auth/recovery-code/confirm', { recoveryCode });
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     await call('PUT', '/profile', {
         firstName: 'Sam',
@@ -86,5 +89,5 @@ export async function createAccount({
         ...profile,
     });
     await upload(entries);
-    return { username, userId: session.userId, token, call, upload };
+    return { username, userId: session.userId, recoveryCode, token, call, upload };
 }
