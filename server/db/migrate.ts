@@ -3,6 +3,7 @@ import { type Migration, Migrator } from 'kysely';
 import type { Engine } from './database';
 import { initialSchema } from './migrations/0001-initial';
 import { receiptsAndRunTimes } from './migrations/0002-receipts-and-run-times';
+import { records } from './migrations/0003-records';
 import { signInTimesAndOfferedCodes } from './migrations/0004-sign-in-times-and-offered-codes';
 import type { Db } from './tables';
 
@@ -10,6 +11,7 @@ import type { Db } from './tables';
 const MIGRATIONS: Record<string, (engine: Engine) => Migration> = {
     '0001-initial': initialSchema,
     '0002-receipts-and-run-times': receiptsAndRunTimes,
+    '0003-records': records,
     '0004-sign-in-times-and-offered-codes': signInTimesAndOfferedCodes,
 };
 

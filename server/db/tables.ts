@@ -1,11 +1,9 @@
 import type { GeneratedAlways, Kysely } from 'kysely';
 
 /** The tables of rows that devices pull. */
-export const PULLED_KINDS = ['entries', 'attempts', 'challenges', 'progress', 'milestones'] as const;
+export type PulledTable = 'entries' | 'attempts' | 'challenges' | 'records' | 'progress' | 'milestones';
 
-export type PulledKind = (typeof PULLED_KINDS)[number];
-
-/** `body` is the row's JSON as it travels, so a pull parses nothing. */
+/** `body` is the row's JSON as it travels. */
 export interface SyncedRow {
     user_id: string;
     id: string;
@@ -57,6 +55,8 @@ export interface Tables {
     /** `texts` is JSON: the entry's `note`, and any `otherNotes`. */
     notes: { user_id: string; entry_id: string; texts: string };
     attempts: SyncedRow & { exercise_id: string; at: GeneratedAlways<number> };
+    /** Pieces, and every other kind without a table of its own. `live` is 0 for a deletion. */
+    records: SyncedRow & { kind: string; live: number; receipts: string | null };
     progress: SyncedRow;
     milestones: SyncedRow;
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };

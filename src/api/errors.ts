@@ -16,7 +16,11 @@ export class Refusal extends Error {
 }
 
 /** No answer came, or it came from something else, such as a Wi-Fi login page. */
-export class Unreachable extends Error {}
+export class Unreachable extends Error {
+    constructor(readonly timedOut = false) {
+        super();
+    }
+}
 
 export function isRefusal(error: unknown, codeOrStatus: string | number): error is Refusal {
     return error instanceof Refusal && (error.code === codeOrStatus || error.status === codeOrStatus);

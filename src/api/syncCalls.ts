@@ -5,8 +5,6 @@ import { type Onboarding, type Profile, type ProfileChange, profileSchema } from
 
 import type { Call } from './transport';
 
-const SYNC_TIMEOUT_MS = 90_000;
-
 // A reply can hold ten years of rows, so it is recognised and not checked row by row.
 const envelope = z.object({ since: z.number(), epoch: z.string(), serverTime: z.number() });
 const syncReply = z.custom<SyncReply>((reply) => envelope.safeParse(reply).success);
@@ -24,6 +22,5 @@ export const syncCalls = {
         path: '/sync',
         body,
         reply: syncReply,
-        timeoutMs: SYNC_TIMEOUT_MS,
     }),
 };

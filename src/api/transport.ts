@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import { Refusal, Unreachable } from './errors';
 
-const TIMEOUT_MS = 20_000;
+/** How long the server may stay silent: first before its reply starts, then until it is whole. */
+export const SILENCE_MS = 10_000;
 
 const errorBody = z.object({ code: z.string(), message: z.string(), field: z.string().optional() });
 
@@ -12,30 +13,36 @@ export interface Call<Reply> {
     path: string;
     body?: unknown;
     reply?: z.ZodType<Reply>;
-    timeoutMs?: number;
+    signal?: AbortSignal;
 }
 
 export type Transport = <Reply = void>(call: Call<Reply>, token?: string) => Promise<Reply>;
 
-export function createTransport(address: string, send: typeof fetch = fetch): Transport {
+export function createTransport(address: string, send: typeof fetch = fetch, silenceMs = SILENCE_MS): Transport {
     async function exchange(call: Call<unknown>, token?: string): Promise<{ status: number; json: unknown }> {
+        const body = JSON.stringify(call.body);
         const controller = new AbortController();
-        const timer = setTimeout(() => controller.abort(), call.timeoutMs ?? TIMEOUT_MS);
+        const abort = (): void => controller.abort();
+        call.signal?.addEventListener('abort', abort);
+        let timer = setTimeout(abort, silenceMs);
         try {
             const response = await send(address.replace(/\/+$/, '') + call.path, {
                 method: call.method,
                 headers: {
-                    ...(call.body !== undefined && { 'content-type': 'application/json' }),
+                    ...(body !== undefined && { 'content-type': 'application/json' }),
                     ...(token && { authorization: `Bearer ${token}` }),
                 },
-                body: JSON.stringify(call.body),
+                body,
                 signal: controller.signal,
             });
+            clearTimeout(timer);
+            timer = setTimeout(abort, silenceMs);
             return { status: response.status, json: response.status === 204 ? undefined : await response.json() };
         } catch {
-            throw new Unreachable();
+            throw new Unreachable(controller.signal.aborted && !call.signal?.aborted);
         } finally {
             clearTimeout(timer);
+            call.signal?.removeEventListener('abort', abort);
         }
     }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteEntries, restoreEntry } from '@/src/db/log/entries';
+import { deleteEntries } from '@/src/db/log/entries';
 import { celebrationEnded, commitPractice } from '@/src/db/milestones/celebrations';
 import { selectMilestones } from '@/src/db/milestones/progress';
 import { changeSettings } from '@/src/db/profile/profile';
@@ -73,8 +73,7 @@ test('deleting and re-adding replays nothing, nor does Undo, even after a restar
     await phone.log({ minutes: 60 });
     played();
     const [entry] = phone.entries;
-    await phone.dispatch(deleteEntries([entry.id]));
-    await phone.dispatch(restoreEntry(entry));
+    await (await phone.dispatch(deleteEntries([entry.id]))).undo();
     await phone.dispatch(deleteEntries([entry.id]));
     await phone.start();
     await phone.log({ minutes: 60 });
@@ -102,7 +101,7 @@ test('what another device earned and deleted is not celebrated when it is added 
     const handOver = () => phone.account.sync().then(tablet.account.sync);
     const id = await phone.log({ minutes: 60 });
     await handOver();
-    await phone.dispatch(deleteEntries([id]));
+    await phone.remove(id);
     await handOver();
     await tablet.log({ minutes: 60 });
     expect(played(tablet)).toEqual([]);
@@ -137,7 +136,7 @@ test('a milestone that is re-added on the next day is not celebrated again', asy
     const id = await phone.log({ minutes: 60 });
     played();
     await waitDays(1);
-    await phone.dispatch(deleteEntries([id]));
+    await phone.remove(id);
     await phone.log({ date: ago(1), minutes: 60 });
     expect(played()).toEqual([]);
 });

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { openDatabase } from '@/server/db/database';
-import { deleteEntries } from '@/src/db/log/entries';
 import { selectMilestones } from '@/src/db/milestones/progress';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { addDays } from '@/src/domain/dates/calendar';
@@ -96,7 +95,7 @@ onBothDatabases((newDatabase, engine) => {
                 await device.log(content);
                 writes.get(id).push({ content, replaced: seen?.note });
             } else if (action === 'delete' && seen) {
-                await device.dispatch(deleteEntries([id]));
+                await device.remove(id);
                 writes.get(id).push({});
             } else if (action === 'restart') await device.start();
             else if (action === 'resetClock') device.clockSkew = step.skew;

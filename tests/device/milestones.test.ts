@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { syncCalls } from '@/src/api/syncCalls';
-import { deleteEntries } from '@/src/db/log/entries';
 import { commitPractice } from '@/src/db/milestones/celebrations';
 import { selectAttempts, selectGoals, selectMilestones } from '@/src/db/milestones/progress';
 import { changeSettings } from '@/src/db/profile/profile';
@@ -38,7 +37,7 @@ async function act(device: TestDevice, { action, days, minutes, pick }): Promise
         case 'edit':
             return device.log({ id, date, minutes });
         case 'delete':
-            return id && device.dispatch(deleteEntries([id]));
+            return id && device.remove(id);
         case 'pass':
             return device.dispatch(commitPractice([rowsWritten({ attempts: [passAt('flam', pick % 3, date)] })]));
         case 'goal':

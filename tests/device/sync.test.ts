@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteEntries, restoreEntry } from '@/src/db/log/entries';
 import { selectStreaks } from '@/src/db/milestones/progress';
 import { changeSettings, selectProfile } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
@@ -65,11 +64,10 @@ test('more rows than one push holds all arrive', async () => {
 
 test('an undone deletion comes back on every device', async () => {
     const id = await phone.log({ note: 'keep me' });
-    const [entry] = phone.entries;
-    await phone.dispatch(deleteEntries([id]));
+    const removal = await phone.remove(id);
     await syncBoth();
     expect(tablet.entries).toEqual([]);
-    await phone.dispatch(restoreEntry(entry));
+    await removal.undo();
     await syncBoth();
     expect(tablet.entries).toMatchObject([{ id, note: 'keep me' }]);
 });
@@ -105,9 +103,10 @@ describe('notes', () => {
     });
 
     test('a form left open does not put back the note that it opened with', async () => {
+        const [shown] = phone.entries;
         await tablet.log({ id, note: 'newer' });
         await syncBoth();
-        await phone.log({ id, minutes: 44, note: 'first', startingNote: 'first' });
+        await phone.log({ id, minutes: 44, shown });
         await syncBoth();
         expect(tablet.entries).toMatchObject([{ minutes: 44, note: 'newer' }]);
     });

@@ -8,8 +8,8 @@ import type { Account } from '@/src/db/session/openAccount';
 import { openDevice } from '@/src/db/session/openDevice';
 import { realHost } from '@/src/db/session/realHost';
 import { rowsWritten } from '@/src/db/store/tables';
-import type { RowsByKind } from '@/src/domain/contract/sync';
 import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
+import type { RowsByKind } from '@/src/domain/sync/kinds';
 
 // An automatic mock would load expo-audio, which throws and leaves jest with two copies of React.
 jest.mock('@/src/platform/sounds', () => ({ playSound: jest.fn() }));

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { Unreachable } from '@/src/api/errors';
 import { createTransport } from '@/src/api/transport';
-import { type EntryEdit, saveEntry } from '@/src/db/log/entries';
+import { deleteEntries, type EntryEdit, saveEntry, selectEntry } from '@/src/db/log/entries';
 import { type LoggedEntry, newestEntries, selectLog } from '@/src/db/log/logIndex';
 import { completeOnboarding } from '@/src/db/profile/profile';
 import type { Host } from '@/src/db/session/host';
 import type { Account } from '@/src/db/session/openAccount';
 import { type Device, openDevice } from '@/src/db/session/openDevice';
+import type { Removal } from '@/src/db/sync/removals';
+import { removalsSettled } from '@/src/db/sync/undoable';
+import type { EntryContent } from '@/src/domain/contract/entries';
 
 const PASSWORD = 'paradiddle-88';
 
@@ -102,17 +105,19 @@ export class TestDevice {
     }
 
     /** Saves a new entry, or with an `id` changes one, and answers its id. */
-    async log(edit: Partial<EntryEdit> = {}): Promise<string> {
-        const { id = randomUUID() } = edit;
-        const blank = {
-            date: this.state.status.today,
-            minutes: 10,
-            note: '',
-            exerciseIds: [],
-            source: 'manual' as const,
-        };
-        await this.dispatch(saveEntry({ ...blank, ...this.entries.find((entry) => entry.id === id), ...edit, id }));
+    async log(edit: Partial<EntryContent & Omit<EntryEdit, 'values'>> = {}): Promise<string> {
+        const { id = randomUUID(), source = 'manual', shown, dismissedNotes, ...changes } = edit;
+        const blank = { date: this.state.status.today, minutes: 10, note: '', exerciseIds: [] };
+        const values = { ...blank, ...(shown ?? selectEntry(this.state, id)), ...changes };
+        await this.dispatch(saveEntry({ id, source, values, shown, dismissedNotes }));
         return id;
+    }
+
+    /** Deletes entries, and lets the time for Undo pass. */
+    async remove(...ids: string[]): Promise<Removal> {
+        const removal = await this.dispatch(deleteEntries(ids));
+        this.dispatch(removalsSettled());
+        return removal;
     }
 }
 

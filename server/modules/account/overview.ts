@@ -1,15 +1,14 @@
-import type { SelectQueryBuilder } from 'kysely';
-
 import type { AccountOverview, TaughtGroup } from '@/src/domain/contract/account';
 import type { Group } from '@/src/domain/contract/groups';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { allTimePoints } from '@/src/domain/trainer/points';
 
 import { countRows } from '../../db/count';
-import type { Db, PulledKind, Tables } from '../../db/tables';
+import type { Db } from '../../db/tables';
 import { accountDeleted } from '../../http/refusal';
 import { groupsOf } from '../groups/queries';
 import { countNotes } from '../notes/queries';
+import { countKinds } from '../sync/counts';
 import { readUserWithTotals } from '../users/queries';
 
 export function taughtAmong(groups: Group[]): TaughtGroup[] {
@@ -26,15 +25,12 @@ export async function readOverview(db: Db, userId: string): Promise<AccountOverv
         .select('username')
         .where('user_id', '=', userId)
         .executeTakeFirstOrThrow(accountDeleted);
-    const own = (table: PulledKind): SelectQueryBuilder<Tables, PulledKind, object> =>
-        db.selectFrom(table).where('user_id', '=', userId);
+    const milestones = db.selectFrom('milestones').where('user_id', '=', userId);
     const counts = {
-        entries: await countRows(own('entries').where('date', 'is not', null)),
+        ...(await countKinds(db, userId)),
         notes: await countNotes(db, userId),
         minutes: practiceBetween(totals, -Infinity, Infinity).minutes,
-        milestones: await countRows(own('milestones').where('body', 'not like', '%"deleted":true%')),
-        attempts: await countRows(own('attempts')),
-        challenges: await countRows(own('challenges')),
+        milestones: await countRows(milestones.where('body', 'not like', '%"deleted":true%')),
         points: allTimePoints(points),
         memberships: groups.length,
     };

@@ -20,7 +20,7 @@ export function boardRoutes(api: Api, context: Context): void {
         { schema: { summary: 'The top 50, and my own rank', params, response: { 200: boardSchema } } },
         async ({ userId, params: { board } }) => {
             const now = context.now();
-            const viewer = profileOf(await readSettledUser(context, userId));
+            const viewer = profileOf((await readSettledUser(context, userId)).user);
             const today = localDate(viewer, now);
             if (!canViewBoard(board, viewer, today)) {
                 throw new Refusal(403, {

@@ -1,6 +1,6 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
-import { type EntryRow } from '@/src/domain/contract/entries';
+import type { EntryRow } from '@/src/domain/contract/entries';
 import { isDeletion } from '@/src/domain/contract/rows';
 
 import { countRows } from '../../db/count';
@@ -9,16 +9,30 @@ import { upsert } from '../../db/upsert';
 
 // The only module that names the notes table. Every query here is for one owner.
 
-/**
- * Two JSON objects made one. The database joins them as text, because a first pull holds thousands. The seam
- * cannot occur within a note, where every quote is escaped.
- */
-const WHOLE_ENTRY = sql<string>`replace(entries.body || coalesce((select texts from notes
-    where notes.user_id = entries.user_id and notes.entry_id = entries.id), ''), '}{"note":', ',"note":')`;
+/** A row's JSON, and that of the texts which are kept apart from it. */
+export interface StoredJson {
+    body: string;
+    texts: string | null;
+}
 
-/** Each entry's JSON as it travels, texts included. */
-export function ownEntries(db: Db, ownerId: string): SelectQueryBuilder<Tables, 'entries', { body: string }> {
-    return db.selectFrom('entries').select(WHOLE_ENTRY.as('body')).where('user_id', '=', ownerId);
+export function ownEntries(db: Db, ownerId: string): SelectQueryBuilder<Tables, 'entries', StoredJson> {
+    return db
+        .selectFrom('entries')
+        .select((eb) => [
+            'body',
+            eb
+                .selectFrom('notes')
+                .select('texts')
+                .whereRef('notes.user_id', '=', 'entries.user_id')
+                .whereRef('notes.entry_id', '=', 'entries.id')
+                .as('texts'),
+        ])
+        .where('user_id', '=', ownerId);
+}
+
+/** A row as it travels. */
+export function withTexts<Row extends object>({ body, texts }: StoredJson): Row {
+    return Object.assign(JSON.parse(body), texts && JSON.parse(texts));
 }
 
 /** The entry as the entries table holds it. It keeps an empty `note` only when it has no row here. */

@@ -12,10 +12,10 @@ import {
 } from '@/src/domain/profile/profile';
 
 import { invalid } from '../../http/refusal';
-import { clampStamp, hasReceipt, receiptFor, withReceipt } from '../sync/stamps';
 import { pointsUnder } from '../trainer/points';
 import type { UserChange } from '../users/change';
 import { profileOf } from '../users/queries';
+import { clampStamp, hasReceipt, receiptFor, withReceipts } from '../users/replays';
 import { isKnownZone, localDate } from '../users/zones';
 
 function checkZone({ timeZone }: { timeZone?: string }): void {
@@ -57,7 +57,7 @@ export async function editProfile(change: UserChange, edit: ProfileChange): Prom
     const { user } = change;
     const receipt = receiptFor(edit.updatedAt, edit);
     if (hasReceipt(user.receipts, receipt)) return profileOf(user);
-    if (stampFor(change, edit) !== edit.updatedAt) user.receipts = withReceipt(user.receipts, receipt);
+    if (stampFor(change, edit) !== edit.updatedAt) user.receipts = withReceipts(user.receipts, [receipt]);
     return applyEdit(change, edit);
 }
 

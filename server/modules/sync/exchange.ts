@@ -1,68 +1,68 @@
+import pLimit from 'p-limit';
 import type * as z from 'zod';
 
-import { SYNCED_KINDS, type syncRequestSchema } from '@/src/domain/contract/sync';
+import type { SyncReply, syncRequestSchema } from '@/src/domain/contract/sync';
 import { yearOf } from '@/src/domain/dates/calendar';
+import { byKind, SYNCED_KINDS } from '@/src/domain/sync/kinds';
 import { pointsTotals } from '@/src/domain/trainer/points';
 
-import { pushAttempts } from './attempts';
-import { pushChallenges } from './challenges';
-import { type CheckedRows, checkRows } from './checkRows';
-import { pushEntries } from './entries';
-import { pull } from './pull';
-import { type PushedRows, startReply } from './reply';
+import type { Identified } from './kinds/handler';
+import { type Page, pull } from './pull';
+import { nothingPushed, push, type PushOutcome } from './push';
 import type { Context } from '../../context';
-import type { Write } from '../../http/compression';
-import { changeUser, readSettledUser, type Written } from '../users/change';
+import { changeUser, readSettledUser } from '../users/change';
 import type { User } from '../users/queries';
 import { localDate } from '../users/zones';
 
-interface Pushed {
-    user: User;
-    held: PushedRows;
-    written: Written[];
-}
+type Request = z.output<typeof syncRequestSchema>;
 
-async function push(context: Context, userId: string, rows: CheckedRows): Promise<Pushed> {
-    if (SYNCED_KINDS.every((kind) => rows[kind].length === 0)) {
-        return { user: await readSettledUser(context, userId), held: rows, written: [] };
-    }
-    const { result: held, ...outcome } = await changeUser(context, userId, async (change) => ({
-        entries: await pushEntries(change, rows.entries),
-        attempts: await pushAttempts(change, rows.attempts),
-        challenges: await pushChallenges(change, rows.challenges),
-    }));
-    return { ...outcome, held };
-}
+// Longer pulls take turns, so that a class of new devices fills neither the memory nor the connection pool.
+const SHORT_PULL_ROWS = 100;
+const inTurn = pLimit(2);
 
-/** Takes a device's changes, and writes the reply as JSON text. */
-export async function exchange(
+/** `stampBefore` is the user's stamp as it was before the push. */
+async function takePush(
     context: Context,
     userId: string,
-    request: z.output<typeof syncRequestSchema>,
-    write: Write,
-): Promise<void> {
-    const sent = checkRows(request);
-    const { user, held, written } = await push(context, userId, sent);
-    const stampBefore = user.stamp - written.length;
+    request: Request,
+): Promise<PushOutcome & { user: User; stampBefore: number }> {
+    if (SYNCED_KINDS.every((kind) => request[kind].length === 0)) {
+        const { user, stampBefore } = await readSettledUser(context, userId);
+        return { ...nothingPushed(), user, stampBefore };
+    }
+    const { user, result, stampBefore } = await changeUser(context, userId, (change) => push(change, request));
+    return { ...result, user, stampBefore };
+}
+
+/** A correction is needless where the page has that row, whose version is at least as new. */
+function withCorrections(pulled: object[], corrections: Map<string, Identified>): object[] {
+    if (corrections.size === 0) return pulled;
+    for (const { id } of pulled as Identified[]) corrections.delete(id);
+    return [...pulled, ...corrections.values()];
+}
+
+/** Takes a device's changes, and answers with a page of those that it lacks. */
+export async function exchange(context: Context, userId: string, request: Request): Promise<SyncReply> {
+    const { user, stampBefore, rejected, corrections } = await takePush(context, userId, request);
     const resend = request.epoch !== undefined && (request.epoch !== user.epoch || request.since > stampBefore);
     const since = resend ? 0 : Math.min(request.since, stampBefore);
-
-    const reply = startReply(write, sent, held);
-    let reached = user.stamp;
-    // A device that was up to date lacks only what this push wrote, so nothing need be read.
-    if (since === stampBefore && written.length <= request.limit) {
-        for (const { kind, row } of written) reply.add(kind, JSON.stringify(row));
-    } else reached = await pull(context.db, user, { since, limit: request.limit }, reply.add);
-
+    const read = (): Promise<Page> => pull(context.db, user, { ...request, since });
+    const { rows, reached } = await (Math.min(request.limit, user.stamp - since) > SHORT_PULL_ROWS
+        ? inTurn(read)
+        : read());
     const serverTime = context.now();
-    reply.finish({
+    return {
         since: reached,
+        until: user.stamp,
         more: reached < user.stamp,
-        rejected: sent.rejected,
+        ...byKind((kind) => withCorrections(rows[kind] ?? [], corrections[kind])),
+        progress: rows.progress ?? [],
+        milestones: rows.milestones ?? [],
+        rejected,
         profile: user.profile,
         points: pointsTotals(user.points, yearOf(localDate(user.profile, serverTime))),
         serverTime,
         epoch: user.epoch,
         resend,
-    });
+    } as SyncReply;
 }

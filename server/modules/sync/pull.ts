@@ -1,99 +1,82 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { sql } from 'kysely';
-import pLimit from 'p-limit';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { ReplyWriter } from './reply';
-import { precompiled } from '../../db/precompiled';
-import { type Db, PULLED_KINDS } from '../../db/tables';
-import { ownEntries } from '../notes/queries';
+import type { SyncedKind } from '@/src/domain/sync/kinds';
+
+import type { Db, PulledTable, Tables } from '../../db/tables';
+import { ownEntries, type StoredJson, withTexts } from '../notes/queries';
 import type { User } from '../users/queries';
 
-// A page ends early once it is this long, which bounds the memory of one reply whatever its notes hold.
-const PAGE_CHARACTERS = 8_000_000;
-const ROWS_PER_READ = 1000;
+// A page ends once it is this long, which bounds the memory of one reply whatever its notes hold.
+const PAGE_CHARACTERS = 500_000;
+const ROWS_PER_READ = 500;
 
-// Longer pulls take turns, so that a class of new devices fills neither the memory nor the connection pool.
-const SHORT_PULL_ROWS = 100;
-const inTurn = pLimit(2);
+export type PulledKind = SyncedKind | 'progress' | 'milestones';
 
-interface Range {
+export interface Range {
     since: number;
     limit: number;
+    only?: string[];
 }
 
-/** The stamp of the change that follows `skip` others. No table need be read past `rows` changes. */
-const selectStamp = precompiled((db, userId: string, since: number, rows: number, skip: number) =>
-    PULLED_KINDS.map((kind) => {
-        const next = db.selectFrom(kind).select('stamp').where('user_id', '=', userId).where('stamp', '>', since);
-        return db.selectFrom(next.orderBy('stamp').limit(rows).as('next')).select('stamp');
-    })
+export interface Page {
+    rows: Partial<Record<PulledKind, object[]>>;
+    /** The stamp up to which the device now has everything. */
+    reached: number;
+}
+
+type Change = StoredJson & { kind: PulledKind; stamp: number };
+
+const TABLES: PulledTable[] = ['entries', 'attempts', 'challenges', 'records', 'progress', 'milestones'];
+
+function ownRows(db: Db, userId: string, table: PulledTable): SelectQueryBuilder<Tables, PulledTable, StoredJson> {
+    if (table === 'entries') return ownEntries(db, userId) as never;
+    return db
+        .selectFrom(table)
+        .select(['body', sql<string | null>`null`.as('texts')])
+        .where('user_id', '=', userId);
+}
+
+/** The user's next changes, oldest first, across all tables. */
+function readChanges(db: Db, user: User, { since, limit, only }: Range): Promise<Change[]> {
+    const sources = TABLES.filter((table) => !only || table === 'records' || only.includes(table)).map((table) => {
+        const kind = table === 'records' ? sql.ref<PulledKind>('kind') : sql.lit<PulledKind>(table);
+        const next = ownRows(db, user.id, table)
+            .select(['stamp', kind.as('kind')])
+            .where('stamp', '>', since)
+            .where('stamp', '<=', user.stamp)
+            .$if(only !== undefined && table === 'records', (records) => records.where('kind', 'in', only ?? []))
+            .orderBy('stamp')
+            .limit(limit);
+        return db.selectFrom(next.as('next')).selectAll();
+    });
+    return sources
         .reduce((all, next) => all.unionAll(next))
         .orderBy('stamp')
-        .limit(1)
-        .offset(skip),
-);
-
-/** The database joins the rows of each kind into one text, which is much faster than handing them over one by one. */
-const selectChanges = precompiled((db, userId: string, since: number, until: number) =>
-    db.selectNoFrom(
-        PULLED_KINDS.map((kind) => {
-            const own =
-                kind === 'entries'
-                    ? ownEntries(db, userId)
-                    : db.selectFrom(kind).select('body').where('user_id', '=', userId);
-            const changed = (own as ReturnType<typeof ownEntries>)
-                .where('stamp', '>', since)
-                .where('stamp', '<=', until)
-                .orderBy('stamp');
-            return sql<string | null>`(select string_agg(body, ',') from ${changed} as changed)`.as(kind);
-        }),
-    ),
-);
-
-/** A long read is made in two halves, which PostgreSQL works on at once. */
-async function readChanges(db: Db, userId: string, since: number, until: number): ReturnType<typeof selectChanges> {
-    if (until - since <= SHORT_PULL_ROWS) return selectChanges(db, userId, since, until);
-    const middle = Math.floor((since + until) / 2);
-    return (
-        await Promise.all([selectChanges(db, userId, since, middle), selectChanges(db, userId, middle, until)])
-    ).flat();
-}
-
-async function endOfRead(db: Db, user: User, since: number, rowsLeft: number): Promise<number> {
-    // No two rows share a stamp, so rows need counting only when there are more stamps than the page has room for.
-    if (user.stamp - since <= rowsLeft) return Math.min(since + ROWS_PER_READ, user.stamp);
-    const rows = Math.min(rowsLeft, ROWS_PER_READ);
-    const [last] = await selectStamp(db, user.id, since, rows, rows - 1);
-    return Math.min(last?.stamp ?? Infinity, user.stamp);
-}
-
-async function readPage(db: Db, user: User, { since, limit }: Range, add: ReplyWriter['add']): Promise<number> {
-    let reached = since;
-    let characters = 0;
-    for (let left = limit; reached < user.stamp && left > 0 && characters < PAGE_CHARACTERS; left -= ROWS_PER_READ) {
-        // SQLite answers without giving up the thread.
-        if (reached > since) await letOthersRun();
-        const until = await endOfRead(db, user, reached, left);
-        for (const changes of await readChanges(db, user.id, reached, until)) {
-            for (const kind of PULLED_KINDS) {
-                const json = changes[kind];
-                if (json === null) continue;
-                add(kind, json);
-                characters += json.length;
-            }
-        }
-        reached = until;
-    }
-    return reached;
+        .limit(limit)
+        .execute();
 }
 
 /**
- * Adds the rows that changed after `since`, oldest first, and gives the stamp that it reached. It needs no
- * transaction: every row up to the user's stamp is committed, and one that changes meanwhile moves past that
- * stamp into the next pull.
+ * The rows that changed after `since`. It needs no transaction: every row up to the user's stamp is committed,
+ * and one that changes meanwhile moves past that stamp into the next pull.
  */
-export function pull(db: Db, user: User, range: Range, add: ReplyWriter['add']): Promise<number> {
-    const read = (): Promise<number> => readPage(db, user, range, add);
-    return Math.min(range.limit, user.stamp - range.since) > SHORT_PULL_ROWS ? inTurn(read) : read();
+export async function pull(db: Db, user: User, { since, limit, only }: Range): Promise<Page> {
+    const page: Page = { rows: {}, reached: since };
+    let characters = 0;
+    for (let left = limit; page.reached < user.stamp && left > 0; left -= ROWS_PER_READ) {
+        // SQLite answers without giving up the thread.
+        if (left < limit) await letOthersRun();
+        const size = Math.min(left, ROWS_PER_READ);
+        const changes = await readChanges(db, user, { since: page.reached, limit: size, only });
+        for (const change of changes) {
+            if (characters >= PAGE_CHARACTERS) return page;
+            (page.rows[change.kind] ??= []).push(withTexts(change));
+            characters += change.body.length + (change.texts?.length ?? 0);
+            page.reached = change.stamp;
+        }
+        if (changes.length < size) page.reached = user.stamp;
+    }
+    return page;
 }

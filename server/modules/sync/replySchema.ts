@@ -1,12 +1,10 @@
 import * as z from 'zod';
 
-import { attemptSchema } from '@/src/domain/contract/attempts';
-import { challengeSchema } from '@/src/domain/contract/challenges';
-import { entrySchema } from '@/src/domain/contract/entries';
 import { deletionSchema } from '@/src/domain/contract/rows';
 import type { SyncReply } from '@/src/domain/contract/sync';
 import { MILESTONE_TYPES } from '@/src/domain/milestones/derive';
 import { profileSchema } from '@/src/domain/profile/profile';
+import { byKind, EDIT_RULES, isEditable, KINDS, type SyncedKind } from '@/src/domain/sync/kinds';
 import { pointsTotalsSchema } from '@/src/domain/trainer/points';
 
 const progressSchema = z.object({
@@ -27,13 +25,16 @@ const milestoneSchema = z.object({
     updatedAt: z.int(),
 });
 
+function rowSchema(kind: SyncedKind): z.ZodType {
+    return isEditable(kind) ? z.union([KINDS[kind].schema, EDIT_RULES[kind].deletionSchema]) : KINDS[kind].schema;
+}
+
 /** For the OpenAPI description and the tests. Replies are too large to check as they are sent. */
 export const syncReplySchema = z.object({
     since: z.int(),
     more: z.boolean(),
-    entries: z.array(z.union([entrySchema.omit({ replacedNotes: true }), deletionSchema])),
-    attempts: z.array(z.object(attemptSchema.shape).required()),
-    challenges: z.array(challengeSchema),
+    until: z.int(),
+    ...byKind((kind) => z.array(rowSchema(kind))),
     progress: z.array(progressSchema),
     milestones: z.array(z.union([milestoneSchema, deletionSchema.extend({ id: z.string() })])),
     rejected: z.array(z.object({ id: z.string(), field: z.string(), message: z.string() })),
@@ -42,4 +43,4 @@ export const syncReplySchema = z.object({
     serverTime: z.int(),
     epoch: z.string(),
     resend: z.boolean(),
-}) satisfies z.ZodType<SyncReply>;
+}) as unknown as z.ZodType<SyncReply>;

@@ -6,10 +6,9 @@ import { type Profile, profileSchema } from '@/src/domain/profile/profile';
 import type { PointsByYear } from '@/src/domain/trainer/points';
 
 import { packTotals, unpackTotals } from './packedTotals';
-import { precompiled } from '../../db/precompiled';
+import type { Receipts } from './replays';
 import type { Db, Tables } from '../../db/tables';
 import { accountDeleted, conflict } from '../../http/refusal';
-import type { Receipts } from '../sync/stamps';
 
 /** What every reply to a sync needs. */
 export interface User {
@@ -31,28 +30,7 @@ export interface UserWithTotals extends User {
 const EPOCH = sql<string>`(select value from meta where name = 'epoch')`.as('epoch');
 const COLUMNS = ['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', 'receipts', EPOCH] as const;
 
-const selectUser = precompiled((db, id: string) => db.selectFrom('users').select(COLUMNS).where('id', '=', id));
-const selectUserForChange = precompiled((db, id: string) =>
-    db.selectFrom('users').select(COLUMNS).select('totals').where('id', '=', id).forNoKeyUpdate(),
-);
-const updateUser = precompiled(
-    (
-        db,
-        id: string,
-        stamp: number,
-        profile: string | null,
-        points: string,
-        settledOn: DateKey,
-        pendingOn: DateKey | null,
-        receipts: Receipts,
-        totals: Buffer,
-    ) =>
-        db
-            .updateTable('users')
-            .set({ stamp, profile, points, settled_on: settledOn, pending_on: pendingOn, receipts, totals })
-            .where('id', '=', id),
-);
-
+/** A setting that was added since the profile was stored takes its default. */
 export function parseProfile(json: string | null): Profile | null {
     return json === null ? null : profileSchema.parse(JSON.parse(json));
 }
@@ -83,15 +61,19 @@ export async function insertUser(trx: Db, id: string): Promise<void> {
 }
 
 export async function readUser(db: Db, id: string): Promise<User> {
-    const [row] = await selectUser(db, id);
-    if (!row) throw accountDeleted();
-    return toUser(row);
+    return toUser(
+        await db.selectFrom('users').select(COLUMNS).where('id', '=', id).executeTakeFirstOrThrow(accountDeleted),
+    );
 }
 
 /** Locks the user until the transaction ends, so their changes happen one at a time on any number of instances. */
 export async function readUserWithTotals(db: Db, id: string): Promise<UserWithTotals> {
-    const [row] = await selectUserForChange(db, id);
-    if (!row) throw accountDeleted();
+    const row = await db
+        .selectFrom('users')
+        .select([...COLUMNS, 'totals'])
+        .where('id', '=', id)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow(accountDeleted);
     return { ...toUser(row), totals: unpackTotals(row.totals) };
 }
 
@@ -110,18 +92,19 @@ export async function lockUsers(trx: Db, ids: string[]): Promise<Pick<User, 'id'
 
 export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
     const { id, stamp, profile, points, settledOn, pendingOn, receipts, totals } = user;
-    const profileJson = profile && JSON.stringify(profile);
-    await updateUser(
-        trx,
-        id,
-        stamp,
-        profileJson,
-        JSON.stringify(points),
-        settledOn,
-        pendingOn,
-        receipts,
-        packTotals(totals),
-    );
+    await trx
+        .updateTable('users')
+        .set({
+            stamp,
+            profile: profile && JSON.stringify(profile),
+            points: JSON.stringify(points),
+            settled_on: settledOn,
+            pending_on: pendingOn,
+            receipts,
+            totals: packTotals(totals),
+        })
+        .where('id', '=', id)
+        .execute();
 }
 
 /** Nobody reaches a group or a board without a profile. */

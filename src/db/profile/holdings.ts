@@ -1,8 +1,8 @@
 import type { AccountOverview } from '@/src/domain/contract/account';
-import type { PointsTotals } from '@/src/domain/contract/sync';
 import { yearOf } from '@/src/domain/dates/calendar';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
-import { creditPoints, pointsTotals } from '@/src/domain/trainer/points';
+import { byKind, SYNCED_KINDS } from '@/src/domain/sync/kinds';
+import { creditPoints, type PointsTotals, pointsTotals } from '@/src/domain/trainer/points';
 
 import { selectProfileIfAny } from './profile';
 import { newestEntries, selectLog } from '../log/logIndex';
@@ -10,7 +10,7 @@ import { selectAttempts, selectMilestones } from '../milestones/progress';
 import type { AccountState } from '../store/accountState';
 import { accountSelector } from '../store/selectors';
 import { selectToday } from '../store/status';
-import { allRows } from '../store/tables';
+import { liveRows, type Table } from '../store/tables';
 
 export type Holdings = AccountOverview['counts'];
 
@@ -31,27 +31,23 @@ export const selectPointsHeld = accountSelector(
     },
 );
 
+const selectRowCounts = accountSelector(
+    SYNCED_KINDS.map((kind) => (state: AccountState) => state[kind] as Table<object>),
+    (...tables) => byKind((kind) => liveRows(tables[SYNCED_KINDS.indexOf(kind)]).length),
+);
+
 const selectCountsHere = accountSelector(
     [
         selectLog,
         (state: AccountState) => (state.profile.confirmed ? selectMilestones(state).length : 0),
-        selectAttempts,
-        (state: AccountState) => state.challenges,
+        selectRowCounts,
         selectPointsHeld,
     ],
-    (log, milestones, attempts, challenges, { allTimePoints }): Holdings => {
+    (log, milestones, { entries, ...otherRows }, { allTimePoints }): Holdings => {
         let notes = 0;
         for (const { note } of newestEntries(log)) if (note !== '') notes++;
-        return {
-            entries: log.entryCount,
-            notes,
-            minutes: practiceBetween(log.totals, -Infinity, Infinity).minutes,
-            milestones,
-            attempts: attempts.length,
-            challenges: allRows(challenges).length,
-            points: allTimePoints,
-            memberships: 0,
-        };
+        const { minutes } = practiceBetween(log.totals, -Infinity, Infinity);
+        return { entries, notes, minutes, milestones, ...otherRows, points: allTimePoints, memberships: 0 };
     },
 );
 

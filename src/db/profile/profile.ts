@@ -2,7 +2,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isRefusal } from '@/src/api/errors';
 import { syncCalls } from '@/src/api/syncCalls';
-import type { PointsTotals } from '@/src/domain/contract/sync';
 import {
     applyProfileChange,
     type Onboarding,
@@ -11,6 +10,7 @@ import {
     type ProfileSettings,
     profileAsChanges,
 } from '@/src/domain/profile/profile';
+import type { PointsTotals } from '@/src/domain/trainer/points';
 
 import { selectMinutesToday } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';

@@ -1,6 +1,6 @@
-import { configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 
-import { isRefusal, Refusal, Unreachable } from '@/src/api/errors';
+import { isRefusal, Unreachable } from '@/src/api/errors';
 import type { Call } from '@/src/api/transport';
 import { ACCOUNT_DELETED, SESSION_ENDED } from '@/src/domain/contract/apiError';
 import { localDate, nextLocalMidnight } from '@/src/utils/localDate';
@@ -8,22 +8,22 @@ import { localDate, nextLocalMidnight } from '@/src/utils/localDate';
 import type { Host } from './host';
 import { changeSettings, selectProfileIfAny } from '../profile/profile';
 import { tidyServerCache } from '../remote/serverData';
-import { accountLayout, accountReducer, type AccountServices, type AccountState } from '../store/accountState';
+import { accountLayout, accountReducer, type AccountServices, type AccountStore } from '../store/accountState';
 import { persist } from '../store/persistence/persist';
 import { openRows } from '../store/persistence/rows';
-import { START_STATUS, type Status, statusChanged } from '../store/status';
-import { createScheduler } from '../sync/scheduler';
-import { syncAccount } from '../sync/syncAccount';
+import { START_STATUS, statusChanged } from '../store/statusSlice';
+import { createSyncer } from '../sync/syncer';
 
-export type AccountDispatch = ThunkDispatch<AccountState, AccountServices, UnknownAction>;
+/** A smaller difference from the server's clock is not worth a word to the user. */
+const WRONG_CLOCK_MS = 3_600_000;
 
 export type SessionEnd = typeof SESSION_ENDED | typeof ACCOUNT_DELETED;
 
 /** One signed-in account. Each has a store of its own, so nothing can cross from one to the next. */
 export interface Account extends AccountServices {
     userId: string;
-    store: Store<AccountState> & { dispatch: AccountDispatch };
-    /** Catches up with the date, the zone and the server: at the start, on resume and on reconnect. */
+    store: AccountStore;
+    /** Catches up with the date, the zone and the server: at the start, on resume, on reconnect and on a tap. */
     wakeUp(): Promise<boolean>;
     close(): Promise<void>;
 }
@@ -36,7 +36,6 @@ export async function openAccount(
 ): Promise<Account> {
     const rows = await openRows(host.disk, accountLayout(userId));
     let closed = false;
-    let retryRefused = true;
     let membersChecked = false;
     let midnight: ReturnType<typeof setTimeout> | undefined;
 
@@ -59,7 +58,7 @@ export async function openAccount(
         timeZone: host.timeZone,
         call,
         flush: () => persistence.flush(),
-        sync: () => scheduler.run(),
+        sync: () => syncer.run(),
     };
 
     const store = configureStore({
@@ -70,34 +69,25 @@ export async function openAccount(
             defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
     });
 
-    function report<Key extends keyof Status>(key: Key, value: Status[Key]): void {
-        if (store.getState().status[key] !== value) store.dispatch(statusChanged({ [key]: value }));
-    }
+    const persistence = persist(store, rows, (succeeded) =>
+        store.dispatch(statusChanged({ storageFailing: !succeeded })),
+    );
 
-    const persistence = persist(store, rows, (succeeded) => report('storageFailing', !succeeded));
-
-    const scheduler = createScheduler(async () => {
-        try {
-            await store.dispatch(syncAccount(retryRefused));
-            retryRefused = false;
-            report('failure', undefined);
-            report('connection', 'online');
-            // The log does not wait for this, and the next sync makes up for a failure.
-            store.dispatch(tidyServerCache(!membersChecked)).then(
-                () => (membersChecked = true),
-                () => undefined,
-            );
-            return true;
-        } catch (error) {
-            report('failure', error instanceof Refusal ? error.message : undefined);
-            report('connection', error instanceof Refusal ? 'failing' : 'offline');
-            return false;
-        }
+    const syncer = createSyncer(store, host.now, (worked) => {
+        followToday();
+        if (!worked) return;
+        // The log does not wait for this, and the next sync makes up for a failure.
+        store.dispatch(tidyServerCache(!membersChecked)).then(
+            () => (membersChecked = true),
+            () => undefined,
+        );
     });
 
     function followToday(): void {
         const now = host.now();
-        report('today', localDate(now));
+        const { clockOffset } = store.getState().cursor;
+        const trueToday = Math.abs(clockOffset) > WRONG_CLOCK_MS ? localDate(now + clockOffset) : undefined;
+        store.dispatch(statusChanged({ today: localDate(now), trueToday }));
         clearTimeout(midnight);
         if (!closed) midnight = setTimeout(followToday, nextLocalMidnight(now) - now);
     }
@@ -113,12 +103,12 @@ export async function openAccount(
             // A failed write already shows in the status.
             if (profile && profile.timeZone !== timeZone)
                 store.dispatch(changeSettings({ timeZone })).catch(() => undefined);
-            return scheduler.run();
+            return syncer.retry();
         },
         close() {
             closed = true;
             clearTimeout(midnight);
-            scheduler.stop();
+            syncer.stop();
             return persistence.stop();
         },
     };

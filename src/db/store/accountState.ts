@@ -1,10 +1,16 @@
-import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+    combineReducers,
+    type Store,
+    type ThunkAction,
+    type ThunkDispatch,
+    type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { Call } from '@/src/api/transport';
-import { SYNCED_KINDS } from '@/src/domain/contract/sync';
+import { SYNCED_KINDS } from '@/src/domain/sync/kinds';
 
-import { statusReducer } from './status';
-import { tableReducer } from './tables';
+import { MIGRATIONS, parseStored } from './formats';
+import { statusReducer } from './statusSlice';
 import { draftsReducer } from '../log/drafts';
 import { celebratedReducer, celebrationQueueReducer } from '../milestones/celebrations';
 import type { StoreLayout } from './persistence/rows';
@@ -12,6 +18,8 @@ import { profileReducer } from '../profile/profile';
 import { remindersReducer } from '../profile/reminders';
 import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache';
 import { cursorReducer } from '../sync/cursor';
+import { tableReducers } from '../sync/tableReducers';
+import { undoableReducer } from '../sync/undoable';
 import { timerReducer } from '../timer/timer';
 import { trainerRunReducer } from '../trainer/trainerRun';
 
@@ -29,9 +37,8 @@ const storedSlices = {
 
 export const accountReducer = combineReducers({
     ...storedSlices,
-    entries: tableReducer('entries'),
-    attempts: tableReducer('attempts'),
-    challenges: tableReducer('challenges'),
+    ...tableReducers,
+    undoable: undoableReducer,
     // An object of its own for each store, by which selectors keep their memory apart.
     identity: (identity: object = {}) => identity,
     status: statusReducer,
@@ -46,7 +53,8 @@ export function accountLayout(userId: string): StoreLayout {
         tables: SYNCED_KINDS,
         // A cursor stored ahead of its rows would skip them for good.
         writtenLast: 'cursor',
-        migrations: [],
+        migrations: MIGRATIONS,
+        parse: parseStored,
     };
 }
 
@@ -64,3 +72,5 @@ export interface AccountServices {
 }
 
 export type AccountThunk<Result> = ThunkAction<Result, AccountState, AccountServices, UnknownAction>;
+export type AccountDispatch = ThunkDispatch<AccountState, AccountServices, UnknownAction>;
+export type AccountStore = Store<AccountState> & { dispatch: AccountDispatch };

@@ -13,7 +13,10 @@ export function commit(...changes: UnknownAction[]): AccountThunk<Promise<void>>
     };
 }
 
-/** The stamp for an edit: the server's clock as the device knows it, and always past the version replaced. */
+/**
+ * The stamp for an edit: the server's clock as the device knows it, and always past the version replaced.
+ * One past that version is left for taking it back, which any edit must beat.
+ */
 export function stampAfter(replaced: number | undefined): AccountThunk<number> {
-    return (_dispatch, getState, { now }) => Math.max(now() + getState().cursor.clockOffset, (replaced ?? 0) + 1);
+    return (_dispatch, getState, { now }) => Math.max(now() + getState().cursor.clockOffset, (replaced ?? 0) + 2);
 }

@@ -1,9 +1,8 @@
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { AccountState } from './accountState';
+import type { AccountDispatch, AccountState } from './accountState';
 import type { DeviceState, OpenSession } from '../session/deviceState';
-import type { AccountDispatch } from '../session/openAccount';
 import type { Device } from '../session/openDevice';
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -1,34 +1,21 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-import type { DateKey } from '@/src/domain/dates/calendar';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 
 import type { AccountState } from './accountState';
-
-/** How the last sync ended. 'failing' means that the server answered, but with an error. */
-export type Connection = 'unknown' | 'online' | 'offline' | 'failing';
-
-/** What is true right now. None of it is stored. */
-export interface Status {
-    today: DateKey;
-    connection: Connection;
-    /** What the server said, while the connection is 'failing'. */
-    failure?: string;
-    storageFailing: boolean;
-}
-
-export const START_STATUS: Status = { today: '', connection: 'unknown', storageFailing: false };
-
-const slice = createSlice({
-    name: 'status',
-    initialState: START_STATUS,
-    reducers: {
-        statusChanged: (status, { payload }: PayloadAction<Partial<Status>>) => void Object.assign(status, payload),
-    },
-});
-
-export const statusReducer = slice.reducer;
-export const { statusChanged } = slice.actions;
+import { accountSelector } from './selectors';
 
 export function selectToday(state: AccountState): DateKey {
     return state.status.today;
 }
+
+export interface ClockError {
+    trueToday: DateKey;
+    /** Negative for a clock that is behind. */
+    daysAhead: number;
+}
+
+/** Defined while the device's clock gives another date than the server's did at the last contact. */
+export const selectClockError = accountSelector(
+    [selectToday, (state: AccountState) => state.status.trueToday],
+    (today, trueToday = today): ClockError | undefined =>
+        trueToday === today ? undefined : { trueToday, daysAhead: toDay(today) - toDay(trueToday) },
+);

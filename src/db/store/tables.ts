@@ -1,27 +1,25 @@
-import { createAction, type Reducer } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
 import type { FieldProblem } from '@/src/domain/contract/fields';
-import type { RowsByKind, SyncedKind, SyncedRows } from '@/src/domain/contract/sync';
+import { type Deletion, isDeletion } from '@/src/domain/contract/rows';
+import type { RowsByKind } from '@/src/domain/sync/kinds';
 import { fingerprint } from '@/src/domain/text/fingerprint';
-
-import { resendRequested, signedOutKeepingUnsent, syncReplied } from '../sync/events';
 
 // Synced rows sit in buckets chosen by id. A bucket is one storage row and also holds its rows'
 // unsent marks, so a save is one small write and the queue cannot drift from the data.
-// The reducers are plain functions because Immer would walk and freeze every row of a long log.
 
 const BUCKET_COUNT = 256;
 
 export interface SyncMarks {
     unsent?: true;
-    /** Why the server would not take the row. It stays unsent until its owner fixes it. */
+    /** Why the server would not take the row. It stays unsent until its owner mends or discards it. */
     refused?: FieldProblem;
 }
 
 export type Stored<Row> = Row & SyncMarks;
 export type Table<Row> = Readonly<Record<string, readonly Stored<Row>[]>>;
-
-type Identified = { id: string; updatedAt: number };
+type Live<Row> = Stored<Exclude<Row, Deletion>>;
+type Identified = { id: string };
 
 /** Rows made or changed on this device. Rows of several kinds are stored together. */
 export const rowsWritten = createAction<Partial<RowsByKind>>('tables/rowsWritten');
@@ -30,24 +28,55 @@ function bucketOf(id: string): number {
     return fingerprint(id) % BUCKET_COUNT;
 }
 
+function isLive<Row extends object>(row: Stored<Row>): row is Stored<Row> & Live<Row> {
+    return !isDeletion(row);
+}
+
+/** The row with this id, which may be a deletion. */
 export function findRow<Row extends Identified>(table: Table<Row>, id: string): Stored<Row> | undefined {
     return table[bucketOf(id)]?.find((row) => row.id === id);
 }
 
+export function findLiveRow<Row extends Identified>(table: Table<Row>, id: string): Live<Row> | undefined {
+    const row = findRow(table, id);
+    return row && isLive(row) ? row : undefined;
+}
+
+/** Deletions included. */
 export function allRows<Row>(table: Table<Row>): Stored<Row>[] {
     return Object.values(table).flat() as Stored<Row>[];
+}
+
+export function liveRows<Row extends object>(table: Table<Row>): Live<Row>[] {
+    return allRows(table).filter(isLive);
+}
+
+/** How the live rows of two versions of a table differ. An edited row is in both lists. Equal buckets are skipped. */
+export function changedRows<Row extends object>(
+    before: Table<Row>,
+    after: Table<Row>,
+): { gone: Live<Row>[]; added: Live<Row>[] } {
+    const gone: Live<Row>[] = [];
+    const added: Live<Row>[] = [];
+    for (const key of Object.keys({ ...before, ...after })) {
+        if (before[key] === after[key]) continue;
+        const leftOver = new Set(before[key]);
+        after[key]?.forEach((row) => {
+            if (!leftOver.delete(row) && isLive(row)) added.push(row);
+        });
+        leftOver.forEach((row) => {
+            if (isLive(row)) gone.push(row);
+        });
+    }
+    return { gone, added };
 }
 
 export function withoutMarks<Row>({ unsent, refused, ...row }: Stored<Row>): Row {
     return row as Row;
 }
 
-function asUnsent<Row>(row: Stored<Row>): Stored<Row> {
-    return { ...withoutMarks(row), unsent: true };
-}
-
 /** Gives each row to `choose`, with the stored row of the same id, and keeps what it returns. */
-function upsert<Row extends Identified>(
+export function putRows<Row extends Identified>(
     table: Table<Row>,
     rows: readonly Row[],
     choose: (row: Row, stored: Stored<Row> | undefined) => Stored<Row>,
@@ -64,29 +93,11 @@ function upsert<Row extends Identified>(
     return next;
 }
 
-function mapBuckets<Row>(table: Table<Row>, change: (rows: readonly Stored<Row>[]) => Stored<Row>[]): Table<Row> {
+/** A bucket that ends up empty is left out. */
+export function mapBuckets<Row>(
+    table: Table<Row>,
+    change: (rows: readonly Stored<Row>[]) => readonly Stored<Row>[],
+): Table<Row> {
     const buckets = Object.entries(table).map(([key, rows]) => [key, change(rows)] as const);
     return Object.fromEntries(buckets.filter(([, rows]) => rows.length > 0));
-}
-
-export function tableReducer<Kind extends SyncedKind>(kind: Kind): Reducer<Table<SyncedRows[Kind]>> {
-    type Row = SyncedRows[Kind];
-    return (table = {}, action) => {
-        if (rowsWritten.match(action)) return upsert<Row>(table, action.payload[kind] ?? [], asUnsent);
-        if (resendRequested.match(action)) return mapBuckets(table, (rows) => rows.map(asUnsent));
-        if (signedOutKeepingUnsent.match(action)) return mapBuckets(table, (rows) => rows.filter((row) => row.unsent));
-        if (!syncReplied.match(action)) return table;
-
-        const { pushed, reply } = action.payload;
-        const refusals = new Map(reply.rejected.map(({ id, ...problem }) => [id, problem]));
-        const answered = upsert<Row>(table, pushed[kind], (sent, stored = sent) => {
-            const editedMeanwhile = stored.updatedAt !== sent.updatedAt;
-            if (editedMeanwhile) return stored;
-            const refused = refusals.get(sent.id);
-            return refused ? { ...stored, refused } : withoutMarks(stored);
-        });
-        // An unsent row is never overwritten. The server settles it once it is pushed.
-        const pulled: RowsByKind = reply;
-        return upsert<Row>(answered, pulled[kind], (row, stored) => (stored?.unsent ? stored : row));
-    };
 }

@@ -1,65 +1,60 @@
-import { MAX_PUSH_ROWS, type RowsByKind } from '@/src/domain/contract/sync';
+import { type RowsByKind, SYNCED_KINDS, type SyncedKind, type SyncedRows } from '@/src/domain/sync/kinds';
 
 import type { AccountState } from '../store/accountState';
 import { accountSelector } from '../store/selectors';
-import { type Stored, type SyncMarks, type Table, withoutMarks } from '../store/tables';
+import { type Stored, type Table, withoutMarks } from '../store/tables';
 
-interface Counts {
-    unsent: number;
-    refused: number;
+type Row = Stored<SyncedRows[SyncedKind]>;
+
+const unsentByBucket = new WeakMap<object, Row[]>();
+
+/** A bucket is read once, so a push costs the same however long the log is. */
+function unsentIn(bucket: readonly Row[]): Row[] {
+    const unsent = unsentByBucket.get(bucket) ?? bucket.filter((row) => row.unsent);
+    unsentByBucket.set(bucket, unsent);
+    return unsent;
 }
 
-const countsByBucket = new WeakMap<object, Counts>();
-
-/** A bucket is counted once, so a push costs the same however long the queue behind it is. */
-function countsOf(bucket: readonly SyncMarks[]): Counts {
-    let counts = countsByBucket.get(bucket);
-    if (!counts) {
-        const unsent = bucket.filter((row) => row.unsent);
-        counts = { unsent: unsent.length, refused: unsent.filter((row) => row.refused).length };
-        countsByBucket.set(bucket, counts);
-    }
-    return counts;
+function* unsentRows(table: Table<Row>): Generator<Row> {
+    for (const bucket of Object.values(table)) yield* unsentIn(bucket);
 }
 
-const selectCounts = accountSelector(
-    [
-        (state: AccountState) => state.entries,
-        (state: AccountState) => state.attempts,
-        (state: AccountState) => state.challenges,
-    ],
-    (...tables: Table<object>[]): Counts => {
-        const total = { unsent: 0, refused: 0 };
-        for (const bucket of tables.flatMap((table) => Object.values(table))) {
-            const { unsent, refused } = countsOf(bucket);
-            total.unsent += unsent;
-            total.refused += refused;
-        }
-        return total;
-    },
+const TABLES = SYNCED_KINDS.map((kind) => (state: AccountState) => state[kind] as Table<Row>);
+
+const selectUnsentRowCount = accountSelector(TABLES, (...tables) =>
+    tables.flatMap((table) => Object.values(table)).reduce((sum, bucket) => sum + unsentIn(bucket).length, 0),
 );
 
 /** Changes that the server does not have, refused ones included. */
 export function selectUnsentCount(state: AccountState): number {
-    return selectCounts(state).unsent + state.profile.pending.length;
+    return selectUnsentRowCount(state) + state.profile.pending.length;
 }
+
+export type RefusedRow = { [Kind in SyncedKind]: { kind: Kind; row: Stored<SyncedRows[Kind]> } }[SyncedKind];
+
+export const selectRefusedRows = accountSelector(TABLES, (...tables) =>
+    tables.flatMap((table, index) =>
+        Object.values(table)
+            .flatMap((bucket) => unsentIn(bucket).filter((row) => row.refused))
+            .map((row) => ({ kind: SYNCED_KINDS[index], row }) as RefusedRow),
+    ),
+);
 
 export function selectRefusedCount(state: AccountState): number {
-    return selectCounts(state).refused;
+    return selectRefusedRows(state).length;
 }
 
-/** The rows for one push. Refused rows wait for their owner, unless `retryRefused` is set. */
-export function nextBatch({ entries, attempts, challenges }: AccountState, retryRefused: boolean): RowsByKind {
-    let room = MAX_PUSH_ROWS;
-    const isDue = (row: SyncMarks): boolean => Boolean(row.unsent) && (retryRefused || !row.refused);
-    function take<Row>(table: Table<Row>): Row[] {
-        const taken: Stored<Row>[] = [];
-        for (const bucket of Object.values(table)) {
-            if (taken.length >= room) break;
-            if (countsOf(bucket).unsent > 0) taken.push(...bucket.filter(isDue).slice(0, room - taken.length));
+/** Up to `size` of the unsent rows that pass `isDue`. Kinds with none are left out. */
+export function nextBatch(state: AccountState, size: number, isDue: (row: Row) => boolean): Partial<RowsByKind> {
+    const batch: Partial<Record<SyncedKind, Row[]>> = {};
+    let room = size;
+    for (const kind of SYNCED_KINDS) {
+        for (const row of unsentRows(state[kind])) {
+            if (room === 0) break;
+            if (!isDue(row)) continue;
+            (batch[kind] ??= []).push(withoutMarks(row));
+            room--;
         }
-        room -= taken.length;
-        return taken.map(withoutMarks);
     }
-    return { attempts: take(attempts), challenges: take(challenges), entries: take(entries) };
+    return batch as Partial<RowsByKind>;
 }

@@ -7,8 +7,11 @@ export interface Scheduler {
     stop(): void;
 }
 
-/** Runs a task on request and never twice at once. It polls after a success and backs off after a failure. */
-export function createScheduler(task: () => Promise<boolean>): Scheduler {
+/**
+ * Runs a task on request and never twice at once. It backs off after a failure, and after a success it polls,
+ * or runs again in `dueIn` milliseconds if that is sooner.
+ */
+export function createScheduler(task: () => Promise<boolean>, dueIn = (): number => Infinity): Scheduler {
     let stopped = false;
     let failures = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -22,7 +25,7 @@ export function createScheduler(task: () => Promise<boolean>): Scheduler {
         failures = succeeded ? 0 : failures + 1;
         // Jitter keeps a class of tablets from retrying in step.
         const backoff = Math.min(POLL_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
-        if (!stopped) timer = setTimeout(run, succeeded ? POLL_MS : backoff);
+        if (!stopped) timer = setTimeout(run, succeeded ? Math.min(POLL_MS, dueIn()) : backoff);
         return succeeded;
     }
 

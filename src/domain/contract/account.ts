@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { ownerProofSchema } from './credentials';
+import { byKind } from '../sync/kinds';
 
 export const DELETE_WORD = 'DELETE';
 
@@ -14,12 +15,10 @@ export const taughtGroupSchema = z.object({ id: z.string(), name: z.string(), me
 export const accountSchema = z.object({
     username: z.string(),
     counts: z.object({
-        entries: z.int(),
+        ...byKind(() => z.int()),
         notes: z.int(),
         minutes: z.int(),
         milestones: z.int(),
-        attempts: z.int(),
-        challenges: z.int(),
         points: z.int(),
         /** Taught groups included. */
         memberships: z.int(),

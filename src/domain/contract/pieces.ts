@@ -4,6 +4,7 @@ import { boundedText, idField, itemIdField, requiredText, tempoField } from './f
 import { versionShape } from './rows';
 
 export const MAX_PIECES = 5000;
+export const MAX_PINS = 10_000;
 export const MAX_PIECE_TITLE_LENGTH = 80;
 export const MAX_FOLDER_LENGTH = 40;
 export const MAX_PIN_LENGTH = 500;

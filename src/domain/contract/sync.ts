@@ -1,29 +1,15 @@
 import * as z from 'zod';
 
-import type { Attempt } from './attempts';
-import type { Challenge } from './challenges';
-import type { EntryRow } from './entries';
 import type { FieldProblem } from './fields';
 import type { Deletion } from './rows';
 import type { Milestone } from '../milestones/derive';
 import type { Profile } from '../profile/profile';
+import { byKind, type RowsByKind, SYNCED_KINDS } from '../sync/kinds';
 import type { LadderProgress } from '../trainer/ladder';
+import type { PointsTotals } from '../trainer/points';
 
 export const MAX_PUSH_ROWS = 500;
 export const MAX_PULL_ROWS = 10_000;
-
-/** The kinds of row that a device can push. */
-export interface SyncedRows {
-    entries: EntryRow;
-    attempts: Attempt;
-    challenges: Challenge;
-}
-
-export type SyncedKind = keyof SyncedRows;
-
-export const SYNCED_KINDS = ['entries', 'attempts', 'challenges'] as const satisfies SyncedKind[];
-
-export type RowsByKind = { [Kind in SyncedKind]: SyncedRows[Kind][] };
 
 // Rows are checked one by one, so that a bad row does not block the rest.
 const uncheckedRows = z.array(z.unknown()).default([]);
@@ -35,9 +21,13 @@ export const syncRequestSchema = z
         epoch: z.string().max(64).optional(),
         /** How many changed rows one reply may hold. */
         limit: z.int().min(1).max(MAX_PULL_ROWS).default(MAX_PUSH_ROWS),
-        entries: uncheckedRows,
-        attempts: uncheckedRows,
-        challenges: uncheckedRows,
+        /** Pulls these kinds alone. An app that has learnt a new kind fetches its history this way. */
+        only: z
+            .array(z.string().regex(/^\w{1,32}$/))
+            .min(1)
+            .max(64)
+            .optional(),
+        ...byKind(() => uncheckedRows),
     })
     .refine((request) => SYNCED_KINDS.reduce((sum, kind) => sum + request[kind].length, 0) <= MAX_PUSH_ROWS, {
         path: ['entries'],
@@ -46,12 +36,6 @@ export const syncRequestSchema = z
 
 export type SyncRequest = z.input<typeof syncRequestSchema>;
 
-export interface PointsTotals {
-    year: number;
-    points: number;
-    allTimePoints: number;
-}
-
 /**
  * The row lists hold one page of changes after `since`, and also the server's version of every
  * pushed row that it did not take exactly as sent.
@@ -59,6 +43,8 @@ export interface PointsTotals {
 export interface SyncReply extends RowsByKind {
     since: number;
     more: boolean;
+    /** The `since` that the last page will give, as things stand. */
+    until: number;
     progress: (LadderProgress & { updatedAt: number })[];
     milestones: ((Milestone & { updatedAt: number }) | Deletion)[];
     rejected: (FieldProblem & { id: string })[];

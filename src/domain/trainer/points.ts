@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import type { Attempt } from '../contract/attempts';
-import type { PointsTotals } from '../contract/sync';
 import { yearOf } from '../dates/calendar';
 import { isYoungDrummer, type Profile } from '../profile/profile';
 
@@ -12,6 +11,7 @@ export type PointsRun = Pick<Attempt, 'at' | 'date' | 'seconds'>;
 export type PointsProfile = Pick<Profile, 'birthYear' | 'createdAt' | 'pointsSwitches'>;
 
 export const pointsTotalsSchema = z.object({ year: z.int(), points: z.int(), allTimePoints: z.int() });
+export type PointsTotals = z.output<typeof pointsTotalsSchema>;
 
 function switchedOnAt({ pointsSwitches, createdAt }: PointsProfile, instant: number): boolean {
     // A slow clock can date the first run before onboarding. The answer given there covers it.

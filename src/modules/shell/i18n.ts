@@ -16,6 +16,7 @@ import { onboarding } from '@/src/modules/onboarding/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
 import { dataExport } from '@/src/modules/shared/export/strings';
+import { sync } from '@/src/modules/shared/sync/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
 import { transfer } from '@/src/modules/transfer/strings';
@@ -36,6 +37,7 @@ const english = {
     reminder,
     settings,
     stats,
+    sync,
     timer,
     trainer,
     transfer,

@@ -19,6 +19,8 @@ export interface StoreLayout {
     writtenLast?: string;
     /** Step `n` turns format `n + 1` into the next one. The current format is one more than their number. */
     migrations: readonly ((state: StoredState) => StoredState)[];
+    /** Checks what was read, and fills in defaults. */
+    parse?(state: StoredState): StoredState;
 }
 
 export class NewerFormatError extends Error {}
@@ -68,7 +70,7 @@ function parseRow(name: string, text: string): unknown {
 
 /** Rejects if a row is unreadable, damaged or from a newer app. Nothing can be written until this succeeds. */
 export async function openRows(disk: Disk, layout: StoreLayout): Promise<OpenRows> {
-    const { prefix, migrations, writtenLast } = layout;
+    const { prefix, migrations, writtenLast, parse = (state) => state } = layout;
     const texts = await disk.read(prefix);
     const format = Number(texts.get(prefix + FORMAT_ROW) ?? migrations.length + 1);
     if (format > migrations.length + 1) throw new NewerFormatError();
@@ -89,7 +91,7 @@ export async function openRows(disk: Disk, layout: StoreLayout): Promise<OpenRow
     }
 
     return {
-        state: migrations.slice(format - 1).reduce((state, migrate) => migrate(state), fromRows(onDisk)),
+        state: parse(migrations.slice(format - 1).reduce((state, migrate) => migrate(state), fromRows(onDisk))),
         async write(state) {
             const wanted = toRows(state, layout);
             const names = [...new Set([...wanted.keys(), ...onDisk.keys()])];

@@ -64,7 +64,15 @@ export function useEntryForm({ draftName, start, source, alongside = [] }: Entry
     const form = useSchemaForm(entryFormSchema(latestDate), draft ?? blank, async (values) => {
         if (saved.current) return;
         const remembered = start.id === undefined && source === 'manual' ? [minutesUsed(values.minutes)] : [];
-        await store.dispatch(saveEntry({ ...values, source }, [draftDropped(draftName), ...remembered, ...alongside]));
+        const { id, startingNote, dismissedNotes } = values;
+        const shown = start.id === undefined ? undefined : { ...start, parts: undefined, note: startingNote };
+        await store.dispatch(
+            saveEntry({ id, source, values, shown, dismissedNotes }, [
+                draftDropped(draftName),
+                ...remembered,
+                ...alongside,
+            ]),
+        );
         saved.current = true;
         toastDone(t('common.saved'));
         goBack();

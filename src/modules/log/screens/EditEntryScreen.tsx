@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteEntries, restoreEntry, selectEntry } from '@/src/db/log/entries';
+import { deleteEntries, selectEntry } from '@/src/db/log/entries';
 import type { LoggedEntry } from '@/src/db/log/logIndex';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
@@ -12,7 +12,7 @@ import NotFoundScreen from '@/src/modules/core/components/NotFoundScreen';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { translateProblem } from '@/src/modules/core/utils/problems';
-import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
+import { toastRemoval } from '@/src/modules/shared/sync/toastRemoval';
 
 import { EntryForm } from '../components/form/EntryForm';
 import { useEntryForm } from '../hooks/useEntryForm';
@@ -24,12 +24,9 @@ function Editor({ entry }: { entry: LoggedEntry }): ReactElement {
     const [run, deleting] = useTask();
 
     async function remove(): Promise<void> {
-        await dispatch(deleteEntries([entry.id]));
+        const removal = await dispatch(deleteEntries([entry.id]));
         goBack('/log');
-        toastDone(t('log.form.deleted'), {
-            label: t('common.undo'),
-            onPress: () => dispatch(restoreEntry(entry)).catch(toastFailure),
-        });
+        toastRemoval(removal, t('log.form.deleted'));
     }
 
     const refusal = entry.refused && t('log.form.refused', { reason: translateProblem(entry.refused.message) });

@@ -11,12 +11,15 @@ import { Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { minutesText, numberText } from '@/src/modules/core/utils/formatting';
 
+const ALWAYS_SHOWN: (keyof Holdings)[] = ['entries', 'notes', 'minutes', 'milestones', 'attempts', 'challenges'];
+
 export function WhatGoes({ onServer }: { onServer?: Holdings }): ReactElement {
     const { t } = useTranslation();
     const holdings = useAccountState((state) => selectHoldings(state, onServer), shallowEqual);
-    // Only the server knows the memberships, and most drummers are too old for points.
-    const hidden: Partial<Record<keyof Holdings, boolean>> = { memberships: !onServer, points: holdings.points === 0 };
-    const kinds = (Object.keys(holdings) as (keyof Holdings)[]).filter((kind) => !hidden[kind]);
+    // Only the server knows the memberships.
+    const kinds = (Object.keys(holdings) as (keyof Holdings)[]).filter(
+        (kind) => holdings[kind] > 0 || ALWAYS_SHOWN.includes(kind) || (kind === 'memberships' && onServer),
+    );
     return (
         <RowGroup
             title={t('account.deletion.whatGoes')}

@@ -1,8 +1,8 @@
-import type { Challenge } from '@/src/domain/contract/challenges';
+import { type Challenge, challengeSchema } from '@/src/domain/contract/challenges';
 
-import { clampStamp } from './stamps';
+import { checked, correctIfDiffering, type Handler } from './handler';
 import { readStored } from './stored';
-import type { UserChange } from '../users/change';
+import { clampStamp } from '../../users/replays';
 
 /** A device can add a challenge of its own, or cancel one. Nothing else that it sends is taken. */
 function take(held: Challenge | undefined, sent: Challenge, now: number): Challenge {
@@ -12,15 +12,17 @@ function take(held: Challenge | undefined, sent: Challenge, now: number): Challe
     return { ...held, cancelled: true, updatedAt: Math.max(updatedAt, held.updatedAt + 1) };
 }
 
-/** Gives the version that the server now holds of each pushed challenge. */
-export async function pushChallenges(change: UserChange, sentRows: Challenge[]): Promise<Challenge[]> {
+export const pushChallenges: Handler = async (change, unchecked, verdicts) => {
+    const sentRows = unchecked.flatMap((row) => checked(challengeSchema, row, verdicts) ?? []);
     const before = await readStored<Challenge>(change, 'challenges', sentRows);
     const after = new Map(before);
-    for (const sent of sentRows) after.set(sent.id, take(after.get(sent.id), sent, change.now));
+    for (const sent of sentRows) {
+        after.set(sent.id, take(after.get(sent.id), sent, change.now));
+        correctIfDiffering(sent, after.get(sent.id), verdicts);
+    }
     const changed = [...after].filter(([id, row]) => row !== before.get(id));
     await change.save(
         'challenges',
         changed.map(([id, row]) => ({ id, row })),
     );
-    return [...after.values()];
-}
+};

@@ -1,6 +1,6 @@
 import { fingerprint } from '@/src/domain/text/fingerprint';
 
-const KEPT_RECEIPTS = 16;
+const KEPT_RECEIPTS = 32;
 
 /** Pulls a stamp from the future back to now, yet far enough to beat the version that it replaces. */
 export function clampStamp(sent: number, now: number, replaced = -1): number {
@@ -22,6 +22,6 @@ export function hasReceipt(receipts: Receipts, receipt: string): boolean {
     return receipts?.split(' ').includes(receipt) ?? false;
 }
 
-export function withReceipt(receipts: Receipts, receipt: string): Receipts {
-    return [...(receipts?.split(' ') ?? []), receipt].slice(-KEPT_RECEIPTS).join(' ');
+export function withReceipts(receipts: Receipts, added: string[]): Receipts {
+    return [...(receipts?.split(' ') ?? []), ...added].slice(-KEPT_RECEIPTS).join(' ') || null;
 }

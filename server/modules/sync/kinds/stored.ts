@@ -1,4 +1,4 @@
-import type { UserChange } from '../users/change';
+import type { UserChange } from '../../users/change';
 
 /** The user's stored rows with the same ids as `sent`, by id. */
 export async function readStored<Row>(

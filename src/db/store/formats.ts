@@ -1,0 +1,19 @@
+import { profileSchema } from '@/src/domain/profile/profile';
+
+import type { StoredState, StoreLayout } from './persistence/rows';
+
+/** A released step never changes. Add a new one at the end. */
+export const MIGRATIONS: StoreLayout['migrations'] = [
+    // Format 2 has more tables, and its cursor names the kinds that it covers.
+    ({ cursor, ...state }: StoredState): StoredState => ({
+        ...state,
+        ...(cursor ? { cursor: { ...cursor, kinds: ['attempts', 'challenges', 'entries'], backfill: {} } } : {}),
+    }),
+];
+
+/** Gives a stored profile the settings that were added since, with their defaults. */
+export function parseStored(state: StoredState): StoredState {
+    const profile = state.profile as { confirmed?: unknown } | undefined;
+    if (!profile?.confirmed) return state;
+    return { ...state, profile: { ...profile, confirmed: profileSchema.parse(profile.confirmed) } };
+}

@@ -1,0 +1,3 @@
+export const sync = {
+    deletedSeveral: '{{count, number}} deleted',
+};
