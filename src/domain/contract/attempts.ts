@@ -21,6 +21,8 @@ export const attemptSchema = z
         at: instantField,
         /** The local date on which the run started. Without it, the server uses the profile's zone. */
         date: dateUpTo(() => latestToday(Date.now())).optional(),
+        /** It came from an export. It counts for the ladder, and earns no Drum Points. */
+        restored: z.literal(true).optional(),
         updatedAt: instantField.optional(),
     })
     .refine(({ exerciseId, bpm }) => findExercise(exerciseId)?.ladder.includes(bpm) ?? true, {
@@ -28,5 +30,7 @@ export const attemptSchema = z
         message: 'This tempo is not on the ladder of the exercise.',
     });
 
-export type Attempt = Required<z.output<typeof attemptSchema>>;
+type SentAttempt = z.output<typeof attemptSchema>;
+
+export type Attempt = SentAttempt & Required<Pick<SentAttempt, 'date' | 'updatedAt'>>;
 export type Rating = (typeof RATINGS)[number];
