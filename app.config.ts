@@ -21,6 +21,26 @@ const UNUSED_ANDROID_PERMISSIONS = [
     'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
+/** expo-notifications brings these with ShortcutBadger, for a count on the app's icon that is never set. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.htc.launcher.permission.READ_SETTINGS',
+    'com.htc.launcher.permission.UPDATE_SHORTCUT',
+    'com.huawei.android.launcher.permission.CHANGE_BADGE',
+    'com.huawei.android.launcher.permission.READ_SETTINGS',
+    'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.oppo.launcher.permission.READ_SETTINGS',
+    'com.oppo.launcher.permission.WRITE_SETTINGS',
+    'com.sec.android.provider.badge.permission.READ',
+    'com.sec.android.provider.badge.permission.WRITE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    'me.everything.badger.permission.BADGE_COUNT_READ',
+    'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
     name: 'Drum Practice Log',
     slug: 'drum-practice-log',
@@ -48,13 +68,15 @@ const config: ExpoConfig = {
         },
         // Without it, the end of a countdown can be announced an hour late.
         permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-        blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+        blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...LAUNCHER_BADGE_PERMISSIONS],
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
     plugins: [
         // Changes to one native file run last to first, so this one stays above expo-notifications.
         './plugins/withoutPushEntitlement',
         ['./plugins/withStorageLimit', { megabytes: 256 }],
+        // Built with the iOS 27 SDK, an app with no scene manifest crashes at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['expo-router', { sitemap: false }],
         'expo-localization',
         ['expo-secure-store', { faceIDPermission: false }],

@@ -15,7 +15,12 @@ const args = ['export', '--platform', 'android', '--platform', 'ios', '--output-
 // The Hermes compiler for Linux exists only for x64.
 const canCompile = process.platform !== 'linux' || process.arch === 'x64';
 if (!canCompile) args.push('--no-bytecode');
-await runStep('Exporting the phone bundles', [binOf('expo'), ...args], { ...EXPO_ENV, NODE_ENV: 'production' });
+await runStep('Exporting the phone bundles', [binOf('expo'), ...args], {
+    ...EXPO_ENV,
+    NODE_ENV: 'production',
+    // A release bundle needs an address, and these are only measured.
+    EXPO_PUBLIC_API_URL: 'https://server.invalid',
+});
 
 const { fileMetadata } = readJson(inRoot(OUTPUT, 'metadata.json'));
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {

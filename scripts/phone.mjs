@@ -1,8 +1,9 @@
 // The server and Expo's dev server, both on this computer's address in the local network.
 import { networkInterfaces } from 'node:os';
 
-import { buildServer, EXPO_ENV } from './lib/build.mjs';
+import { buildServer } from './lib/build.mjs';
 import { install } from './lib/install.mjs';
+import { devServerEnv } from './lib/phoneEnv.mjs';
 import { binOf, runNode } from './lib/run.mjs';
 import { serve } from './lib/serve.mjs';
 
@@ -23,13 +24,11 @@ const listensEverywhere = ['0.0.0.0', '::'].includes(process.env.HOST);
 const address = process.env.HOST && !listensEverywhere ? process.env.HOST : localAddress();
 process.env.HOST ||= address;
 process.env.PORT ||= '3000';
-const apiUrl = `http://${address}:${process.env.PORT}`;
+const env = devServerEnv(process.env, address, process.env.PORT);
 
 // The arguments are Expo's, and the server would refuse them.
 const expoArgs = process.argv.splice(2);
 await serve();
-console.log(`The app on the phone will call ${apiUrl}`);
-process.exitCode = await runNode([binOf('expo'), 'start', ...expoArgs], {
-    env: { ...EXPO_ENV, NODE_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: address },
-});
+console.log(`The app on the phone will call ${env.EXPO_PUBLIC_API_URL}`);
+process.exitCode = await runNode([binOf('expo'), 'start', ...expoArgs], { env });
 process.emit('SIGTERM');

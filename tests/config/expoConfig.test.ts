@@ -34,6 +34,11 @@ describe('iOS', () => {
         expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
     });
 
+    test('has the scene manifest without which iOS 27 ends the app at launch', () => {
+        const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+        expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+    });
+
     test('keeps the stored log out of backups', () => {
         expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
     });
@@ -55,13 +60,16 @@ describe('Android', () => {
         ]);
     });
 
-    test('strips the microphone, storage and push permissions that a library could add', () => {
+    test('strips the microphone, storage, push and launcher-badge permissions that a library could add', () => {
         expect(permissions(true)).toEqual(
             expect.arrayContaining([
                 'RECORD_AUDIO',
                 'READ_EXTERNAL_STORAGE',
                 'WRITE_EXTERNAL_STORAGE',
                 'com.google.android.c2dm.permission.RECEIVE',
+                'READ_APP_BADGE',
+                'com.sec.android.provider.badge.permission.WRITE',
+                'com.huawei.android.launcher.permission.CHANGE_BADGE',
             ]),
         );
     });
