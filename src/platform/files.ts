@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { FILE_FORMATS, type PickedFile, type ShareOutcome, type TextFile } from './fileTypes';
 
@@ -11,16 +11,20 @@ function exportFolder(userId: string): Directory {
 
 /** Resolves to null when the user closes the picker. */
 export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
+    // iOS lends the original only to the picker. Android lends it to the app, and Expo Go there may not read a copy.
+    const copied = Platform.OS === 'ios';
     // Android's providers give CSV files many different types, and a filter would grey some of them out.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: copied });
     if (!assets) return null;
 
     const [{ name, uri }] = assets;
-    const copy = new File(uri);
+    const file = new File(uri);
     try {
-        return { name, bytes: copy.size > maxBytes ? null : await copy.bytes() };
+        // A provider that does not know a file's size gives 0.
+        const bytes = file.size > maxBytes ? null : await file.bytes();
+        return { name, bytes: bytes && bytes.length <= maxBytes ? bytes : null };
     } finally {
-        if (copy.exists) copy.delete();
+        if (copied && file.exists) file.delete();
     }
 }
 

@@ -1,14 +1,22 @@
+import { isRunningInExpoGo } from 'expo';
 import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { clickTrack } from '@/src/domain/audio/clickTrack';
 import { totalAtPosition } from '@/src/domain/audio/playhead';
 import { encodeWav } from '@/src/domain/audio/wav';
 
-import { applyAudioMode, disposePlayer, setMetronomeRunning } from './audioSession';
+import { disposePlayer, holdAudio } from './audioSession';
 import { createMetronome, type Metronome, type Output, type OutputState, REPORT_INTERVAL_MS } from './metronomeEngine';
 
 const SAMPLE_RATE = 24_000;
+
+/**
+ * Android stops background audio that has no lock-screen controls, whose service Expo Go lacks. iOS needs none,
+ * and there expo-audio adds another handler each time that they are shown, and removes none.
+ */
+const usesLockScreen = (): boolean => Platform.OS === 'android' && !isRunningInExpoGo();
 
 function writeLoop(samples: Int16Array): string {
     const file = new File(Paths.cache, 'metronome.wav');
@@ -26,12 +34,9 @@ function stateOf(status: AudioStatus, hasPlayed: boolean): OutputState {
 
 const loopFile: Output = async (options, report, ended) => {
     const samples = clickTrack(options, SAMPLE_RATE);
-    setMetronomeRunning(true);
-    ended.addEventListener('abort', () => setMetronomeRunning(false));
-    await applyAudioMode();
+    await holdAudio(ended, { alone: true });
     if (ended.aborted) return;
 
-    // Without keepAudioSessionActive, iOS closes the session 100 ms after a stop, when the next run may be loading.
     const player = createAudioPlayer(
         { uri: writeLoop(samples) },
         { updateInterval: REPORT_INTERVAL_MS, keepAudioSessionActive: true },
@@ -49,13 +54,13 @@ const loopFile: Output = async (options, report, ended) => {
     ended.addEventListener('abort', () => {
         subscription.remove();
         player.pause();
-        player.setActiveForLockScreen(false);
+        if (usesLockScreen()) player.setActiveForLockScreen(false);
         disposePlayer(player);
     });
 
     player.loop = true;
-    // Android stops background audio that has no lock-screen controls. A live stream has no seek bar among them.
-    player.setActiveForLockScreen(true, { title: options.title }, { isLiveStream: true });
+    // A live stream has no seek bar.
+    if (usesLockScreen()) player.setActiveForLockScreen(true, { title: options.title }, { isLiveStream: true });
     player.play();
 };
 

@@ -4,7 +4,7 @@ import { beatAt, type Playhead, secondsAt } from '@/src/domain/audio/playhead';
 export const REPORT_INTERVAL_MS = 250;
 
 export interface MetronomeOptions extends Tempo {
-    /** Shown on the lock screen. */
+    /** Shown on Android's lock screen. */
     title: string;
     /** Called several times a second while it plays, also in the background, where timers may not run. */
     onProgress?: (secondsPlayed: number) => void;

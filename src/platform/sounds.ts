@@ -1,6 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 
-import { applyAudioMode, disposePlayer } from './audioSession';
+import { disposePlayer, holdAudio } from './audioSession';
 import { SOUND_FILES, type SoundName } from './soundFiles';
 
 export type { SoundName };
@@ -8,19 +8,17 @@ export type { SoundName };
 // Longer than any sound. An interrupted player never reports that it finished, so a timer frees it.
 const RELEASE_AFTER_MS = 5000;
 
-async function play(name: SoundName): Promise<void> {
-    await applyAudioMode();
-    // By default, iOS closes the audio session after a sound, which would silence a metronome that is just starting.
+async function play(name: SoundName, ended: AbortSignal): Promise<void> {
+    await holdAudio(ended, { alone: false });
     const player = createAudioPlayer(SOUND_FILES[name], { keepAudioSessionActive: true });
-    try {
-        player.play();
-        await new Promise((resolve) => setTimeout(resolve, RELEASE_AFTER_MS));
-    } finally {
-        disposePlayer(player);
-    }
+    ended.addEventListener('abort', () => disposePlayer(player));
+    player.play();
+    await new Promise((resolve) => setTimeout(resolve, RELEASE_AFTER_MS));
 }
 
-/** Plays a short sound, over the metronome if it is running. A sound that cannot be played is skipped. */
+/** Plays a short sound over the metronome or the user's music. One that cannot be played, as in a call, is skipped. */
 export function playSound(name: SoundName): void {
-    play(name).catch(() => undefined);
+    const sound = new AbortController();
+    const end = (): void => sound.abort();
+    play(name, sound.signal).then(end, end);
 }

@@ -42,7 +42,12 @@ async function phoneWithReminder() {
         return keepReminders({ account, notifier, text: 'Drum', isSignedIn: () => phone.session?.account === account });
     };
     const instants = () => [...pending.values()].sort((a, b) => a - b);
-    const update = async () => (await keeper()(), instants());
+    const keepers = new Map();
+    async function update() {
+        if (!keepers.has(phone.account)) keepers.set(phone.account, keeper());
+        await keepers.get(phone.account)();
+        return instants();
+    }
     return { phone, username, clock, pending, notifier, set, keeper, instants, update };
 }
 
@@ -74,14 +79,24 @@ test('today is quiet for as long as its goal is met', async () => {
     expect(await update()).toEqual(daily('17:30').slice(1));
 });
 
-test('a restart schedules nothing again, and a new day adds just one', async () => {
-    const { phone, clock, notifier, update } = await phoneWithReminder();
+test.each([
+    ['a force-stop, which drops them', true],
+    ['an ordinary end, which does not', false],
+])('each is there once after %s', async (_name, dropped) => {
+    const { phone, pending, update } = await phoneWithReminder();
     await update();
+    if (dropped) pending.clear();
     await phone.start();
-    notifier.schedule.mockClear();
+    expect(await update()).toEqual(daily('17:30'));
+});
+
+test("today's is left for a system that delivers it late, and a new day adds just one", async () => {
+    const { clock, notifier, update } = await phoneWithReminder();
     await update();
+    notifier.schedule.mockClear();
+    clock.now = at(TODAY, '17:40');
+    expect(await update()).toEqual(daily('17:30'));
     expect(notifier.schedule).not.toHaveBeenCalled();
-    expect(notifier.cancel).not.toHaveBeenCalled();
 
     clock.now = at(addDays(TODAY, 1), '12:00');
     expect(await update()).toEqual(daily('17:30', localDate(clock.now)));

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import { setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
@@ -6,6 +7,9 @@ import { playSound } from '@/src/platform/sounds';
 
 const mockFiles = new Map();
 const mockPlayers = [];
+const mockPhone = { sessionOpen: false, audioDisabled: false, lockScreenHandlers: 0 };
+
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 
 jest.mock('expo-file-system', () => ({
     Paths: { cache: 'file:///cache' },
@@ -17,6 +21,11 @@ jest.mock('expo-file-system', () => ({
 
 jest.mock('expo-audio', () => ({
     setAudioModeAsync: jest.fn(async () => undefined),
+    setIsAudioActiveAsync: async (active) => {
+        mockPhone.sessionOpen = active;
+        mockPhone.audioDisabled = !active && require('react-native').Platform.OS === 'android';
+        if (!active) mockPlayers.forEach((player) => (player.sounding = false));
+    },
     createAudioPlayer: (source, options) => mockCreatePlayer(source, options),
 }));
 
@@ -37,15 +46,22 @@ function mockCreatePlayer(source, options) {
         sounding: false,
         released: false,
         position: 0,
+        lockScreen: undefined,
         play: native(() => {
             if (playFailure) throw playFailure;
+            if (mockPhone.audioDisabled) return;
+            mockPhone.sessionOpen = Platform.OS === 'ios';
             player.emit({ playing: false, timeControlStatus: 'paused', isLoaded: false });
             player.sounding = true;
         }),
         pause: native(() => (player.sounding = false)),
         remove: native(() => undefined),
         release: () => Object.assign(player, { released: true, sounding: false }),
-        setActiveForLockScreen: native((active, metadata) => (player.lockScreen = active ? metadata : undefined)),
+        setActiveForLockScreen: native((active, metadata) => {
+            if (isRunningInExpoGo()) throw new Error('There is no playback service.');
+            if (active && Platform.OS === 'ios') mockPhone.lockScreenHandlers++;
+            player.lockScreen = active ? metadata : undefined;
+        }),
         addListener: (_, listener) => {
             listeners.add(listener);
             return { remove: () => listeners.delete(listener) };
@@ -60,6 +76,7 @@ function mockCreatePlayer(source, options) {
     return player;
 }
 
+const lockScreen = (title) => (Platform.OS === 'android' ? { title } : undefined);
 const lastMode = () => setAudioModeAsync.mock.lastCall[0];
 
 function loopSeconds(player) {
@@ -96,6 +113,7 @@ beforeEach(() => {
     jest.useFakeTimers();
     mockPlayers.length = 0;
     playFailure = undefined;
+    isRunningInExpoGo.mockReturnValue(false);
 });
 
 afterEach(() => {
@@ -112,7 +130,7 @@ describe('the metronome', () => {
             shouldPlayInBackground: true,
             interruptionMode: 'doNotMix',
         });
-        expect(player).toMatchObject({ loop: true, sounding: true, lockScreen: { title: 'Flam' } });
+        expect(player).toMatchObject({ loop: true, sounding: true, lockScreen: lockScreen('Flam') });
         expect(loopSeconds(player)).toBe(30);
         expect(onInterruption).not.toHaveBeenCalled();
     });
@@ -193,8 +211,25 @@ describe('the metronome', () => {
     test('plays only the latest of several starts, counting from zero', async () => {
         playFor(await start(), 10);
         await Promise.all([metronome.start(TEMPO), metronome.start({ ...TEMPO, title: 'Drag' })]);
-        expect(mockPlayers.filter(({ released }) => !released)).toMatchObject([{ lockScreen: { title: 'Drag' } }]);
+        expect(mockPlayers.filter(({ released }) => !released)).toMatchObject([
+            { lockScreen: lockScreen('Drag'), sounding: true },
+        ]);
         expect(metronome.secondsPlayed()).toBe(0);
+    });
+
+    test("gives the audio back to the user's music after every run, and leaves no handler behind", async () => {
+        for (let run = 0; run < 3; run++) {
+            expect((await start()).sounding).toBe(true);
+            metronome.stop();
+            await jest.advanceTimersByTimeAsync(0);
+            expect(mockPhone).toEqual({ sessionOpen: false, audioDisabled: false, lockScreenHandlers: 0 });
+        }
+    });
+
+    test('plays in Expo Go, which has no playback service', async () => {
+        isRunningInExpoGo.mockReturnValue(true);
+        playFor(await start(), 5);
+        expect(metronome.stop()).toBe(5);
     });
 
     test('rejects and frees the player when the phone refuses to play', async () => {
@@ -212,6 +247,7 @@ describe('a sound', () => {
         expect(mockPlayers).toMatchObject([{ sounding: true }]);
         await jest.runAllTimersAsync();
         expect(mockPlayers).toMatchObject([{ released: true }]);
+        expect(mockPhone.sessionOpen).toBe(false);
     });
 
     test('leaves a running metronome and its audio mode alone', async () => {

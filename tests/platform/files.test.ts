@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { clearExportFiles, pickFile, shareFile, shareText } from '@/src/platform/files';
 
 const mockDisk = new Map();
 const mockRead = jest.fn();
+let mockSizeKnown;
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -18,7 +19,7 @@ jest.mock('expo-file-system', () => {
             return mockDisk.has(this.uri);
         }
         get size() {
-            return mockDisk.get(this.uri).length;
+            return mockSizeKnown ? mockDisk.get(this.uri).length : 0;
         }
         create(options = {}) {
             if (this.exists && !options.overwrite && !options.idempotent) throw new Error('It exists already.');
@@ -40,32 +41,49 @@ jest.mock('expo-file-system', () => {
 
 beforeEach(() => {
     mockDisk.clear();
+    mockSizeKnown = true;
     mockRead.mockReset().mockImplementation(async (uri) => mockDisk.get(uri));
 });
 
 describe('picking', () => {
     const bytes = Uint8Array.of(1, 2, 3);
 
+    const expectOnlyOriginal = () => expect([...mockDisk.keys()]).toEqual(['original']);
+
+    // iOS lets the app read only a copy. Expo Go on Android makes its copy where the app may not read.
     beforeEach(() => {
-        mockDisk.set('cache/copy', bytes);
-        getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name: 'log.csv', uri: 'cache/copy' }] });
+        mockDisk.set('original', bytes);
+        getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+            const uri = copyToCacheDirectory ? 'copy' : 'original';
+            mockDisk.set(uri, bytes);
+            return { canceled: false, assets: [{ name: 'log.csv', uri }] };
+        });
+        mockRead.mockImplementation(async (uri) => {
+            if (uri !== (Platform.OS === 'ios' ? 'copy' : 'original')) throw new Error('No permission to read.');
+            return mockDisk.get(uri);
+        });
     });
 
-    test('reads the file and removes the cached copy', async () => {
+    test('reads the file, and leaves the original and no copy', async () => {
         expect(await pickFile(3)).toEqual({ name: 'log.csv', bytes });
-        expect(mockDisk.size).toBe(0);
+        expectOnlyOriginal();
     });
 
-    test('never reads a file over the limit', async () => {
+    test('never reads a file that is known to be over the limit', async () => {
         expect(await pickFile(2)).toEqual({ name: 'log.csv', bytes: null });
         expect(mockRead).not.toHaveBeenCalled();
-        expect(mockDisk.size).toBe(0);
+        expectOnlyOriginal();
     });
 
-    test('removes the copy after a failed read', async () => {
+    test('holds a file of unknown size to the limit too', async () => {
+        mockSizeKnown = false;
+        expect([(await pickFile(2)).bytes, (await pickFile(3)).bytes]).toEqual([null, bytes]);
+    });
+
+    test('leaves no copy after a failed read', async () => {
         mockRead.mockRejectedValue(new Error('No access'));
         await expect(pickFile(3)).rejects.toThrow('No access');
-        expect(mockDisk.size).toBe(0);
+        expectOnlyOriginal();
     });
 
     test('gives null when the picker is closed', async () => {

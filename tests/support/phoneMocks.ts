@@ -23,3 +23,14 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
     return decoder;
 });
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+// The preset's Modal never says that it has gone, as the real one does on iOS.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+    const { createElement, useEffect } = require('react');
+    function Modal({ visible = true, onDismiss, ...props }) {
+        useEffect(() => {
+            if (!visible && require('react-native').Platform.OS === 'ios') onDismiss?.();
+        }, [visible, onDismiss]);
+        return visible ? createElement('Modal', { visible, ...props }) : null;
+    }
+    return { __esModule: true, default: Modal };
+});

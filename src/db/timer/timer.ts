@@ -7,7 +7,6 @@ import { localDate } from '@/src/utils/localDate';
 import { draftDropped } from '../log/drafts';
 import { type LoggedEntry, newestDays, selectLog } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
-import { signedIn } from '../sync/events';
 
 interface TimerState {
     current?: SessionTimer;
@@ -30,11 +29,6 @@ const slice = createSlice({
         },
         alertChanged: (state, { payload }: PayloadAction<TimerState['alert']>) => void (state.alert = payload),
     },
-    // Signing out cancelled the alert. Dated in the past, it is replaced.
-    extraReducers: (builder) =>
-        builder.addCase(signedIn, (state) => {
-            if (state.alert) state.alert.at = 0;
-        }),
 });
 
 export const timerReducer = slice.reducer;

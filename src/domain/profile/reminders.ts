@@ -10,7 +10,8 @@ export const FIRST_REMINDER_TIME: ClockTime = '17:00';
 /** A repeating alert cannot skip a day, so each day gets its own. iOS holds 64 for the whole app. */
 export const REMINDER_DAYS = 28;
 
-export interface ScheduledReminder {
+/** A notification that the system was given, with the id that cancels it. */
+export interface ScheduledAlert {
     id: string;
     at: number;
 }
@@ -20,15 +21,4 @@ export function reminderDates(totals: DayTotals, goals: readonly GoalPeriod[], t
     return Array.from({ length: REMINDER_DAYS }, (_, index) => toDay(today) + index)
         .filter((day) => !dayGoal(totals, goals, day).met)
         .map(toDateKey);
-}
-
-/** The fewest changes that leave one reminder at each wanted instant still to come, and no other. */
-export function reminderChanges(
-    scheduled: readonly ScheduledReminder[],
-    wanted: readonly number[],
-    now: number,
-): { cancel: string[]; schedule: number[] } {
-    const missing = new Set(wanted.filter((at) => at > now));
-    const cancel = scheduled.filter(({ at }) => !missing.delete(at)).map(({ id }) => id);
-    return { cancel, schedule: [...missing] };
 }

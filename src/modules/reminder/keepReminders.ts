@@ -1,7 +1,7 @@
 import { selectTotals } from '@/src/db/log/logIndex';
 import { selectProfileIfAny } from '@/src/db/profile/profile';
 import { reminderCancelled, reminderScheduled, selectReminders } from '@/src/db/profile/reminders';
-import { reminderChanges, reminderDates } from '@/src/domain/profile/reminders';
+import { reminderDates } from '@/src/domain/profile/reminders';
 import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/shared/alerts/keepAlerts';
 import { localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
@@ -19,10 +19,8 @@ export function keepReminders(keeping: AlertKeeping): AlertUpdate {
     }
 
     return keepAlerts(keeping, {
-        async changes() {
-            const wanted = await wantedInstants();
-            return reminderChanges(selectReminders(getState()), wanted, account.now());
-        },
+        wanted: wantedInstants,
+        held: () => selectReminders(getState()),
         scheduled: reminderScheduled,
         cancelled: reminderCancelled,
     });

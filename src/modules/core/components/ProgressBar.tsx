@@ -11,6 +11,7 @@ export function ProgressBar({ share, label }: { share: number; label: string }):
     const percent = Math.floor(Math.min(1, Math.max(0, share)) * 100);
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

@@ -15,6 +15,8 @@ import { usePalette } from '../hooks/usePalette';
 interface SheetProps {
     title: string;
     onClose(): void;
+    /** Hides it while it is still mounted. iOS calls this once the sheet has really gone. */
+    onceHidden?(): void;
     /** Takes the full height, so that a list being searched does not jump about. */
     tall?: boolean;
     /** Stays under the title, such as a search box. */
@@ -24,7 +26,7 @@ interface SheetProps {
 }
 
 /** A card over the bottom of the screen, for a question or a picker. It is open while it is mounted. */
-export function Sheet({ title, onClose, tall, header, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, onceHidden, tall, header, footer, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
     const insets = useSafeAreaInsets();
@@ -36,7 +38,15 @@ export function Sheet({ title, onClose, tall, header, footer, children }: SheetP
         paddingBottom: insets.bottom,
     };
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={title}
+            visible={!onceHidden}
+            onDismiss={onceHidden}
+            onRequestClose={onClose}
+        >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
                 <View style={[styles.sheet, tall && styles.tall, look]}>
                     <Line style={styles.title}>

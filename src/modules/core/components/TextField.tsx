@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, type Ref, use, useRef, useState } from 'react';
-import { StyleSheet, type Text, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, type Text, TextInput, type TextInputProps, View } from 'react-native';
 
 import { gap, radius, typeface } from '@/src/constants/metrics';
 
@@ -27,6 +27,11 @@ export interface TextFieldProps extends TextInputProps {
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
     const ref = useErrorRef<Text>(Boolean(message));
+    useEffect(() => {
+        // iOS has no live regions.
+        if (message && Platform.OS === 'ios')
+            AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }, [message]);
     if (!message) return null;
     return (
         <AppText ref={ref} role="alert" aria-live="polite" variant="detail" tone="danger">
@@ -74,6 +79,7 @@ export function TextField({
                 {icon && <Glyph name={icon} />}
                 <TextInput
                     aria-label={label}
+                    accessibilityHint={error ?? hint}
                     placeholderTextColor={palette.softInk}
                     onFocus={(event) => {
                         setFocused(true);

@@ -1,0 +1,5 @@
+export function alertsMayBeLate(): boolean {
+    return false;
+}
+
+export async function openAlarmSetting(): Promise<void> {}
