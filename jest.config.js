@@ -12,6 +12,7 @@ const SHIPS_UNTRANSPILED = [
     'gifted-charts-core',
     'uuid',
     '@exodus/bytes',
+    '@noble/hashes',
 ];
 
 const onNode = (displayName, folders) => ({
@@ -19,7 +20,7 @@ const onNode = (displayName, folders) => ({
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
     moduleNameMapper: alias,
-    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble/hashes)'],
     transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
 });
 
