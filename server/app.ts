@@ -14,7 +14,7 @@ import { accountRoutes } from './modules/account/routes';
 import { sessionRoutes, signInRoutes } from './modules/auth/routes';
 import { requireToken } from './modules/auth/tokens';
 import { boardRoutes } from './modules/boards/routes';
-import { assignmentRoutes } from './modules/challenges/routes';
+import { assignmentRoutes } from './modules/groups/assignmentRoutes';
 import { eventRoutes } from './modules/groups/eventRoutes';
 import { feedRoutes } from './modules/groups/feedRoutes';
 import { groupRoutes } from './modules/groups/routes';

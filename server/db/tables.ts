@@ -1,4 +1,4 @@
-import type { GeneratedAlways, Kysely } from 'kysely';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 
 /** The tables of rows that devices pull. */
 export type PulledTable = 'entries' | 'attempts' | 'challenges' | 'records' | 'progress' | 'milestones';
@@ -61,7 +61,24 @@ export interface Tables {
     milestones: SyncedRow;
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };
     groups: { id: string; name: string; teacher_id: string; invite_code: string; created_at: number };
-    memberships: { group_id: string; user_id: string; role: 'teacher' | 'student'; joined_at: number };
+    memberships: {
+        group_id: string;
+        user_id: string;
+        role: 'teacher' | 'student';
+        joined_at: number;
+        number: Generated<number>;
+    };
+    /** `user_id` is null for the whole group. Each student's challenge has `at` as its `assigned_at`. */
+    assignments: {
+        group_id: string;
+        id: string;
+        user_id: string | null;
+        at: number;
+        exercise_id: string | null;
+        minutes_per_day: number;
+        days: number;
+        start_date: string;
+    };
     posts: FeedRow & { content: string };
     awards: FeedRow & { content: string };
     cheers: FeedRow & { content: string };

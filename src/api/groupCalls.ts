@@ -48,7 +48,7 @@ interface NewItems {
 type Items = FeedItems & { events: GroupEvent };
 
 export type FeedName = keyof FeedItems;
-export type Removable = 'posts' | 'awards' | 'events' | 'members';
+export type Removable = 'posts' | 'awards' | 'events' | 'challenges';
 
 const ITEM_SCHEMAS: { [Kind in keyof Items]: z.ZodType<Items[Kind]> } = {
     posts: postSchema,
@@ -95,6 +95,11 @@ export const groupCalls = {
         method: 'DELETE',
         path: `${pathOf(id)}/${kind}/${itemId}`,
     }),
+    removeStudent: (id: string, userId: string, newCode: boolean): Call<void> => ({
+        method: 'DELETE',
+        path: `${pathOf(id)}/members/${userId}?newCode=${newCode}`,
+    }),
+    addLateJoiners: (id: string): Call<void> => ({ method: 'POST', path: `${pathOf(id)}/late-joiners` }),
 };
 
 export function boardCall(board: BoardName): Call<Board> {

@@ -105,7 +105,7 @@ test('the cache outlasts a restart offline, and a removal empties it at the next
     await expect(read(student, groupCalls.detail(group.id))).rejects.toThrow();
     expect(selectReply(student.state, groupCalls.detail(group.id)).members).toHaveLength(2);
 
-    await teacher.account.call(groupCalls.remove(group.id, 'members', student.account.userId));
+    await teacher.account.call(groupCalls.removeStudent(group.id, student.account.userId, false));
     student.online = true;
     await expectGoneAfterSync(student, /Tess|Tuesday|Bring sticks/);
 });

@@ -1,5 +1,6 @@
 import { ageGroupOf, boardFirstName, canViewBoard } from '../../src/domain/contract/boards';
 import { isIssuableCode, tidyCode } from '../../src/domain/contract/groups';
+import { rosterOf } from '../../src/domain/groups/roster';
 
 describe('invite codes', () => {
     it('ignore case and spaces', () => {
@@ -9,6 +10,22 @@ describe('invite codes', () => {
     it('have six signs that cannot be misread, and are never ZZZZZZ', () => {
         const codes = ['AB3XY9', 'ZZZZZZ', 'AB3XY', 'AB3XY0', 'AB3XYO', 'AB3XY1', 'AB3XYI'];
         expect(codes.filter(isIssuableCode)).toEqual(['AB3XY9']);
+    });
+});
+
+describe('a roster', () => {
+    const members = ['Zoe', 'noah', 'Mia', 'Zoë', 'Ann', 'MIA'].map((firstName, number) =>
+        number === 0 ? { firstName, role: 'teacher' } : { firstName, number, role: 'student' },
+    );
+    const names = (list) => rosterOf(list).map(({ name }) => name);
+
+    it('has the teacher first, then names in order, with a number on those that are shared', () => {
+        expect(names(members)).toEqual(['Zoe', 'Ann', 'Mia #2', 'MIA #5', 'noah', 'Zoë #3']);
+    });
+
+    it("keeps a student's number when a namesake leaves", () => {
+        const third = { firstName: 'Mia', number: 6, role: 'student' };
+        expect(names([members[5], third])).toEqual(['MIA #5', 'Mia #6']);
     });
 });
 

@@ -48,10 +48,18 @@ function serve(replies = {}) {
 
 test('a group shows its members and each of its views', async () => {
     await storeAccount();
-    const student = { userId: 'mia', firstName: 'Mia', status: 'active', daysMet: 2 };
+    const student = {
+        userId: 'mia',
+        firstName: 'Mia',
+        status: 'failed',
+        daysMet: 6,
+        daysMissed: 1,
+        startDate: '2025-01-01',
+    };
     serve({
         'GET /groups/g/posts': () => pageOf({ authorId: 'user', text: 'Bring sticks' }),
-        'GET /groups/g/challenges': () => pageOf({ exerciseId: null, minutesPerDay: 5, days: 7, students: [student] }),
+        'GET /groups/g/challenges': () =>
+            pageOf({ exerciseId: null, minutesPerDay: 5, days: 7, startDate: '2025-01-01', students: [student] }),
         'GET /groups/g/events': () => ({ events: [{ id: 'e', title: 'Concert', startsAt: Date.now(), endsAt: null }] }),
         'GET /groups/g/awards': () => pageOf({ userId: 'mia', title: 'Best rolls' }),
         'GET /groups/g/cheers': () => pageOf({ senderId: 'mia', presetId: 'onFire' }),
@@ -61,7 +69,7 @@ test('a group shows its members and each of its views', async () => {
     expect(await screen.findByText('4-day streak · 1 h 15 min')).toBeOnTheScreen();
     for (const [view, words] of [
         ['Board', 'Bring sticks'],
-        ['Challenges', 'Active · 2 of 7 days'],
+        ['Challenges', '6 of 7 days · Missed 1'],
         ['Calendar', 'Concert'],
         ['Hall of Fame', 'Best rolls'],
         ['Cheers', 'On fire!'],

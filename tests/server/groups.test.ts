@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { addStudents, startClass } from './classes';
-import { entry, EXERCISE, NOON, refused, sharedServer, TODAY } from './harness';
+import { entry, NOON, refused, sharedServer, TODAY } from './harness';
+import { MAX_GROUP_AWARDS, MAX_GROUP_POSTS, MAX_MEMBER_CHEERS } from '../../src/domain/contract/groupFeeds';
 import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
 import { onBothDatabases } from '../support/databases';
 
@@ -14,7 +15,7 @@ onBothDatabases((newDatabase) => {
         await student.sync({ entries: [0, 1, 6, 7].map((ago) => entry({ date: addDays(TODAY, -ago) })) });
         expect((await teacher.ok('GET', path)).members).toEqual([
             { userId: teacher.id, firstName: 'Teach', role: 'teacher', streak: 0, minutesLast7Days: 0 },
-            { userId: student.id, firstName: 'Stu', role: 'student', streak: 2, minutesLast7Days: 75 },
+            { userId: student.id, firstName: 'Stu', role: 'student', number: 1, streak: 2, minutesLast7Days: 75 },
         ]);
         server.clock.now += 6 * DAY_MS;
         expect((await teacher.ok('GET', path)).members[1]).toMatchObject({ streak: 0, minutesLast7Days: 25 });
@@ -47,6 +48,43 @@ onBothDatabases((newDatabase) => {
         expect((await student.call('POST', '/groups/join', { code: group.inviteCode })).status).toBe(404);
         expect((await student.call('POST', '/groups/join', { code: inviteCode })).status).toBe(200);
         expect((await teacher.call('DELETE', `${path}/members/${teacher.id}`)).status).toBe(409);
+    });
+
+    it('removes a student and changes the code in one step, or does neither', async () => {
+        const { teacher, student, group, path } = await startClass(server);
+        const state = async () =>
+            (({ inviteCode, memberCount }) => [inviteCode, memberCount])(await teacher.ok('GET', path));
+        expect((await teacher.call('DELETE', `${path}/members/${teacher.id}?newCode=true`)).status).toBe(409);
+        expect(await state()).toEqual([group.inviteCode, 2]);
+        await teacher.ok('DELETE', `${path}/members/${student.id}?newCode=true`);
+        expect(await state()).toEqual([expect.not.stringContaining(group.inviteCode), 1]);
+    });
+
+    it('numbers students as they join, and a removal renumbers nobody', async () => {
+        const { teacher, student, path, join } = await startClass(server);
+        await join({ firstName: 'Stu' });
+        await teacher.ok('DELETE', `${path}/members/${student.id}`);
+        await join({ firstName: 'Stu' });
+        expect((await teacher.ok('GET', path)).members.map(({ number }) => number)).toEqual([undefined, 2, 3]);
+    });
+
+    it.each([
+        ['posts', MAX_GROUP_POSTS, /board is full/],
+        ['awards', MAX_GROUP_AWARDS, /Hall of Fame is full/],
+        ['cheers', MAX_MEMBER_CHEERS, /as many cheers/],
+    ])('takes %s up to their limit, and still answers a retry of the last', async (feed, most, message) => {
+        const { teacher, student, group, path } = await startClass(server);
+        const rows = Array.from({ length: most - 1 }, (_, at) => {
+            return { group_id: group.id, id: `old-${at}`, user_id: teacher.id, at, content: 'respect' };
+        });
+        await server.db.insertInto(feed).values(rows).execute();
+        const body = { text: 'Hello', title: 'Best', userId: student.id, presetId: 'onFire' };
+        const last = await teacher.ok('POST', `${path}/${feed}`, body);
+        expect(await teacher.call('POST', `${path}/${feed}`, body)).toMatchObject(
+            refused(409, { code: 'limit_reached', message: expect.stringMatching(message) }),
+        );
+        expect(await teacher.ok('POST', `${path}/${feed}`, { ...body, id: last.id })).toEqual(last);
+        expect((await student.call('POST', `${path}/cheers`, body)).status).toBe(200);
     });
 
     it('adds once on a double tap', async () => {
@@ -86,6 +124,9 @@ onBothDatabases((newDatabase) => {
             [`${path}/awards`, { title: 'Best', userId: outsider.id }, 'userId'],
             [`${path}/challenges`, { ...TERMS, userId: outsider.id }, 'userId'],
             [`${path}/challenges`, { ...TERMS, days: 91 }, 'days'],
+            [`${path}/challenges`, { ...TERMS, startDate: addDays(TODAY, -1) }, 'startDate'],
+            [`${path}/challenges`, { ...TERMS, startDate: addDays(TODAY, 366) }, 'startDate'],
+            [`${path}/challenges`, { ...TERMS, exerciseId: randomUUID() }, 'exerciseId'],
         ] as const;
         for (const [url, body, field] of cases) {
             expect(await teacher.call('POST', url, body)).toMatchObject(refused(422, { field }));
@@ -116,64 +157,6 @@ onBothDatabases((newDatabase) => {
         await teacher.ok('DELETE', `${path}/events/${(await month())[0].id}`);
         expect(await month()).toMatchObject([{ title: 'within' }]);
     });
-
-    it('gives each student a challenge from their own today, and shows how each is doing', async () => {
-        const { teacher, student, group, path, join } = await startClass(server);
-        const east = await join({ firstName: 'East', timeZone: 'Pacific/Kiritimati' });
-        const { since } = await student.sync();
-        const { id } = await teacher.ok('POST', `${path}/challenges`, { ...TERMS, exerciseId: EXERCISE.id });
-        const [given] = (await student.sync({ since })).challenges;
-        expect(given).toMatchObject({ id, ...TERMS, startDate: TODAY, assignedBy: teacher.id, groupId: group.id });
-
-        const eased = { ...given, minutesPerDay: 1, groupId: null, updatedAt: NOON + 1 };
-        const reply = await student.sync({ challenges: [eased], entries: [entry({ exerciseIds: [EXERCISE.id] })] });
-        expect(reply.challenges).toEqual([given]);
-
-        const lines = async (viewer) => (await viewer.ok('GET', `${path}/challenges`)).items[0].students;
-        const own = { userId: student.id, firstName: 'Stu', startDate: TODAY, status: 'active', daysMet: 1 };
-        const other = {
-            userId: east.id,
-            firstName: 'East',
-            startDate: addDays(TODAY, 1),
-            status: 'active',
-            daysMet: 0,
-        };
-        expect(await lines(teacher)).toEqual(expect.arrayContaining([own, other]));
-        expect(await lines(student)).toEqual([own]);
-
-        await student.sync({ challenges: [{ ...given, cancelled: true }] });
-        expect(await lines(teacher)).toContainEqual({ ...own, status: 'cancelled' });
-        expect((await teacher.ok('POST', `${path}/challenges`, { ...TERMS, userId: east.id })).students).toEqual([
-            other,
-        ]);
-    });
-
-    it.each(['leaves', 'is removed', 'loses the group', 'loses the teacher'])(
-        'cancels active challenges and unlinks finished ones when a student %s',
-        async (how) => {
-            const { teacher, student, path } = await startClass(server);
-            const done = await teacher.ok('POST', `${path}/challenges`, { ...TERMS, days: 1 });
-            const active = await teacher.ok('POST', `${path}/challenges`, TERMS);
-            const before = await student.sync({ entries: [entry({ note: 'mine' })] });
-            if (how === 'leaves') await student.ok('POST', `${path}/leave`);
-            if (how === 'is removed') await teacher.ok('DELETE', `${path}/members/${student.id}`);
-            if (how === 'loses the group') await teacher.ok('DELETE', path);
-            if (how === 'loses the teacher')
-                await teacher.ok('DELETE', '/account', { confirm: 'DELETE', deleteGroups: true });
-
-            const first = await student.sync({ since: before.since, limit: 1 });
-            const second = await student.sync({ since: first.since, limit: 1 });
-            const unlinked = { assignedBy: null, groupId: null };
-            expect([...first.challenges, ...second.challenges]).toEqual(
-                expect.arrayContaining([
-                    expect.objectContaining({ id: done.id, cancelled: false, ...unlinked }),
-                    expect.objectContaining({ id: active.id, cancelled: true, ...unlinked }),
-                ]),
-            );
-            expect(await student.sync()).toMatchObject({ entries: before.entries, milestones: before.milestones });
-            expect(await student.ok('GET', '/groups')).toEqual({ groups: [] });
-        },
-    );
 
     it('takes as many queries for a group of 200 as for a group of 2', async () => {
         const counts = [];

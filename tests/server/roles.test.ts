@@ -19,10 +19,13 @@ const PRIVATE = new RegExp(`${NOTE}|user-|birth|:${BIRTH_YEAR}\\b`);
 /** Each route's status for each of CALLERS, and its body. */
 const TABLE: Record<string, [number[], ((world) => object)?]> = {
     'GET /health': [everyone(200)],
+    'GET /about': [everyone(200)],
     'GET /openapi.json': [everyone(200)],
     'POST /auth/signin': [everyone(404), () => ({ username: 'nobody', password: PASSWORD })],
     'POST /auth/recover': [everyone(422), () => ({ username: 'nobody', recoveryCode: 'X', password: PASSWORD })],
     'POST /auth/password': [signedIn(204), () => ({ currentPassword: PASSWORD, password: PASSWORD })],
+    'POST /auth/recovery-code': [signedIn(200), () => ({ password: PASSWORD })],
+    'POST /auth/recovery-code/confirm': [signedIn(422), () => ({ recoveryCode: 'X' })],
     'POST /auth/signout-others': [signedIn(204)],
     'GET /profile': [signedIn(200)],
     'PUT /profile': [signedIn(200), () => PROFILE],
@@ -46,6 +49,8 @@ const TABLE: Record<string, [number[], ((world) => object)?]> = {
     'DELETE /groups/{id}/posts/{itemId}': [teacherOnly(204)],
     'DELETE /groups/{id}/awards/{itemId}': [teacherOnly(204)],
     'DELETE /groups/{id}/events/{itemId}': [teacherOnly(204)],
+    'DELETE /groups/{id}/challenges/{itemId}': [teacherOnly(204)],
+    'POST /groups/{id}/late-joiners': [teacherOnly(204)],
     'DELETE /groups/{id}/members/{userId}': [teacherOnly(204)],
 };
 

@@ -1,45 +1,14 @@
-import {
-    type ChallengeEntry,
-    type ChallengeProgress,
-    challengeProgress,
-    lastChallengeDate,
-} from '@/src/domain/challenges/progress';
-import type { Challenge } from '@/src/domain/contract/challenges';
-import type { Profile } from '@/src/domain/profile/profile';
+import { type ChallengeStatus, lastChallengeDate } from '@/src/domain/challenges/progress';
 
+import { type StudentChallenge, withProgress } from './progress';
 import type { Db } from '../../db/tables';
 import { upsert } from '../../db/upsert';
 import { lockUsers, type User } from '../users/queries';
 import { localDate } from '../users/zones';
 
-/** A challenge that a teacher gave. */
-interface LinkedChallenge {
-    student: { id: string; profile: Profile | null };
-    challenge: Challenge;
+/** A challenge that a teacher gave. `assignedAt` is the `at` of its assignment. */
+export interface LinkedChallenge extends StudentChallenge {
     assignedAt: number | null;
-}
-
-/** Adds how each challenge stands, with one query however many there are. Entries are read without their notes. */
-export async function withProgress<Row extends LinkedChallenge>(
-    db: Db,
-    rows: Row[],
-    now: number,
-): Promise<(Row & ChallengeProgress)[]> {
-    if (rows.length === 0) return [];
-    const logs = new Map(rows.map(({ student }): [string, ChallengeEntry[]] => [student.id, []]));
-    const dates = rows.flatMap(({ challenge }) => [challenge.startDate, lastChallengeDate(challenge)]).sort();
-    const entries = await db
-        .selectFrom('entries')
-        .select(['user_id', 'body'])
-        .where('user_id', 'in', [...logs.keys()])
-        .where('date', '>=', dates[0])
-        .where('date', '<=', dates[dates.length - 1])
-        .execute();
-    for (const entry of entries) logs.get(entry.user_id)?.push(JSON.parse(entry.body));
-    return rows.map((row) => ({
-        ...row,
-        ...challengeProgress(row.challenge, logs.get(row.student.id) ?? [], localDate(row.student.profile, now)),
-    }));
 }
 
 /** Writes challenges of students who are locked, under new stamps, so that their devices pull them. */
@@ -72,34 +41,41 @@ export async function saveLinked(
         .execute();
 }
 
-/** Cancels the active challenges that these students have from a group. All stay theirs, naming no group or teacher. */
-export async function unlinkChallenges(trx: Db, groupId: string, studentIds: string[], now: number): Promise<void> {
+interface Unlinking {
+    groupId: string;
+    studentIds: string[];
+    /** Only the challenges of this assignment. */
+    assignedAt?: number;
+    cancels: ChallengeStatus[];
+}
+
+/** Leaves students their challenges from a group, naming no group or teacher, and cancels those in some statuses. */
+export async function unlinkChallenges(trx: Db, unlinking: Unlinking, now: number): Promise<void> {
+    const { groupId, studentIds, assignedAt, cancels } = unlinking;
     const students = await lockUsers(trx, studentIds);
     if (students.length === 0) return;
     const profiles = new Map(students.map(({ id, profile }) => [id, profile]));
-    const stored = await trx
-        .selectFrom('challenges')
-        .select(['user_id', 'body'])
-        .where('group_id', '=', groupId)
-        .where('user_id', 'in', studentIds)
-        .execute();
-    const linked = stored.map(({ user_id: id, body }): LinkedChallenge => ({
-        student: { id, profile: profiles.get(id) ?? null },
-        challenge: JSON.parse(body),
+    let query = trx.selectFrom('challenges').where('group_id', '=', groupId).where('user_id', 'in', studentIds);
+    if (assignedAt !== undefined) query = query.where('assigned_at', '=', assignedAt);
+    const linked = (await query.select(['user_id', 'body']).execute()).map(
+        ({ user_id: id, body }): StudentChallenge => ({
+            student: { id, profile: profiles.get(id) ?? null },
+            challenge: JSON.parse(body),
+        }),
+    );
+    // One whose days are over cannot be active, which spares working out every challenge ever given.
+    const candidates = linked.filter(
+        ({ student, challenge }) =>
+            cancels.includes('failed') || lastChallengeDate(challenge) >= localDate(student.profile, now),
+    );
+    const tracked = await withProgress(trx, candidates, now);
+    const cancelled = new Set(tracked.filter(({ status }) => cancels.includes(status)).map((row) => row.challenge));
+    const unlinked = linked.map(({ student, challenge }) => ({
+        student,
         assignedAt: null,
-    }));
-    // Only these can be active, which spares reading the log back to the first challenge ever given.
-    const running = linked.filter(
-        ({ student, challenge }) => lastChallengeDate(challenge) >= localDate(student.profile, now),
-    );
-    const active = new Set(
-        (await withProgress(trx, running, now)).flatMap((row) => (row.status === 'active' ? row.challenge : [])),
-    );
-    const unlinked = linked.map(({ challenge, ...row }) => ({
-        ...row,
         challenge: {
             ...challenge,
-            cancelled: challenge.cancelled || active.has(challenge),
+            cancelled: challenge.cancelled || cancelled.has(challenge),
             assignedBy: null,
             groupId: null,
             updatedAt: Math.max(now, challenge.updatedAt + 1),

@@ -9,6 +9,7 @@ import { notFound, Refusal } from '../../http/refusal';
 // Any id that could be stored passes, so that a mistyped one is a 404 like any other unknown id.
 export const pathId = z.string().regex(/^[\w-]+$/, 'This is not an id.');
 export const groupParams = z.object({ id: pathId });
+export const itemParams = groupParams.extend({ itemId: pathId });
 
 /** A signed-in call on `/groups/:id`. */
 export interface GroupCall {

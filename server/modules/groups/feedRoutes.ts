@@ -15,7 +15,7 @@ import {
     postSchema,
 } from '@/src/domain/contract/groupFeeds';
 
-import { changeGroup, groupParams as params, pathId, requireRole, roleIn } from './access';
+import { changeGroup, groupParams as params, itemParams, requireRole, roleIn } from './access';
 import { addToFeed, type Feed, type FeedItem, readFeed } from './feeds';
 import type { Api, Context } from '../../context';
 import { NO_CONTENT } from '../../http/openApi';
@@ -50,7 +50,6 @@ export function feedRoutes(api: Api, { db, now, limits }: Context): void {
     }
 
     for (const table of ['posts', 'awards', 'events'] as const) {
-        const itemParams = params.extend({ itemId: pathId });
         api.delete(
             `/groups/:id/${table}/:itemId`,
             { schema: { summary: `Remove one of the ${table}`, params: itemParams, response: NO_CONTENT } },

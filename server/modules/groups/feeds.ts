@@ -1,12 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
-import { FEED_PAGE_SIZE, type FeedPage } from '@/src/domain/contract/groupFeeds';
+import {
+    FEED_PAGE_SIZE,
+    type FeedPage,
+    MAX_GROUP_AWARDS,
+    MAX_GROUP_POSTS,
+    MAX_MEMBER_CHEERS,
+} from '@/src/domain/contract/groupFeeds';
 
+import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';
+import { limitReached } from '../../http/refusal';
 import { firstNameOf, parseProfile } from '../users/queries';
 
 /** The three feeds have one shape: some content, and the member whom it names. */
 export type Feed = 'posts' | 'awards' | 'cheers';
+
+const LIMITS: Record<Feed, { most: number; eachMember?: true; whenFull: string }> = {
+    posts: { most: MAX_GROUP_POSTS, whenFull: 'The board is full. Remove an old post first.' },
+    awards: { most: MAX_GROUP_AWARDS, whenFull: 'The Hall of Fame is full. Remove an old entry first.' },
+    cheers: {
+        most: MAX_MEMBER_CHEERS,
+        eachMember: true,
+        whenFull: 'You have sent this group as many cheers as it can hold.',
+    },
+};
 
 export interface FeedItem {
     id: string;
@@ -58,15 +76,21 @@ export async function addToFeed(
     }: { id?: string } & Pick<FeedItem, 'groupId' | 'memberId' | 'content'>,
     now: number,
 ): Promise<FeedItem> {
-    const { latest } = await trx
-        .selectFrom(feed)
+    const read = async (): Promise<FeedItem> => (await readItems(trx, feed, groupId, { id }))[0];
+    const existing = await read();
+    if (existing) return existing;
+
+    const { most, eachMember, whenFull } = LIMITS[feed];
+    const items = trx.selectFrom(feed).where('group_id', '=', groupId);
+    if ((await countRows(eachMember ? items.where('user_id', '=', memberId) : items)) >= most) {
+        throw limitReached(whenFull);
+    }
+    const { latest } = await items
         .select((eb) => eb.fn.max<number | null>('at').as('latest'))
-        .where('group_id', '=', groupId)
         .executeTakeFirstOrThrow();
     await trx
         .insertInto(feed)
         .values({ group_id: groupId, id, user_id: memberId, content, at: Math.max(now, (latest ?? 0) + 1) })
-        .onConflict((conflict) => conflict.columns(['group_id', 'id']).doNothing())
         .execute();
-    return (await readItems(trx, feed, groupId, { id }))[0];
+    return read();
 }

@@ -23,12 +23,17 @@ import { lockUsers, profileOf, readUser } from '../users/queries';
 
 // Each of these runs inside a transaction.
 
-export async function unusedCode(trx: Db): Promise<string> {
+async function unusedCode(trx: Db): Promise<string> {
     for (;;) {
         const code = randomCode(CODE_LENGTH);
         const taken = await countRows(trx.selectFrom('groups').where('invite_code', '=', code));
         if (isIssuableCode(code) && !taken) return code;
     }
+}
+
+export async function replaceCode(trx: Db, groupId: string): Promise<void> {
+    const code = await unusedCode(trx);
+    await trx.updateTable('groups').set({ invite_code: code }).where('id', '=', groupId).execute();
 }
 
 /** Holds off a deletion of the account, which would miss a group that it had not yet seen. */
@@ -41,10 +46,14 @@ async function addMember(trx: Db, groupId: string, userId: string, role: Role, n
     if ((await countRows(trx.selectFrom('memberships').where('user_id', '=', userId))) >= MAX_GROUPS_PER_USER) {
         throw limitReached(`You can be in up to ${MAX_GROUPS_PER_USER} groups.`);
     }
-    if ((await countRows(trx.selectFrom('memberships').where('group_id', '=', groupId))) >= MAX_GROUP_MEMBERS) {
-        throw limitReached('This group is full.');
-    }
-    await trx.insertInto('memberships').values({ group_id: groupId, user_id: userId, role, joined_at: now }).execute();
+    const { count, last } = await trx
+        .selectFrom('memberships')
+        .select((eb) => [eb.fn.countAll<number>().as('count'), eb.fn.max<number | null>('number').as('last')])
+        .where('group_id', '=', groupId)
+        .executeTakeFirstOrThrow();
+    if (count >= MAX_GROUP_MEMBERS) throw limitReached('This group is full.');
+    const membership = { group_id: groupId, user_id: userId, role, joined_at: now, number: (last ?? -1) + 1 };
+    await trx.insertInto('memberships').values(membership).execute();
 }
 
 export async function createGroup(trx: Db, userId: string, request: NewGroup, now: number): Promise<Group> {
@@ -76,7 +85,7 @@ export async function joinGroup(trx: Db, userId: string, code: string, now: numb
 }
 
 export async function removeStudent(trx: Db, groupId: string, userId: string, now: number): Promise<void> {
-    await unlinkChallenges(trx, groupId, [userId], now);
+    await unlinkChallenges(trx, { groupId, studentIds: [userId], cancels: ['active'] }, now);
     await trx.deleteFrom('memberships').where('group_id', '=', groupId).where('user_id', '=', userId).execute();
 }
 
@@ -91,6 +100,6 @@ export async function studentIdsOf(db: Db, groupId: string): Promise<string[]> {
 }
 
 export async function deleteGroup(trx: Db, groupId: string, now: number): Promise<void> {
-    await unlinkChallenges(trx, groupId, await studentIdsOf(trx, groupId), now);
+    await unlinkChallenges(trx, { groupId, studentIds: await studentIdsOf(trx, groupId), cancels: ['active'] }, now);
     await trx.deleteFrom('groups').where('id', '=', groupId).execute();
 }

@@ -14,7 +14,9 @@ export async function groupsOf(db: Db, userId: string, onlyId?: string): Promise
     const rows = await db
         .selectFrom('memberships as own')
         .innerJoin('groups', 'groups.id', 'own.group_id')
-        .select(['id', 'name', 'teacher_id as teacherId', 'invite_code', 'created_at as createdAt', 'own.role'])
+        .innerJoin('users as teacher', 'teacher.id', 'groups.teacher_id')
+        .select(['groups.id', 'name', 'teacher_id as teacherId', 'teacher.profile', 'invite_code', 'own.role'])
+        .select('groups.created_at as createdAt')
         .select((eb) =>
             eb
                 .selectFrom('memberships')
@@ -27,11 +29,13 @@ export async function groupsOf(db: Db, userId: string, onlyId?: string): Promise
         .where('own.user_id', '=', userId)
         .$if(onlyId !== undefined, (query) => query.where('own.group_id', '=', onlyId ?? ''))
         .orderBy('own.joined_at')
-        .orderBy('id')
+        .orderBy('groups.id')
         .execute();
-    return rows.map(({ invite_code: inviteCode, ...group }) =>
-        group.role === 'teacher' ? { ...group, inviteCode } : group,
-    );
+    return rows.map(({ invite_code: inviteCode, profile, ...group }) => ({
+        ...group,
+        teacherName: firstNameOf(parseProfile(profile)),
+        ...(group.role === 'teacher' && { inviteCode }),
+    }));
 }
 
 export async function readGroup(db: Db, userId: string, groupId: string): Promise<Group> {
@@ -45,11 +49,9 @@ export async function readMembers(db: Db, groupId: string, now: number): Promise
     const rows = await db
         .selectFrom('memberships')
         .innerJoin('users', 'users.id', 'memberships.user_id')
-        .select(['users.id', 'users.profile', 'users.totals', 'role'])
+        .select(['users.id', 'users.profile', 'users.totals', 'role', 'number'])
         .where('group_id', '=', groupId)
-        .orderBy('role', 'desc')
-        .orderBy('joined_at')
-        .orderBy('users.id')
+        .orderBy('number')
         .execute();
     return rows.map((row) => {
         const profile = parseProfile(row.profile);
@@ -59,6 +61,7 @@ export async function readMembers(db: Db, groupId: string, now: number): Promise
             userId: row.id,
             firstName: firstNameOf(profile),
             role: row.role,
+            ...(row.role === 'student' && { number: row.number }),
             streak: summarizeStreaks(totals, today).current,
             minutesLast7Days: practiceBetween(totals, toDay(today) - 6, toDay(today)).minutes,
         };

@@ -4,10 +4,12 @@ import {
     groupSchema,
     joinSchema,
     newGroupSchema,
+    removalQuerySchema,
 } from '@/src/domain/contract/groups';
 
 import { changeGroup, groupParams as params, pathId } from './access';
-import { createGroup, deleteGroup, joinGroup, removeStudent, unusedCode } from './membership';
+import { readLateJoinerIds } from './assigning';
+import { createGroup, deleteGroup, joinGroup, removeStudent, replaceCode } from './membership';
 import { groupsOf, readGroup, readMembers } from './queries';
 import type { Api, Context } from '../../context';
 import { transact } from '../../db/transact';
@@ -45,10 +47,14 @@ export function groupRoutes(api: Api, { db, now, limits }: Context): void {
     api.get(
         '/groups/:id',
         { schema: { summary: 'A group and its members', params, response: { 200: groupDetailSchema } } },
-        async ({ userId, params: { id } }) => ({
-            ...(await readGroup(db, userId, id)),
-            members: await readMembers(db, id, now()),
-        }),
+        async (call) => {
+            const group = await readGroup(db, call.userId, call.params.id);
+            return {
+                ...group,
+                members: await readMembers(db, group.id, now()),
+                ...(group.role === 'teacher' && { lateJoinerIds: await readLateJoinerIds(db, call, now()) }),
+            };
+        },
     );
 
     api.delete(
@@ -62,8 +68,7 @@ export function groupRoutes(api: Api, { db, now, limits }: Context): void {
 
     api.post('/groups/:id/code', { schema: { summary: 'Replace the invite code', params, response } }, (call) =>
         changeGroup(db, call, 'teacher', async (trx) => {
-            const code = await unusedCode(trx);
-            await trx.updateTable('groups').set({ invite_code: code }).where('id', '=', call.params.id).execute();
+            await replaceCode(trx, call.params.id);
             return readGroup(trx, call.userId, call.params.id);
         }),
     );
@@ -82,11 +87,19 @@ export function groupRoutes(api: Api, { db, now, limits }: Context): void {
 
     api.delete(
         '/groups/:id/members/:userId',
-        { schema: { summary: 'Remove a student', params: params.extend({ userId: pathId }), response: NO_CONTENT } },
+        {
+            schema: {
+                summary: 'Remove a student, and with newCode replace the invite code too',
+                params: params.extend({ userId: pathId }),
+                querystring: removalQuerySchema,
+                response: NO_CONTENT,
+            },
+        },
         async (call, reply) => {
             await changeGroup(db, call, 'teacher', async (trx) => {
                 if (call.params.userId === call.userId) throw teacherCannotLeave();
                 await removeStudent(trx, call.params.id, call.params.userId, now());
+                if (call.query.newCode) await replaceCode(trx, call.params.id);
             });
             return reply.code(204).send();
         },

@@ -1,6 +1,6 @@
-import { type ChallengeProgress, challengeProgress } from '@/src/domain/challenges/progress';
+import { type ChallengeProgress, challengeProgress, minutesTowards } from '@/src/domain/challenges/progress';
 import type { Challenge, ChallengeTerms } from '@/src/domain/contract/challenges';
-import { type DateKey, toDay } from '@/src/domain/dates/calendar';
+import { type DateKey, type Day, toDay } from '@/src/domain/dates/calendar';
 
 import { type LogIndex, selectLog } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
@@ -13,9 +13,8 @@ export type TrackedChallenge = Challenge & ChallengeProgress;
 
 /** Reads only the challenge's own days, however long the log is. */
 function track(challenge: Challenge, { byDay }: LogIndex, today: DateKey): TrackedChallenge {
-    const firstDay = toDay(challenge.startDate);
-    const entries = Array.from({ length: challenge.days }, (_, index) => byDay.get(firstDay + index) ?? []).flat();
-    return { ...challenge, ...challengeProgress(challenge, entries, today) };
+    const minutesOn = (day: Day): number => minutesTowards(challenge.exerciseId, byDay.get(day) ?? []);
+    return { ...challenge, ...challengeProgress(challenge, minutesOn, today) };
 }
 
 const selectNewestFirst = accountSelector([(state: AccountState) => state.challenges], (table) =>

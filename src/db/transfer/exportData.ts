@@ -1,16 +1,15 @@
 import { fetchOwnGroupContent } from '@/src/api/ownGroupContent';
-import { challengeProgress } from '@/src/domain/challenges/progress';
-import { toDay } from '@/src/domain/dates/calendar';
 import { writeLog } from '@/src/domain/transfer';
 import type { TextFile } from '@/src/platform/fileTypes';
 
+import { selectChallenges } from '../challenges/challenges';
 import { type LoggedEntry, newestEntries, selectLog } from '../log/logIndex';
 import { selectAttempts, selectLadders, selectMilestones, selectStreaks } from '../milestones/progress';
 import { selectPointsHeld } from '../profile/holdings';
 import { selectProfile } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
-import { allRows, withoutMarks } from '../store/tables';
+import { withoutMarks } from '../store/tables';
 import { catchUpBriefly } from '../sync/catchUp';
 
 /**
@@ -38,12 +37,7 @@ function oldestFirst(state: AccountState): LoggedEntry[] {
 }
 
 function challengesOf(state: AccountState): object[] {
-    const { byDay } = selectLog(state);
-    return allRows(state.challenges).map((challenge) => {
-        const days = Array.from({ length: challenge.days }, (_, i) => byDay.get(toDay(challenge.startDate) + i) ?? []);
-        const { status, daysMet } = challengeProgress(challenge, days.flat(), selectToday(state));
-        return { ...withoutMarks(challenge), status, daysMet };
-    });
+    return selectChallenges(state).map(({ checkOff, daysMissed, ...challenge }) => withoutMarks(challenge));
 }
 
 /** Entries and drafts name their fields one by one, so that a new field cannot carry a note out unnoticed. */

@@ -1,16 +1,14 @@
 import type { Challenge } from '../contract/challenges';
-import type { Entry } from '../contract/entries';
-import { type DateKey, toDateKey, toDay } from '../dates/calendar';
-import { itemSharesOf } from '../log/shares';
+import { addDays, type DateKey, type Day, toDay } from '../dates/calendar';
+import { itemSharesOf, type LinkedPractice } from '../log/shares';
 
 export const CHALLENGE_STATUSES = ['active', 'completed', 'failed', 'cancelled'] as const;
 
 export type ChallengeStatus = (typeof CHALLENGE_STATUSES)[number];
-export type ChallengeEntry = Pick<Entry, 'date' | 'minutes' | 'exerciseIds' | 'parts'>;
 export type ChallengePlan = Pick<Challenge, 'exerciseId' | 'minutesPerDay' | 'days' | 'startDate' | 'cancelled'>;
 
 export interface ChallengeDay {
-    date: DateKey;
+    day: Day;
     minutes: number;
     /** `open` is today or a day to come. */
     state: 'met' | 'missed' | 'open';
@@ -19,54 +17,41 @@ export interface ChallengeDay {
 export interface ChallengeProgress {
     status: ChallengeStatus;
     daysMet: number;
+    daysMissed: number;
     checkOff: ChallengeDay[];
 }
 
-export function lastChallengeDate({ startDate, days }: ChallengePlan): DateKey {
-    return toDateKey(toDay(startDate) + days - 1);
+/** The minutes that count towards a challenge on a day. */
+export type MinutesOn = (day: Day) => number;
+
+export function lastChallengeDate({ startDate, days }: Pick<ChallengePlan, 'startDate' | 'days'>): DateKey {
+    return addDays(startDate, days - 1);
 }
 
-function statusOf({ cancelled }: ChallengePlan, checkOff: ChallengeDay[]): ChallengeStatus {
-    if (cancelled) return 'cancelled';
-    if (checkOff.some(({ state }) => state === 'missed')) return 'failed';
-    return checkOff.every(({ state }) => state === 'met') ? 'completed' : 'active';
-}
-
-/**
- * The daily check-off and the status, from the log alone, so a day that is filled in later undoes a
- * failure. `entries` may hold days outside the challenge. `canonicalId` follows merged pieces.
- */
-export function challengeProgress(
-    challenge: ChallengePlan,
-    entries: Iterable<ChallengeEntry>,
-    today: DateKey,
+/** What a day's entries give an exercise or piece, or with null any practice. `canonicalId` follows merged pieces. */
+export function minutesTowards(
+    itemId: string | null,
+    entries: readonly LinkedPractice[],
     canonicalId = (id: string) => id,
-): ChallengeProgress {
-    const { exerciseId, minutesPerDay, days, startDate } = challenge;
-    const minutesByDate = new Map<DateKey, number>();
-    const subject = exerciseId && canonicalId(exerciseId);
-    for (const entry of entries) {
-        const { date } = entry;
-        if (date < startDate || date > today) continue;
-        const counted = subject
-            ? itemSharesOf(entry, canonicalId).find((share) => share.exerciseId === subject)
-            : entry;
-        const minutes = counted?.minutes ?? 0;
-        minutesByDate.set(date, (minutesByDate.get(date) ?? 0) + minutes);
-    }
+): number {
+    const subject = itemId && canonicalId(itemId);
+    const counted = entries.flatMap((entry): { minutes: number }[] =>
+        subject ? itemSharesOf(entry, canonicalId).filter(({ exerciseId }) => exerciseId === subject) : [entry],
+    );
+    return counted.reduce((sum, { minutes }) => sum + minutes, 0);
+}
+
+/** The daily check-off and the status, from the log alone, so a day that is filled in later undoes a failure. */
+export function challengeProgress(challenge: ChallengePlan, minutesOn: MinutesOn, today: DateKey): ChallengeProgress {
+    const { minutesPerDay, days, startDate, cancelled } = challenge;
     const [firstDay, currentDay] = [toDay(startDate), toDay(today)];
     const checkOff = Array.from({ length: days }, (_, index): ChallengeDay => {
-        const date = toDateKey(firstDay + index);
-        const minutes = minutesByDate.get(date) ?? 0;
-        return {
-            date,
-            minutes,
-            state: minutes >= minutesPerDay ? 'met' : firstDay + index < currentDay ? 'missed' : 'open',
-        };
+        const day = firstDay + index;
+        const minutes = day <= currentDay ? minutesOn(day) : 0;
+        return { day, minutes, state: minutes >= minutesPerDay ? 'met' : day < currentDay ? 'missed' : 'open' };
     });
-    return {
-        status: statusOf(challenge, checkOff),
-        daysMet: checkOff.filter(({ state }) => state === 'met').length,
-        checkOff,
-    };
+    const count = (wanted: ChallengeDay['state']): number => checkOff.filter(({ state }) => state === wanted).length;
+    const [daysMet, daysMissed] = [count('met'), count('missed')];
+    const outcome = daysMissed > 0 ? 'failed' : daysMet === days ? 'completed' : 'active';
+    return { status: cancelled ? 'cancelled' : outcome, daysMet, daysMissed, checkOff };
 }

@@ -3,6 +3,8 @@ import * as z from 'zod';
 import { findExercise } from '../catalogue';
 import { dateField, idField, instantField, typedNumber, wholeMinutes, wholeNumber } from './fields';
 
+export const MAX_CHALLENGE_DAYS = 90;
+
 function subjectField(isKnown: (id: string) => boolean): z.ZodDefault<z.ZodNullable<z.ZodString>> {
     return z.string().refine(isKnown, 'There is no such exercise.').nullable().default(null);
 }
@@ -16,7 +18,7 @@ const ownSubjectField = subjectField((id) => isExercise(id) || idField.safeParse
 export const challengeTermsSchema = z.object({
     exerciseId: subjectField(isExercise),
     minutesPerDay: wholeMinutes(120),
-    days: wholeNumber(1, 90, 'Enter a number of days from 1 to 90.'),
+    days: wholeNumber(1, MAX_CHALLENGE_DAYS, `Enter a number of days from 1 to ${MAX_CHALLENGE_DAYS}.`),
 });
 
 /** The terms as they are typed. */

@@ -7,6 +7,10 @@ export const FEED_PAGE_SIZE = 30;
 export const MAX_POST_LENGTH = 1000;
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_GROUP_EVENTS = 2000;
+export const MAX_GROUP_POSTS = 5000;
+export const MAX_GROUP_AWARDS = 5000;
+/** For each member of a group, so that one cannot use up the others' cheers. */
+export const MAX_MEMBER_CHEERS = 5000;
 export const CHEER_PRESETS = ['greatJob', 'keepGoing', 'onFire', 'respect', 'tempoBoss'] as const;
 
 /** Newest first. `next` is the `before` that fetches the following page, or null on the last. */

@@ -33,10 +33,14 @@ export const newGroupSchema = z.object({
 
 export const joinSchema = z.object({ code: requiredText(32, 'Enter the invite code.') });
 
+export const removalQuerySchema = z.object({ newCode: z.stringbool('Give true or false.').optional() });
+
 export const groupSchema = z.object({
     id: z.string(),
     name: z.string(),
     teacherId: z.string(),
+    /** The teacher's first name. */
+    teacherName: z.string().optional(),
     /** Only the teacher is given it. */
     inviteCode: z.string().optional(),
     createdAt: z.int(),
@@ -51,19 +55,21 @@ export const memberSchema = z.object({
     userId: z.string(),
     firstName: z.string(),
     role: z.enum(ROLES),
+    /** Students are numbered as they join, from 1, which tells apart two who share a name. */
+    number: z.int().optional(),
     streak: z.int(),
     minutesLast7Days: z.int(),
 });
 
 export const groupListSchema = z.object({ groups: z.array(groupSchema) });
-export const groupDetailSchema = groupSchema.extend({ members: z.array(memberSchema) });
+export const groupDetailSchema = groupSchema.extend({
+    members: z.array(memberSchema),
+    /** For the teacher: the students who lack a challenge that the whole group is doing. */
+    lateJoinerIds: z.array(z.string()).optional(),
+});
 
 export type Role = (typeof ROLES)[number];
 export type NewGroup = z.output<typeof newGroupSchema>;
 export type Group = z.output<typeof groupSchema>;
 export type Member = z.output<typeof memberSchema>;
 export type GroupDetail = z.output<typeof groupDetailSchema>;
-
-export function studentsOf({ members }: GroupDetail): Member[] {
-    return members.filter(({ role }) => role === 'student');
-}

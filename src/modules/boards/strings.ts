@@ -18,6 +18,8 @@ export const boards = {
     points: {
         value: 'Your points',
         unranked: 'Play for a full minute in the Trainer to earn your first point.',
+        tooOld: 'Drum Points are earned up to the age of {{age}}, so you have none on this board.',
+        counts: 'A point is a full minute in the Trainer, up to {{most}} a day, from the day of signing up. Time played on two devices at once counts once.',
         off: 'Drum Points are switched off',
         offHint:
             'Switch them on in Settings to see these boards. Other young drummers will see your first name and points.',
@@ -25,6 +27,7 @@ export const boards = {
     days: {
         value: 'Your days',
         unranked: 'Log some practice to get your place.',
+        counts: 'A day counts if it has any logged practice, from {{days}} days before signing up.',
         off: 'You are not on the worldwide leaderboard',
         offHint:
             'Switch it on in Settings to see it. Drummers in your age group will see your first name and practice days.',

@@ -10,9 +10,8 @@ import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/modules/core/components/A
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { pageColumn, PageFrame, usePullToRefresh } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
+import { ChallengeCard } from '@/src/modules/shared/challenges/ChallengeCard';
 import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
-
-import { ChallengeCard } from '../components/ChallengeCard';
 
 export default function ChallengesScreen(): ReactElement {
     const { t } = useTranslation();

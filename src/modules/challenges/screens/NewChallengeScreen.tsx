@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { startChallenge } from '@/src/db/challenges/challenges';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import { challengeFormSchema } from '@/src/domain/contract/challenges';
+import { AppText } from '@/src/modules/core/components/AppText';
 import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';
@@ -28,6 +29,7 @@ export default function NewChallengeScreen(): ReactElement {
             onSent={() => goBack('/challenges')}
         >
             <ChallengeFields control={form.control} />
+            <AppText variant="detail">{t('challenges.form.startsToday')}</AppText>
         </FormPage>
     );
 }

@@ -42,9 +42,10 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: gap.small,
         maxWidth: '100%',
+        paddingVertical: gap.tiny,
         paddingHorizontal: gap.snug,
         borderRadius: radius.control,
         borderWidth: 1,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });

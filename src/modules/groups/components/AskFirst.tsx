@@ -46,7 +46,7 @@ export function AskFirst({ title, message, answers, doneMessage, children }: Ask
 }
 
 interface RemoveButtonProps {
-    kind: Exclude<Removable, 'members'>;
+    kind: Exclude<Removable, 'challenges'>;
     item: { id: string; title?: string };
 }
 

@@ -1,58 +1,45 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { gap } from '@/src/constants/metrics';
-import type { Assignment } from '@/src/domain/contract/assignments';
+import { groupCalls } from '@/src/api/groupCalls';
+import { changeServer, selectOffline } from '@/src/db/remote/serverData';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import type { GroupDetail } from '@/src/domain/contract/groups';
+import { studentsOf } from '@/src/domain/groups/roster';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
-import { dateText } from '@/src/modules/core/utils/formatting';
-import { challengeSubject, challengeTitle, daysMetText } from '@/src/modules/shared/challenges/challengeWording';
-import { localDate } from '@/src/utils/localDate';
+import { useTask } from '@/src/modules/core/hooks/useTask';
+import { toastDone } from '@/src/modules/core/utils/toasts';
 
 import { AddAction } from './Additions';
+import { StudentAssignment, TeacherAssignment } from './AssignmentCard';
 import { Feed } from './Feed';
 
-function AssignmentCard({ assignment, teaches }: { assignment: Assignment; teaches: boolean }): ReactElement {
+function LateJoiners({ group }: { group: GroupDetail }): ReactElement | null {
     const { t } = useTranslation();
-    const { students, days, at } = assignment;
-    const started = t('challenges.started', { date: dateText(localDate(at)) });
+    const dispatch = useAccountDispatch();
+    const offline = useAccountState(selectOffline);
+    const [run, busy] = useTask();
+    const late = studentsOf(group.members).filter(({ userId }) => group.lateJoinerIds?.includes(userId));
+    if (late.length === 0) return null;
+
+    async function add(): Promise<void> {
+        await dispatch(changeServer(groupCalls.addLateJoiners(group.id)));
+        toastDone(t('groups.challenges.late.done'));
+    }
+
     return (
-        <Panel testID="assignment">
-            <View>
-                <AppText variant="heading">{challengeTitle(assignment)}</AppText>
-                <AppText variant="detail">{`${challengeSubject(assignment)} · ${started}`}</AppText>
-            </View>
-            {students.map(({ userId, firstName, status, daysMet }) => (
-                <View key={userId} style={styles.student}>
-                    <Line>
-                        <Fill>
-                            <AppText variant="label">{firstName}</AppText>
-                        </Fill>
-                        <AppText variant="detail" tone={status === 'failed' ? 'danger' : undefined}>
-                            {`${t(`challenges.status.${status}`)} · ${daysMetText(daysMet, days)}`}
-                        </AppText>
-                    </Line>
-                    <ProgressBar share={daysMet / days} label={firstName} />
-                </View>
-            ))}
-            {!teaches && (
-                <ActionButton
-                    look="quiet"
-                    label={t('groups.challenges.mine')}
-                    onPress={() =>
-                        router.navigate(
-                            { pathname: '/challenges', params: { list: students[0].status } },
-                            { withAnchor: true },
-                        )
-                    }
-                />
-            )}
+        <Panel edged testID="late-joiners">
+            <AppText>{t('groups.challenges.late.message', { names: late.map(({ name }) => name).join(', ') })}</AppText>
+            <ActionButton
+                look="outline"
+                icon="user-plus"
+                label={t('groups.challenges.late.action')}
+                busy={busy}
+                disabled={offline}
+                onPress={() => run(add)}
+            />
         </Panel>
     );
 }
@@ -60,14 +47,14 @@ function AssignmentCard({ assignment, teaches }: { assignment: Assignment; teach
 /** The teacher sees how each student is doing. A student sees only their own line. */
 export function AssignmentsView({ group }: { group: GroupDetail }): ReactElement {
     const teaches = group.role === 'teacher';
+    const Card = teaches ? TeacherAssignment : StudentAssignment;
     return (
         <>
             {teaches && <AddAction kind="challenges" />}
+            <LateJoiners group={group} />
             <Feed name="challenges">
-                {(items) => items.map((item) => <AssignmentCard key={item.id} assignment={item} teaches={teaches} />)}
+                {(items) => items.map((item) => <Card key={item.id} assignment={item} group={group} />)}
             </Feed>
         </>
     );
 }
-
-const styles = StyleSheet.create({ student: { gap: gap.tiny } });

@@ -62,7 +62,9 @@ export function EventsView({ group }: { group: GroupDetail }): ReactElement {
 
     return (
         <>
-            {teaches && <AddAction kind="events" date={day} />}
+            {teaches && (
+                <AddAction kind="events" date={day ?? (monthStart(month) === monthStart(today) ? today : month)} />
+            )}
             <Panel style={styles.calendar}>
                 <MonthCalendar
                     month={month}

@@ -15,6 +15,7 @@ import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { AddAction } from './Additions';
 import { RemoveButton } from './AskFirst';
 import { Feed } from './Feed';
+import { useMemberName } from '../hooks/useMemberName';
 import { whenText } from '../utils/when';
 
 export const CHEER_ICONS: Record<CheerPreset, GlyphName> = {
@@ -25,9 +26,10 @@ export const CHEER_ICONS: Record<CheerPreset, GlyphName> = {
     tempoBoss: 'bolt',
 };
 
-function useByline(): (item: { firstName: string; at: number }) => string {
+function useByline(): (userId: string, item: { firstName: string; at: number }) => string {
     const today = useAccountState(selectToday);
-    return ({ firstName, at }) => `${firstName} · ${whenText(at, today)}`;
+    const nameOf = useMemberName();
+    return (userId, { firstName, at }) => `${nameOf(userId, firstName)} · ${whenText(at, today)}`;
 }
 
 export function BoardView({ group }: { group: GroupDetail }): ReactElement {
@@ -43,7 +45,7 @@ export function BoardView({ group }: { group: GroupDetail }): ReactElement {
                             <AppText selectable>{post.text}</AppText>
                             <Line>
                                 <Fill>
-                                    <AppText variant="detail">{byline(post)}</AppText>
+                                    <AppText variant="detail">{byline(post.authorId, post)}</AppText>
                                 </Fill>
                                 {teaches && <RemoveButton kind="posts" item={post} />}
                             </Line>
@@ -70,7 +72,7 @@ export function HallOfFameView({ group }: { group: GroupDetail }): ReactElement 
                                 testID="award"
                                 icon="trophy"
                                 title={award.title}
-                                detail={byline(award)}
+                                detail={byline(award.userId, award)}
                                 trailing={teaches && <RemoveButton kind="awards" item={award} />}
                             />
                         ))}
@@ -96,7 +98,7 @@ export function CheersView(): ReactElement {
                                 testID="cheer"
                                 icon={CHEER_ICONS[cheer.presetId]}
                                 title={t(`groups.cheers.presets.${cheer.presetId}`)}
-                                detail={byline(cheer)}
+                                detail={byline(cheer.senderId, cheer)}
                             />
                         ))}
                     </RowGroup>

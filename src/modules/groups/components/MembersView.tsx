@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
 import { useSession } from '@/src/db/store/hooks';
-import type { GroupDetail, Member } from '@/src/domain/contract/groups';
+import type { GroupDetail } from '@/src/domain/contract/groups';
+import { type RosterMember, rosterOf } from '@/src/domain/groups/roster';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
@@ -13,15 +14,15 @@ import { AskFirst } from './AskFirst';
 import { InviteCode } from './InviteCode';
 import { useLeaving } from '../hooks/useLeaving';
 
-export function MemberRow({ member, trailing }: { member: Member; trailing?: ReactNode }): ReactElement {
+export function MemberRow({ member, trailing }: { member: RosterMember; trailing?: ReactNode }): ReactElement {
     const { t } = useTranslation();
-    const { userId, firstName, role, streak, minutesLast7Days } = member;
+    const { userId, name, role, streak, minutesLast7Days } = member;
     const isMe = useSession().account.userId === userId;
     return (
         <ListRow
             testID="member"
             icon={role === 'teacher' ? 'graduation-cap' : 'user'}
-            title={isMe ? t('groups.you', { name: firstName }) : firstName}
+            title={isMe ? t('groups.you', { name }) : name}
             detail={t('groups.members.figures', {
                 streak: streak > 0 ? t('groups.members.streak', { count: streak }) : t('groups.members.noStreak'),
                 time: minutesText(minutesLast7Days),
@@ -35,11 +36,14 @@ export function MemberRow({ member, trailing }: { member: Member; trailing?: Rea
 export function MembersView({ group }: { group: GroupDetail }): ReactElement {
     const { t } = useTranslation();
     const leave = useLeaving();
+    const roster = rosterOf(group.members);
+    const numbered = roster.some(({ name, firstName }) => name !== firstName);
+    const footnote = [t('groups.members.footnote'), numbered && t('groups.members.numbered')];
     return (
         <>
-            {group.members.length === 1 && <InviteCode group={group} />}
-            <RowGroup footnote={t('groups.members.footnote')}>
-                {group.members.map((member) => (
+            {group.role === 'teacher' && <InviteCode group={group} />}
+            <RowGroup footnote={footnote.filter(Boolean).join(' ')}>
+                {roster.map((member) => (
                     <MemberRow key={member.userId} member={member} />
                 ))}
             </RowGroup>

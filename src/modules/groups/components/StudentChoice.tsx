@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { studentsOf } from '@/src/domain/contract/groups';
+import { studentsOf } from '@/src/domain/groups/roster';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Chip } from '@/src/modules/core/components/Chip';
@@ -39,13 +39,13 @@ export function StudentChoice<Values extends FieldValues, Output>({
             <AppText variant="label">{label}</AppText>
             <FieldError message={translateProblem(fieldState.error?.message)} />
             <ServerData call={groupCalls.detail(useGroupId())}>
-                {(group) =>
-                    studentsOf(group).length === 0 ? (
+                {({ members }) =>
+                    studentsOf(members).length === 0 ? (
                         <Banner icon="info-circle" message={t('groups.admin.noStudents')} />
                     ) : (
                         <Line wrap role="radiogroup" aria-label={label}>
                             {orEveryone && choice(null, t('groups.challenges.everyone'))}
-                            {studentsOf(group).map(({ userId, firstName }) => choice(userId, firstName))}
+                            {studentsOf(members).map((student) => choice(student.userId, student.name))}
                         </Line>
                     )
                 }

@@ -33,7 +33,7 @@ function Admin({ group }: { group: GroupDetail }): ReactElement {
                     answers={[{ label: t('groups.admin.newCodeConfirm'), look: 'solid', task: changeCode }]}
                     doneMessage={t('groups.admin.newCodeDone')}
                 >
-                    {(control) => <ActionButton look="outline" label={t('groups.admin.newCode')} {...control} />}
+                    {(control) => <ActionButton look="quiet" label={t('groups.admin.newCode')} {...control} />}
                 </AskFirst>
             </InviteCode>
             <RowGroup title={t('groups.admin.actions')}>

@@ -19,7 +19,7 @@ import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { AdditionPage } from '../components/Additions';
 import { useGroupId } from '../hooks/useGroup';
 import { useServerForm } from '../hooks/useServerForm';
-import { anHourAfter, eventFormSchema, type LocalTime } from '../utils/eventForm';
+import { anHourAfter, eventFormSchema, type LocalTime, movedEnd } from '../utils/eventForm';
 
 interface LocalTimeFieldsProps {
     dateLabel: string;
@@ -52,6 +52,12 @@ export default function NewEventScreen(): ReactElement {
     const { control } = form;
     const { field: start, fieldState: startState } = useController({ control, name: 'startsAt' });
     const { field: end, fieldState: endState } = useController({ control, name: 'endsAt' });
+
+    function moveStart(next: LocalTime): void {
+        if (end.value) end.onChange(movedEnd(end.value, start.value, next));
+        start.onChange(next);
+    }
+
     return (
         <AdditionPage kind="events" form={form}>
             <FormField control={control} name="title" label={t('groups.title')} />
@@ -59,7 +65,7 @@ export default function NewEventScreen(): ReactElement {
                 dateLabel={t('groups.events.date')}
                 timeLabel={t('groups.events.time')}
                 value={start.value}
-                onChange={start.onChange}
+                onChange={moveStart}
             />
             <FieldError message={translateProblem(startState.error?.message)} />
             <RowGroup>

@@ -18,6 +18,13 @@ export function anHourAfter(start: LocalTime): LocalTime {
     return { date: localDate(instant), time: clockTimeOf(new Date(instant)) };
 }
 
+/** The end of an event whose start has moved. It stays as far after the start as it was, by the clock on the wall. */
+export function movedEnd(end: LocalTime, from: LocalTime, to: LocalTime): LocalTime {
+    const onWall = ({ date, time }: LocalTime): number => Date.parse(`${date}T${time}Z`);
+    const moved = new Date(onWall(end) + onWall(to) - onWall(from)).toISOString();
+    return { date: moved.slice(0, 10), time: moved.slice(11, 16) };
+}
+
 export const eventFormSchema = z
     .object({ title: z.string(), startsAt: localTime, endsAt: localTime.nullable() })
     .transform(({ title, startsAt, endsAt }): z.input<typeof newEventSchema> => ({

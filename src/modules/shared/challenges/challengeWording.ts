@@ -2,7 +2,8 @@ import i18next from 'i18next';
 
 import type { TrackedChallenge } from '@/src/db/challenges/challenges';
 import type { ChallengeTerms } from '@/src/domain/contract/challenges';
-import type { DateKey } from '@/src/domain/dates/calendar';
+import { addDays, type DateKey, toDay } from '@/src/domain/dates/calendar';
+import { dateText } from '@/src/modules/core/utils/formatting';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
 /** "3 min a day for 7 days". */
@@ -19,10 +20,17 @@ export function daysMetText(met: number, days: number): string {
     return i18next.t('challenges.daysMet', { met, count: days });
 }
 
-/** What an active challenge still asks for today. */
-export function todayText({ checkOff, minutesPerDay }: TrackedChallenge, today: DateKey): string {
-    const day = checkOff.find(({ date }) => date === today);
-    if (!day) return i18next.t('challenges.today.notStarted');
+/** "Starts tomorrow", "Starts Fri 8 Jan" or "Started 4 Jan 2027". */
+export function startText(startDate: DateKey, today: DateKey): string {
+    if (startDate <= today) return i18next.t('challenges.started', { date: dateText(startDate) });
+    if (startDate === addDays(today, 1)) return i18next.t('challenges.startsTomorrow');
+    return i18next.t('challenges.starts', { date: dateText(startDate, 'weekdayAndDate') });
+}
+
+/** What an active challenge still asks for today, or when it starts. */
+export function todayText({ checkOff, minutesPerDay, startDate }: TrackedChallenge, today: DateKey): string {
+    const day = checkOff[toDay(today) - toDay(startDate)];
+    if (!day) return startText(startDate, today);
     if (day.state === 'met') return i18next.t('challenges.today.done');
     return i18next.t('challenges.today.toGo', { minutes: minutesPerDay - day.minutes });
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 import type { ChallengeDay } from '@/src/domain/challenges/progress';
-import type { DateKey } from '@/src/domain/dates/calendar';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
@@ -18,16 +18,16 @@ export function CheckOff({ days, today }: { days: readonly ChallengeDay[]; today
     const palette = usePalette();
     return (
         <Line wrap style={styles.days}>
-            {days.map(({ date, state }, index) => (
+            {days.map(({ day, state }, index) => (
                 <View
-                    key={date}
+                    key={day}
                     accessible
                     role="img"
                     aria-label={t(`challenges.day.${state}`, { number: index + 1 })}
                     style={[
                         styles.day,
                         { backgroundColor: palette[GROUNDS[state]] },
-                        date === today && { borderWidth: 2, borderColor: palette.accent },
+                        today !== undefined && day === toDay(today) && { borderWidth: 2, borderColor: palette.accent },
                     ]}
                 >
                     {state === 'met' && <Glyph name="check" size={14} tone="onAccent" />}

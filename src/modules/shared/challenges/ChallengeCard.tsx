@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { cancelChallenge, type TrackedChallenge } from '@/src/db/challenges/challenges';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
+import { toDateKey } from '@/src/domain/dates/calendar';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
@@ -12,14 +13,10 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { Question } from '@/src/modules/core/components/Question';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { toastDone, toastFailure } from '@/src/modules/core/utils/toasts';
-import {
-    challengeSubject,
-    challengeTitle,
-    daysMetText,
-    todayText,
-} from '@/src/modules/shared/challenges/challengeWording';
 
+import { challengeSubject, challengeTitle, daysMetText, startText, todayText } from './challengeWording';
 import { CheckOff } from './CheckOff';
+import { useGiver } from './useGiver';
 
 export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): ReactElement {
     const { t } = useTranslation();
@@ -29,11 +26,8 @@ export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): R
     const { id, status, checkOff, daysMet, days, startDate, assignedBy } = challenge;
     const active = status === 'active';
     const firstMissed = status === 'failed' && checkOff.find(({ state }) => state === 'missed');
-    const about = [
-        challengeSubject(challenge),
-        assignedBy && t('challenges.fromTeacher'),
-        !active && t('challenges.started', { date: dateText(startDate) }),
-    ];
+    const { from, groupName } = useGiver(challenge);
+    const about = [challengeSubject(challenge), !active && startDate <= today && startText(startDate, today)];
     const cancel = (): void =>
         void dispatch(cancelChallenge(id)).then(() => toastDone(t('challenges.cancel.done')), toastFailure);
 
@@ -42,6 +36,7 @@ export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): R
             <View>
                 <AppText variant="heading">{challengeTitle(challenge)}</AppText>
                 <AppText variant="detail">{about.filter(Boolean).join(' · ')}</AppText>
+                {from && <AppText variant="detail">{[from, groupName].filter(Boolean).join(' · ')}</AppText>}
             </View>
             {status !== 'cancelled' && <CheckOff days={checkOff} today={active ? today : undefined} />}
             <Line spread wrap>
@@ -52,7 +47,7 @@ export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): R
             </Line>
             {firstMissed && (
                 <AppText variant="detail">
-                    {t('challenges.failedHint', { date: dateText(firstMissed.date, 'weekdayAndDate') })}
+                    {t('challenges.failedHint', { date: dateText(toDateKey(firstMissed.day), 'weekdayAndDate') })}
                 </AppText>
             )}
             {active && (

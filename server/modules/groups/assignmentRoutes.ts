@@ -1,9 +1,11 @@
 import { assignmentPageSchema, assignmentSchema, newAssignmentSchema } from '@/src/domain/contract/assignments';
 import { feedQuerySchema } from '@/src/domain/contract/groupFeeds';
 
-import { assign, readAssignments } from './assignments';
+import { changeGroup, groupParams as params, itemParams, requireRole } from './access';
+import { addLateJoiners, assign, withdraw } from './assigning';
+import { readAssignments } from './assignments';
 import type { Api, Context } from '../../context';
-import { changeGroup, groupParams as params, requireRole } from '../groups/access';
+import { NO_CONTENT } from '../../http/openApi';
 
 export function assignmentRoutes(api: Api, { db, now }: Context): void {
     api.get(
@@ -33,5 +35,23 @@ export function assignmentRoutes(api: Api, { db, now }: Context): void {
             },
         },
         (call) => changeGroup(db, call, 'teacher', (trx) => assign(trx, call, call.body, now())),
+    );
+
+    api.delete(
+        '/groups/:id/challenges/:itemId',
+        { schema: { summary: 'Withdraw an assignment', params: itemParams, response: NO_CONTENT } },
+        async (call, reply) => {
+            await changeGroup(db, call, 'teacher', (trx) => withdraw(trx, call.params.id, call.params.itemId, now()));
+            return reply.code(204).send();
+        },
+    );
+
+    api.post(
+        '/groups/:id/late-joiners',
+        { schema: { summary: "Give late joiners the group's running challenges", params, response: NO_CONTENT } },
+        async (call, reply) => {
+            await changeGroup(db, call, 'teacher', (trx) => addLateJoiners(trx, call, now()));
+            return reply.code(204).send();
+        },
     );
 }
