@@ -7,9 +7,13 @@ import type { Api, Context } from './context';
 import type { Database } from './db/database';
 import { compressReplies } from './http/compression';
 import { answerErrors, describeFault, toRefusal } from './http/errors';
+import { acceptJson } from './http/jsonBodies';
 import { describeApi, PUBLIC } from './http/openApi';
 import { createRateLimits } from './http/rateLimits';
 import { hasWebApp, serveWebApp } from './http/webApp';
+import { limitAccounts } from './limits/accountLoad';
+import { guardDiskSpace } from './limits/diskSpace';
+import { DEFAULT_ACCOUNT_MEGABYTES, MEGABYTE } from './limits/storage';
 import { accountRoutes } from './modules/account/routes';
 import { sessionRoutes, signInRoutes } from './modules/auth/routes';
 import { requireToken } from './modules/auth/tokens';
@@ -46,17 +50,10 @@ export interface AppOptions {
     rateLimitScale?: number;
     /** The addresses of proxies whose X-Forwarded-For is believed, separated by commas. */
     trustProxy?: string;
+    /** How much one account can store. */
+    accountBytes?: number;
     operator?: Operator;
     log?: (line: string) => void;
-}
-
-/** Many clients name JSON as the type of a call that has no body. */
-function allowEmptyJson(app: Api): void {
-    const parse = app.getDefaultJsonParser('error', 'ignore');
-    app.removeAllContentTypeParsers();
-    app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-        body === '' ? done(null, undefined) : parse(request, body, done),
-    );
 }
 
 /** The whole service, ready to listen. Closing it leaves the database open. */
@@ -66,6 +63,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
         ...database,
         now,
         limits: createRateLimits(rateLimitScale),
+        accountBytes: options.accountBytes ?? DEFAULT_ACCOUNT_MEGABYTES * MEGABYTE,
         report: (where, error) => log(`${new Date(now()).toISOString()} ${where}: ${describeFault(error)}`),
     };
 
@@ -83,7 +81,8 @@ export async function buildApp(options: AppOptions): Promise<Api> {
     app.addHook('onRequest', async (_request, reply) => {
         reply.header('x-content-type-options', 'nosniff');
     });
-    allowEmptyJson(app);
+    app.decorateRequest('bodyBytes', 0);
+    acceptJson(app);
     answerErrors(app, context);
 
     // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
@@ -96,15 +95,19 @@ export async function buildApp(options: AppOptions): Promise<Api> {
             reply.header('cache-control', 'no-store');
             done();
         });
+        const requireRoom = guardDiskSpace(api, context);
+        const summary = 'Whether the database answers, and has room for new data';
         const response = { 200: z.object({ status: z.literal('ok') }) };
-        api.get('/health', { schema: { ...PUBLIC, summary: 'Whether the database answers', response } }, async () => {
+        api.get('/health', { schema: { ...PUBLIC, summary, response } }, async () => {
             await context.db.selectFrom('meta').select('name').execute();
+            requireRoom();
             return { status: 'ok' as const };
         });
         operatorRoutes(api, options.operator ?? {});
         signInRoutes(api, context);
         api.register(async (signedIn: Api) => {
             requireToken(signedIn, context);
+            if (rateLimitScale > 0) limitAccounts(signedIn, rateLimitScale);
             for (const routes of SIGNED_IN_ROUTES) routes(signedIn, context);
         });
     });

@@ -14,6 +14,8 @@ import type { RateLimits } from './http/rateLimits';
 export interface Context extends Database {
     now: () => number;
     limits: RateLimits;
+    /** How much one account can store. */
+    accountBytes: number;
     /** Reports a fault that no caller could have avoided. */
     report: (where: string, error: unknown) => void;
 }
@@ -28,6 +30,8 @@ export type Api = FastifyInstance<
 
 declare module 'fastify' {
     interface FastifyRequest {
+        /** 0 until a body has been read. */
+        bodyBytes: number;
         /** Set on routes that need a token. */
         userId: string;
         tokenHash: string;

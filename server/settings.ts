@@ -7,6 +7,7 @@ import { firstProblem, typedNumber, wholeNumber } from '@/src/domain/contract/fi
 
 import type { DatabaseLocation } from './db/database';
 import { isProxyList } from './http/network';
+import { DEFAULT_ACCOUNT_MEGABYTES, MEGABYTE } from './limits/storage';
 import type { Operator } from './modules/operator/privacyPage';
 
 export const DEFAULT_PORT = 3000;
@@ -24,11 +25,15 @@ const environmentSchema = z.object({
         .string()
         .regex(/^postgres(ql)?:\/\//, 'Give a postgres:// address.')
         .optional(),
+    DATABASE_TIMEOUT: typedNumber(wholeNumber(1, 3600, 'Give a number of seconds from 1 to 3600.')).default(10),
     WEB_DIR: z.string().default(path.join(__dirname, 'web')),
     TRUST_PROXY: z.string().refine(isProxyList, PROXY_MESSAGE).optional(),
     OPERATOR_NAME: z.string().trim().optional(),
     OPERATOR_CONTACT: z.string().trim().optional(),
     PRIVACY_NOTE: z.string().trim().optional(),
+    ACCOUNT_STORAGE_MB: typedNumber(wholeNumber(1, 1_000_000, 'Give a whole number of megabytes.')).default(
+        DEFAULT_ACCOUNT_MEGABYTES,
+    ),
     RATE_LIMIT_SCALE: z.coerce.number(SCALE_MESSAGE).min(0, SCALE_MESSAGE).default(1),
 });
 
@@ -36,9 +41,11 @@ export interface Settings {
     port: number;
     host: string;
     location: DatabaseLocation;
+    databaseTimeoutMs: number;
     webDir: string;
     trustProxy?: string;
     rateLimitScale: number;
+    accountBytes: number;
     operator: Operator;
 }
 
@@ -56,9 +63,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
         location: data.DATABASE_URL
             ? { url: data.DATABASE_URL }
             : { file: path.resolve(data.DATA_DIR, 'drum-practice-log.sqlite') },
+        databaseTimeoutMs: data.DATABASE_TIMEOUT * 1000,
         webDir: data.WEB_DIR,
         trustProxy: data.TRUST_PROXY,
         rateLimitScale: data.RATE_LIMIT_SCALE,
+        accountBytes: data.ACCOUNT_STORAGE_MB * MEGABYTE,
         operator: { name: data.OPERATOR_NAME, contact: data.OPERATOR_CONTACT, note: data.PRIVACY_NOTE },
     };
 }

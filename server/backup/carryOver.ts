@@ -54,6 +54,8 @@ export function carryOver(db: Db, current: Accounts): Promise<number> {
         }
         await upsert(trx, 'credentials', ['user_id'], credentials);
         const tokens = current.tokens.filter(({ user_id: id }) => id === null || kept.has(id));
+        // A token that has been dropped since the backup must not come back to life.
+        for (const id of kept) await trx.deleteFrom('tokens').where('user_id', '=', id).execute();
         await upsert(trx, 'tokens', ['hash'], tokens);
         return deleted.size;
     });

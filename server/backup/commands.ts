@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { closeSync, existsSync, fsyncSync, renameSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, openSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
 import { type Accounts, carryOver, readAccounts } from './carryOver';
-import { type Database, type DatabaseLocation, openDatabase } from '../db/database';
-import { openPrivateFile } from '../db/sqlite';
-import { errorCode } from '../db/transact';
+import type { DatabaseLocation } from '../db/database';
+import { errorCode } from '../db/faults';
+import { requireExisting, withDatabase } from '../db/open';
+import { createPrivateFile } from '../db/sqlite';
 
 // Each command gives the line to print.
 
 const DAMAGED = /^SQLITE_(CORRUPT|NOTADB)/;
+const SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 function sqliteFile(location: DatabaseLocation): string {
     if ('file' in location) return location.file;
@@ -28,22 +30,32 @@ function withSqlite<Result>(file: string, work: (sqlite: Sqlite.Database) => Res
     }
 }
 
-async function withDatabase<Result>(
-    location: DatabaseLocation,
-    work: (database: Database) => Promise<Result>,
-): Promise<Result> {
-    const database = await openDatabase(location);
-    return work(database).finally(() => database.db.destroy());
+function removeDatabase(file: string): void {
+    for (const suffix of SUFFIXES) rmSync(file + suffix, { force: true });
 }
 
-function removeDatabase(file: string, suffixes = ['', '-wal', '-shm', '-journal']): void {
-    for (const suffix of suffixes) rmSync(file + suffix, { force: true });
+const replacedPrefix = (file: string): string => `${path.parse(file).name}.replaced-`;
+
+/** Moves the database aside, even a damaged one, and gives its new name if there was one. */
+function setAside(file: string): string | undefined {
+    const time = new Date().toISOString().replace(/[:.]/g, '-');
+    const kept = path.join(path.dirname(file), `${replacedPrefix(file)}${time}.sqlite`);
+    for (const suffix of SUFFIXES) if (existsSync(file + suffix)) renameSync(file + suffix, kept + suffix);
+    return existsSync(kept) ? kept : undefined;
+}
+
+/** The databases that restores have set aside. */
+export function replacedDatabases(file: string): string[] {
+    return readdirSync(path.dirname(file))
+        .filter((name) => name.startsWith(replacedPrefix(file)) && name.endsWith('.sqlite'))
+        .map((name) => path.join(path.dirname(file), name));
 }
 
 /** One consistent state, holding live rows only. `target` appears once it is whole and on disk. */
 function snapshot(sqlite: Sqlite.Database, target: string): void {
     const partial = `${target}.${randomUUID()}.partial`;
-    const descriptor = openPrivateFile(partial);
+    createPrivateFile(partial);
+    const descriptor = openSync(partial, 'r+');
     try {
         sqlite.prepare('vacuum into ?').run(partial);
         fsyncSync(descriptor);
@@ -56,11 +68,11 @@ function snapshot(sqlite: Sqlite.Database, target: string): void {
 
 /** A new epoch makes each device send all that it holds. */
 function takeOver(restored: DatabaseLocation, current: Accounts | undefined): Promise<string> {
-    return withDatabase(restored, async ({ db, erase }) => {
+    return withDatabase(restored, async ({ db, eraseFully }) => {
         await db.updateTable('meta').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
         if (!current) return 'With no database to compare it with, any account deleted since the backup is back.';
         const deleted = await carryOver(db, current);
-        await erase();
+        await eraseFully();
         return `Accounts deleted since the backup, which stay deleted: ${deleted}`;
     });
 }
@@ -93,12 +105,13 @@ async function readReplaced(file: string): Promise<Accounts | undefined> {
 
 export function backUp(location: DatabaseLocation, target: string): string {
     const file = sqliteFile(location);
+    requireExisting(location);
     if (existsSync(target)) throw new Error(`${target} exists already. Choose a new name.`);
     withSqlite(file, (sqlite) => snapshot(sqlite, path.resolve(target)));
-    return `Backed up to ${target}`;
+    return `Backed up ${file} to ${target}`;
 }
 
-/** The backup is prepared beside the database, which is replaced only once all has gone well. */
+/** The backup is prepared beside the database, which is set aside only once all has gone well. */
 export async function restore(location: DatabaseLocation, backup: string): Promise<string> {
     const file = sqliteFile(location);
     withSqlite(backup, checkBackup);
@@ -108,9 +121,10 @@ export async function restore(location: DatabaseLocation, backup: string): Promi
     try {
         withSqlite(backup, (sqlite) => snapshot(sqlite, staged));
         const outcome = await takeOver({ file: staged }, current);
-        removeDatabase(file, ['-wal', '-shm']);
+        const kept = setAside(file);
         renameSync(staged, file);
-        return `Restored ${backup}. ${outcome}`;
+        const keptLine = `\nThe replaced database is kept as ${kept}. Delete it once you are sure of the restore.`;
+        return `Restored ${backup} to ${file}. ${outcome}${kept ? keptLine : ''}`;
     } finally {
         removeDatabase(staged);
     }
@@ -118,7 +132,7 @@ export async function restore(location: DatabaseLocation, backup: string): Promi
 
 /** For a database that was restored by other means. `replacedUrl` is the PostgreSQL database that it takes over from. */
 export async function renewEpoch(location: DatabaseLocation, replacedUrl?: string): Promise<string> {
-    if ('file' in location && !existsSync(location.file)) throw new Error(`There is no database at ${location.file}.`);
+    requireExisting(location);
     const current = replacedUrl ? await withDatabase({ url: replacedUrl }, ({ db }) => readAccounts(db)) : undefined;
     return `Started a new epoch. ${await takeOver(location, current)}`;
 }

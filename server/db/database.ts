@@ -1,50 +1,40 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import type { KyselyConfig } from 'kysely';
 
-import { type Dialect, Kysely, type KyselyConfig } from 'kysely';
-
-import { migrate } from './migrate';
-import { connectPostgres } from './postgres';
-import { type Commit, sharedCommits } from './sharedCommits';
-import { connectSqlite } from './sqlite';
-import type { Db, Tables } from './tables';
-import { transact } from './transact';
-
-const ERASE_TRIES = 100;
-const ERASE_PAUSE_MS = 100;
+import type { Commit } from './sharedCommits';
+import type { Db } from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
-export type DatabaseLocation = { file: string } | { url: string };
 
-export interface Connection {
-    dialect: Dialect;
-    tryErase: () => boolean;
+export interface PostgresLocation {
+    url: string;
+    /** How long to wait for a connection or an answer. Without it, a query may take any time. */
+    timeoutMs?: number;
 }
 
-export interface Database {
+export type DatabaseLocation = { file: string } | PostgresLocation;
+
+export type QueryLog = KyselyConfig['log'];
+
+/** The care of the files beneath a database. */
+export interface Storage {
+    /** Settles once the files hold nothing of the accounts deleted so far. After a fault, that stays to be done. */
+    eraseFully(): Promise<void>;
+    /** Whether a call can add this many bytes, and still leave room for sign-ins and deletions. */
+    hasRoomFor(bytes: number): boolean;
+    /** Sets disk space aside for when something else fills the disk. */
+    keepReserve(): Promise<void>;
+}
+
+/** For a database in memory, and for PostgreSQL, which looks after its own files. */
+export const NO_FILES: Storage = { eraseFully: async () => {}, hasRoomFor: () => true, keepReserve: async () => {} };
+
+export interface Connection extends Storage {
     db: Db;
+}
+
+export interface Database extends Connection {
     /** Like `transact`, for the writes that come often. */
     commit: Commit;
-    /** Clears what deleted rows left in SQLite's files. It waits a while for a backup that is under way. */
-    erase: () => Promise<void>;
-}
-
-/** Connects, and brings the schema up to date. */
-export async function openDatabase(location: DatabaseLocation, log?: KyselyConfig['log']): Promise<Database> {
-    const { dialect, tryErase } = 'url' in location ? connectPostgres(location.url) : connectSqlite(location.file);
-    const db = new Kysely<Tables>({ dialect, log });
-    try {
-        await migrate(db, 'url' in location ? 'postgres' : 'sqlite');
-    } catch (error) {
-        await db.destroy();
-        throw error;
-    }
-
-    async function erase(): Promise<void> {
-        for (let tries = 0; tries < ERASE_TRIES; tries++) {
-            if (await db.connection().execute(async () => tryErase())) return;
-            await sleep(ERASE_PAUSE_MS);
-        }
-        throw Object.assign(new Error('Another process is still reading the database.'), { code: 'SQLITE_BUSY' });
-    }
-    return { db, commit: 'url' in location ? (work) => transact(db, work) : sharedCommits(db), erase };
+    /** Like `eraseFully`, but it waits five seconds at most. The work carries on after that. */
+    erase(): Promise<void>;
 }

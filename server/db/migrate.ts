@@ -5,6 +5,7 @@ import { initialSchema } from './migrations/0001-initial';
 import { receiptsAndRunTimes } from './migrations/0002-receipts-and-run-times';
 import { records } from './migrations/0003-records';
 import { signInTimesAndOfferedCodes } from './migrations/0004-sign-in-times-and-offered-codes';
+import { erasuresAndUsage } from './migrations/0005-erasures-and-usage';
 import { assignments } from './migrations/0006-assignments';
 import type { Db } from './tables';
 
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, (engine: Engine) => Migration> = {
     '0002-receipts-and-run-times': receiptsAndRunTimes,
     '0003-records': records,
     '0004-sign-in-times-and-offered-codes': signInTimesAndOfferedCodes,
+    '0005-erasures-and-usage': erasuresAndUsage,
     '0006-assignments': assignments,
 };
 

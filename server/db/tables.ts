@@ -57,6 +57,8 @@ export interface Tables {
     attempts: SyncedRow & { exercise_id: string; at: GeneratedAlways<number> };
     /** Pieces, and every other kind without a table of its own. `live` is 0 for a deletion. */
     records: SyncedRow & { kind: string; live: number; receipts: string | null };
+    /** What the rows that a user has pushed count for against their storage limit. */
+    usage: { user_id: string; bytes: number };
     progress: SyncedRow;
     milestones: SyncedRow;
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };

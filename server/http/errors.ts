@@ -2,12 +2,8 @@ import type { FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 import type { Api, Context } from '../context';
-import { invalid, Refusal } from './refusal';
-import { errorCode } from '../db/transact';
-
-// A write past a quota or a file size limit reaches SQLite as a plain write error.
-const DISK_FULL = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', '53100']);
-const DATABASE_AWAY = /^(SQLITE_BUSY|ECONNRE|57P0|53300|08)/;
+import { invalid, Refusal, storageFull, tooLarge } from './refusal';
+import { errorCode, isDiskFull, isUnavailable } from '../db/faults';
 
 const refusal = (status: number, code: string, message: string): Refusal => new Refusal(status, { code, message });
 
@@ -19,18 +15,18 @@ export function toRefusal(error: FastifyError): Refusal {
         return invalid(instancePath.split('/')[1] ?? '', message ?? 'This is not valid.');
     }
     const status = error.statusCode ?? 500;
-    if (status === 413) return refusal(413, 'too_large', 'This request is too large.');
+    if (status === 413) return tooLarge();
     if (status === 415) return refusal(415, 'not_json', 'Send the body as application/json.');
     if (status < 500) return refusal(status, 'bad_request', 'This request could not be read.');
-    if (DISK_FULL.has(errorCode(error))) {
-        return refusal(507, 'storage_full', 'The server has run out of storage, so this change was not saved there.');
-    }
-    if (DATABASE_AWAY.test(errorCode(error))) return refusal(503, 'unavailable', 'The server is busy. Try again soon.');
+    if (isDiskFull(error)) return storageFull();
+    if (isUnavailable(error)) return refusal(503, 'unavailable', 'The server is busy. Try again soon.');
     return refusal(500, 'server_error', 'Something went wrong on the server. Try again soon.');
 }
 
 /** The kind of fault and where it arose. Its message is left out, as it may hold a name or a note. */
 export function describeFault(error: unknown): string {
+    // A refusal's message is our own, and says more than its stack.
+    if (error instanceof Refusal) return error.message;
     const { name, message = '', stack = '' } = Object(error) as Partial<Error>;
     const frames = stack.slice(stack.indexOf(message) + message.length).match(/^ +at .*$/gm) ?? [];
     return [`${name} ${errorCode(error)}`.trim(), ...frames].join('\n');

@@ -1,7 +1,7 @@
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import { networkOf } from './network';
-import { Refusal } from './refusal';
+import { rateLimited, Refusal } from './refusal';
 
 // Limits by address are wide enough for a class of 40 behind one router.
 const LIMITS = {
@@ -33,8 +33,7 @@ export interface RateLimits {
 }
 
 function tooMany({ msBeforeNext }: RateLimiterRes): Refusal {
-    const body = { code: 'rate_limited', message: 'That was a lot of tries. Wait a few minutes, then try again.' };
-    return new Refusal(429, body, { 'retry-after': String(Math.ceil(msBeforeNext / 1000)) });
+    return rateLimited('That was a lot of tries. Wait a few minutes, then try again.', msBeforeNext);
 }
 
 /** `scale` multiplies every limit, and 0 switches them off. Each instance counts for itself. */

@@ -30,3 +30,16 @@ export function accountDeleted(): Refusal {
 export function limitReached(message: string): Refusal {
     return conflict('limit_reached', message);
 }
+
+export function tooLarge(): Refusal {
+    return new Refusal(413, { code: 'too_large', message: 'This request is too large.' });
+}
+
+export function rateLimited(message: string, waitMs: number): Refusal {
+    return new Refusal(429, { code: 'rate_limited', message }, { 'retry-after': String(Math.ceil(waitMs / 1000)) });
+}
+
+export function storageFull(): Refusal {
+    const message = 'The server has run out of storage, so it cannot save anything new.';
+    return new Refusal(507, { code: 'storage_full', message });
+}

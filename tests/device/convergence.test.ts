@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { openDatabase } from '@/server/db/database';
+import { openDatabase } from '@/server/db/open';
 import { selectMilestones } from '@/src/db/milestones/progress';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { addDays } from '@/src/domain/dates/calendar';

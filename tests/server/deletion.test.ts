@@ -20,6 +20,7 @@ async function fillAccount(server: Server, mark: string, seconds = 90) {
     const user = await server.signUp(profile, `${mark}-username`);
     const [kept, removed] = [entry({ note: `${mark} first draft` }), entry({ note: `${mark} removed` })];
     await user.sync({ entries: [kept, removed], attempts: [attempt({ seconds })], challenges: [challenge()] });
+    await user.sync({ pieces: [{ id: randomUUID(), title: `${mark} piece`, updatedAt: NOON }] });
     const edited = { ...kept, note: `${mark} note`, otherNotes: [`${mark} other`], updatedAt: NOON };
     await user.sync({ entries: [edited, { id: removed.id, deleted: true, updatedAt: NOON }] });
 
@@ -74,6 +75,10 @@ onBothDatabases((newDatabase) => {
                 milestones: 2,
                 attempts: 1,
                 challenges: 1,
+                pieces: 1,
+                pins: 0,
+                breaks: 0,
+                ownMilestones: 0,
                 points: 3,
                 memberships: 1,
             },

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { type AppOptions, buildApp } from '../../server/app';
-import { type DatabaseLocation, openDatabase } from '../../server/db/database';
+import type { DatabaseLocation } from '../../server/db/database';
+import { openDatabase } from '../../server/db/open';
 import { CATALOGUE } from '../../src/domain/catalogue';
 import type { NewDatabase } from '../support/databases';
 
@@ -141,6 +142,8 @@ export function routesOf({ app }: Server): string[] {
 export async function dump({ db }: Pick<Server, 'db'>): Promise<Record<string, string[]>> {
     const tables = {};
     for (const { name } of await db.introspection.getTables()) {
+        // SQLite's record of its own upkeep.
+        if (name === 'erasures') continue;
         const rows = await db.selectFrom(name).selectAll().execute();
         const asText = (value) => (Buffer.isBuffer(value) ? value.toString('latin1') : String(value));
         tables[name] = rows.map((row) => Object.values(row).map(asText).join('|')).sort();

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 
 import { entry, NOON, PASSWORD, refused, serverPerTest, startServer, withToken } from './harness';
-import { openDatabase } from '../../server/db/database';
+import { openDatabase } from '../../server/db/open';
 import { onBothDatabases, onPostgres } from '../support/databases';
 
 const DISK = {

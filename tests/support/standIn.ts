@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type AppOptions, buildApp } from '../../server/app';
-import { openDatabase } from '../../server/db/database';
+import { openDatabase } from '../../server/db/open';
 import { IN_MEMORY } from '../../server/db/sqlite';
 
 /** Which calls a fault applies to. Left empty, it applies to every call until it is lifted. */

@@ -30,7 +30,9 @@ async function takePush(
         const { user, stampBefore } = await readSettledUser(context, userId);
         return { ...nothingPushed(), user, stampBefore };
     }
-    const { user, result, stampBefore } = await changeUser(context, userId, (change) => push(change, request));
+    const { user, result, stampBefore } = await changeUser(context, userId, (change) =>
+        push(change, request, context.accountBytes),
+    );
     return { ...result, user, stampBefore };
 }
 

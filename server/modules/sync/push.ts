@@ -3,6 +3,7 @@ import { byKind, SYNCED_KINDS, type SyncedKind } from '@/src/domain/sync/kinds';
 
 import { handlerOf } from './kinds';
 import type { Identified, Unchecked } from './kinds/handler';
+import { readAllowance } from '../../limits/storage';
 import type { UserChange } from '../users/change';
 
 // zod reports every bad item of a list, so a list far past any limit is cut short before it is checked.
@@ -29,13 +30,24 @@ function asRow(sent: unknown): Unchecked {
     return Object.fromEntries(Object.entries(sent).map(([field, value]) => [field, shortened(value)]));
 }
 
-export async function push(change: UserChange, sent: Record<SyncedKind, unknown[]>): Promise<PushOutcome> {
+export async function push(
+    change: UserChange,
+    sent: Record<SyncedKind, unknown[]>,
+    accountBytes: number,
+): Promise<PushOutcome> {
+    const allowance = await readAllowance(change.trx, change.user.id, accountBytes);
     const outcome = nothingPushed();
     for (const kind of SYNCED_KINDS.filter((name) => sent[name].length > 0)) {
         await handlerOf(kind)(change, sent[kind].map(asRow), {
             reject: ({ id }, problem) => outcome.rejected.push({ id: typeof id === 'string' ? id : '', ...problem }),
+            fits(held, next) {
+                const problem = allowance.take(held, next);
+                if (problem) outcome.rejected.push({ id: next.id, ...problem });
+                return !problem;
+            },
             correct: (held) => outcome.corrections[kind].set(held.id, held),
         });
     }
+    await allowance.save();
     return outcome;
 }

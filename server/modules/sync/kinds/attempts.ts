@@ -18,6 +18,7 @@ export const pushAttempts: Handler = async (change, unchecked, verdicts) => {
             const at = clampStamp(sent.at, now);
             const date = sent.date ?? localDate(user.profile, at);
             const attempt = { ...sent, at, date, updatedAt: clampStamp(sent.updatedAt ?? now, now) };
+            if (!verdicts.fits(undefined, attempt)) continue;
             held.set(attempt.id, attempt);
             added.push(attempt);
         }

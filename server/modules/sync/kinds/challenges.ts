@@ -17,8 +17,10 @@ export const pushChallenges: Handler = async (change, unchecked, verdicts) => {
     const before = await readStored<Challenge>(change, 'challenges', sentRows);
     const after = new Map(before);
     for (const sent of sentRows) {
-        after.set(sent.id, take(after.get(sent.id), sent, change.now));
-        correctIfDiffering(sent, after.get(sent.id), verdicts);
+        const taken = take(after.get(sent.id), sent, change.now);
+        if (!verdicts.fits(after.get(sent.id), taken)) continue;
+        after.set(sent.id, taken);
+        correctIfDiffering(sent, taken, verdicts);
     }
     const changed = [...after].filter(([id, row]) => row !== before.get(id));
     await change.save(

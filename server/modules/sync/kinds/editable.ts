@@ -112,6 +112,7 @@ export function editableHandler<Row extends Pushed>(rules: EditRules<Row>, store
                 verdicts.reject(unchecked, accountFull(limit));
                 continue;
             }
+            if (!verdicts.fits(held?.row, taken.row)) continue;
             room -= added;
             after.set(sent.id, taken);
             correctIfDiffering(without(unchecked, ['replacedNotes']), taken.row, verdicts);

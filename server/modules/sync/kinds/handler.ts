@@ -13,6 +13,8 @@ export type Identified = { id: string };
 /** What a handler tells the device about the rows that it pushed. */
 export interface Verdicts {
     reject(sent: Unchecked, problem: FieldProblem): void;
+    /** Whether the account has room for a row to change like this. If not, the row is rejected. */
+    fits(held: Identified | undefined, next: Identified): boolean;
     /** The server's version of a row that it did not take exactly as sent. */
     correct(held: Identified): void;
 }
