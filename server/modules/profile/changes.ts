@@ -9,6 +9,7 @@ import {
     type Profile,
     type ProfileChange,
     SETTING_NAMES,
+    settingStamps,
 } from '@/src/domain/profile/profile';
 
 import { invalid } from '../../http/refusal';
@@ -35,7 +36,8 @@ export async function replaceProfile(change: UserChange, profile: Profile): Prom
 }
 
 function stampFor({ user, now }: UserChange, edit: ProfileChange): number {
-    const replaced = SETTING_NAMES.map((name) => (edit[name] === undefined ? -1 : (user.profile?.stamps[name] ?? -1)));
+    const stamps = settingStamps(profileOf(user));
+    const replaced = SETTING_NAMES.map((name) => (edit[name] === undefined ? -1 : (stamps[name] ?? -1)));
     return clampStamp(edit.updatedAt, now, Math.max(...replaced));
 }
 

@@ -71,8 +71,9 @@ export const profileSchema = settingsSchema.extend({
     firstWeekday: weekdayField.nullable().default(null),
     /** Every change of `drumPointsEnabled`, oldest first. Points follow the switch at the time of practice. */
     pointsSwitches: z.array(z.object({ at: z.int(), on: z.boolean() })),
-    /** When each setting last changed. */
-    stamps: z.partialRecord(settingsSchema.keyof(), z.int()),
+    /** When each setting last changed. The API's first settings, a closed set, are in `stamps`, and later ones apart. */
+    stamps: z.record(z.string(), z.int()),
+    laterStamps: z.record(z.string(), z.int()).default({}),
 });
 
 export type ProfileSettings = z.output<typeof settingsSchema>;
@@ -81,6 +82,22 @@ export type ProfileChange = z.output<typeof profileChangeSchema>;
 export type Profile = z.output<typeof profileSchema>;
 
 export const SETTING_NAMES = settingsSchema.keyof().options;
+
+const FIRST_SETTINGS: readonly string[] = [
+    'firstName',
+    'timeZone',
+    'dailyGoalMin',
+    'drumPointsEnabled',
+    'drumPointsAsked',
+    'worldwideOptIn',
+    'soundsOn',
+    'reminderTime',
+];
+
+/** When each setting last changed. */
+export function settingStamps({ stamps, laterStamps }: Profile): Record<string, number> {
+    return { ...stamps, ...laterStamps };
+}
 
 export function ageOn(date: DateKey, birthYear: number): number {
     return yearOf(date) - birthYear;
@@ -110,6 +127,7 @@ export function createProfile(id: string, answers: Onboarding, createdAt: number
         weeklyGoals: firstWeeklyGoal(answers.weeklyGoalDays),
         pointsSwitches: answers.drumPointsEnabled ? [{ at: createdAt, on: true }] : [],
         stamps: {},
+        laterStamps: {},
     };
 }
 
@@ -121,14 +139,15 @@ function winsTie(value: unknown, current: unknown): boolean {
 /** Merges field by field, last write winning. `goalDay` dates a change of goal that names no day itself. */
 export function applyProfileChange(profile: Profile, change: ProfileChange, goalDay: GoalDay): Profile {
     const { updatedAt, dailyGoalMin, weeklyGoalDays, drumPointsEnabled } = change;
-    const next = { ...profile, stamps: { ...profile.stamps } };
+    const next = { ...profile, stamps: { ...profile.stamps }, laterStamps: { ...profile.laterStamps } };
     for (const name of SETTING_NAMES) {
         const value = change[name];
-        const stamp = profile.stamps[name] ?? -1;
+        const stamps = FIRST_SETTINGS.includes(name) ? next.stamps : next.laterStamps;
+        const stamp = stamps[name] ?? -1;
         if (value === undefined || updatedAt < stamp) continue;
         if (updatedAt === stamp && !winsTie(value, profile[name])) continue;
         Object.assign(next, { [name]: value });
-        next.stamps[name] = updatedAt;
+        stamps[name] = updatedAt;
     }
     if (dailyGoalMin !== undefined) {
         next.goals = changeGoal('minutes', profile.goals, dailyGoalMin, change.goalDay ?? goalDay, updatedAt);
@@ -151,7 +170,7 @@ export function applyProfileChange(profile: Profile, change: ProfileChange, goal
 
 /** The changes that bring an older copy of a profile up to this one. */
 export function profileAsChanges(profile: Profile): ProfileChange[] {
-    const { dailyGoalMin, weeklyGoalDays, drumPointsEnabled, ...plainStamps } = profile.stamps;
+    const { dailyGoalMin, weeklyGoalDays, drumPointsEnabled, ...plainStamps } = settingStamps(profile);
     return [
         ...Object.entries(plainStamps).map(([name, updatedAt]) => ({
             [name]: profile[name as keyof ProfileSettings],
