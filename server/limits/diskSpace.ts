@@ -12,8 +12,11 @@ const FAILURE_COUNTS_MS = 300_000;
  */
 export function guardDiskSpace(api: Api, { hasRoomFor, now }: Context): () => void {
     let failedAt = -Infinity;
+    let lastAskedBytes = 0;
     api.addHook('preHandler', async (request) => {
-        if (addsData(request) && !hasRoomFor(request.bodyBytes)) throw storageFull();
+        if (!addsData(request)) return;
+        lastAskedBytes = request.bodyBytes;
+        if (!hasRoomFor(lastAskedBytes)) throw storageFull();
     });
     api.addHook('onError', async (_request, _reply, error) => {
         if (isDiskFull(error)) failedAt = now();
@@ -22,6 +25,6 @@ export function guardDiskSpace(api: Api, { hasRoomFor, now }: Context): () => vo
         if (failedAt > -Infinity && reply.statusCode === 200 && addsData(request)) failedAt = -Infinity;
     });
     return () => {
-        if (now() - failedAt < FAILURE_COUNTS_MS || !hasRoomFor(0)) throw storageFull();
+        if (now() - failedAt < FAILURE_COUNTS_MS || !hasRoomFor(lastAskedBytes)) throw storageFull();
     };
 }

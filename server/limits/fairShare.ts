@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import pLimit, { type Limit } from 'p-limit';
 
 /** While others are being served, an account gets one part in this many of the server's time. */
@@ -33,7 +31,7 @@ export function createFairShare(): TakeTurn {
 
     async function runTurn(userId: string, line: Line, start: (end: () => void) => void): Promise<void> {
         const wait = line.paidOffAt - BURST_MS * SHARES - performance.now();
-        if (wait > 0 && hasCompany(userId)) await sleep(wait);
+        if (wait > 0 && hasCompany(userId)) await new Promise((resolve) => setTimeout(resolve, wait));
         const startedAt = performance.now();
         if (latest.userId !== userId) otherAt = latest.at;
         latest = { userId, at: startedAt };

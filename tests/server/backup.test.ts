@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { bundledCommand } from './command';
+import { bundledCommand, failure } from './command';
 import { entry, NOON, refused, signUpWith, startServer, withToken } from './harness';
 import { onPostgres, onSqlite } from '../support/databases';
 
 const { folder, run, serve } = bundledCommand();
 const newFile = () => path.join(folder, `${randomUUID()}.sqlite`);
-const failure = (words: string) => ({ status: 1, stderr: expect.stringContaining(words) });
 
 onSqlite((newDatabase) => {
     it('restores a backup made while serving, and undoes no deletion, sign-out or opt-out', async () => {
@@ -52,9 +51,29 @@ onSqlite((newDatabase) => {
         expect((await profileOf(newcomer)).body).toMatchObject({ id: newcomer.id, firstName: 'New' });
     });
 
+    it('keeps the database that a restore replaces, says where, and can go back to it', async () => {
+        const [location, backup] = [await newDatabase(), newFile()];
+        const first = await serve(location);
+        const user = await signUpWith(first.call);
+        run(location, ['backup', backup]);
+        const { entries } = await user.sync({ entries: [entry({ note: 'Only in the WAL' })] });
+        await first.stop();
+
+        const [, kept] = /kept as (\S+)\. /.exec(run(location, ['restore', backup]).stdout);
+        expect(path.dirname(kept)).toBe(path.dirname(location.file));
+        expect(statSync(kept).mode & 0o077).toBe(0);
+        const second = await serve(location);
+        expect((await withToken(second.call, user.token).sync()).entries).toEqual([]);
+        await second.stop('SIGTERM');
+        expect(second.output()).toContain(kept);
+
+        expect(run(location, ['restore', kept])).toMatchObject({ status: 0 });
+        expect((await withToken((await serve(location)).call, user.token).sync()).entries).toEqual(entries);
+    });
+
     it('refuses a damaged backup, and restores over a damaged, fresh or missing database', async () => {
         const [location, backup, cutShort] = [await newDatabase(), newFile(), newFile()];
-        expect(run(location, ['backup', backup])).toMatchObject(failure('no database'));
+        expect(run(location, ['backup', backup])).toMatchObject(failure('Set DATA_DIR'));
         const server = await serve(location);
         const user = await signUpWith(server.call);
         const { entries } = await user.sync({ entries: [entry()] });

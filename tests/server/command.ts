@@ -11,6 +11,9 @@ import type { DatabaseLocation } from '../../server/db/database';
 
 const ROOT = path.resolve(__dirname, '../..');
 
+/** Matches a command that failed, for `toMatchObject`. */
+export const failure = (words: string) => ({ status: 1, stderr: expect.stringContaining(words) });
+
 /** The `drum-practice-log` command, bundled for this suite and run as a process of its own. */
 export function bundledCommand() {
     const folder = mkdtempSync(path.join(tmpdir(), 'drum-command-'));
@@ -37,8 +40,11 @@ export function bundledCommand() {
         return spawnSync(process.execPath, [outfile, ...args], { env, encoding: 'utf8', timeout: 60_000 });
     }
 
-    async function serve(location: DatabaseLocation) {
-        const child = spawn(process.execPath, [outfile], { env: envFor(location) });
+    /** With `fileBlocks`, no file of the server's can grow past that many blocks of 512 bytes. */
+    async function serve(location: DatabaseLocation, settings?: object, fileBlocks?: number) {
+        const limited = fileBlocks ? ['sh', '-c', `ulimit -f ${fileBlocks} && exec "$0" "$1"`] : [];
+        const [program, ...args] = [...limited, process.execPath, outfile];
+        const child = spawn(program, args, { env: envFor(location, settings) });
         const closed = once(child, 'close');
         const stop = async (signal: NodeJS.Signals = 'SIGKILL') => {
             running.delete(stop);

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { bundledCommand } from './command';
+import { bundledCommand, failure } from './command';
 import { entry, signUpWith, withToken } from './harness';
 import { version } from '../../package.json';
 import { onBothDatabases, onSqlite } from '../support/databases';
@@ -15,9 +16,10 @@ onSqlite((newDatabase) => {
         const location = await newDatabase();
         expect(run(location, ['--version'])).toMatchObject({ status: 0, stdout: `${version}\n` });
         expect(run(location, ['--help'])).toMatchObject({ status: 0, stdout: expect.stringContaining('DATA_DIR') });
-        const failure = (words: string) => ({ status: 1, stderr: expect.stringContaining(words) });
         expect(run(location, ['backup'])).toMatchObject(failure('--help'));
         expect(run(location, [], { PORT: 'eighty' })).toMatchObject(failure('PORT: Give a port'));
+        expect(run(location, [], { TRUST_PROXY: '1' })).toMatchObject(failure('"loopback"'));
+        expect(run(location, ['--help']).stdout).toContain(path.dirname(location.file));
         const { port } = new URL((await serve(await newDatabase())).url);
         expect(run(location, [], { PORT: port })).toMatchObject(failure('Set PORT'));
     });
