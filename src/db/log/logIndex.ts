@@ -1,12 +1,11 @@
 import { type Entry, type EntryRow } from '@/src/domain/contract/entries';
-import { isDeletion } from '@/src/domain/contract/rows';
 import { type DateKey, type Day, toDay } from '@/src/domain/dates/calendar';
 import { type DayTotals, minutesOn, NO_PRACTICE, shiftTotals } from '@/src/domain/log/dayTotals';
 
 import type { AccountState } from '../store/accountState';
 import { perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
-import type { Stored, Table } from '../store/tables';
+import { changedRows, type Stored, type Table } from '../store/tables';
 
 export type LoggedEntry = Stored<Entry>;
 
@@ -28,20 +27,22 @@ interface DayChange {
 
 function changesByDate(before: Table<EntryRow>, after: Table<EntryRow>): Map<DateKey, DayChange> {
     const changes = new Map<DateKey, DayChange>();
-    function note(row: Stored<EntryRow>, isGone: boolean): void {
-        if (isDeletion(row)) return;
-        let change = changes.get(row.date);
-        if (!change) changes.set(row.date, (change = { added: [], minutes: 0 }));
-        if (isGone) (change.gone ??= new Set()).add(row);
-        else change.added.push(row);
-        change.minutes += isGone ? -row.minutes : row.minutes;
+    function changeOn(date: DateKey): DayChange {
+        let change = changes.get(date);
+        if (!change) changes.set(date, (change = { added: [], minutes: 0 }));
+        return change;
     }
-    for (const key of Object.keys({ ...before, ...after })) {
-        if (before[key] === after[key]) continue;
-        const leftOver = before[key] && new Set(before[key]);
-        after[key]?.forEach((row) => leftOver?.delete(row) || note(row, false));
-        leftOver?.forEach((row) => note(row, true));
-    }
+    const { gone, added } = changedRows(before, after);
+    gone.forEach((entry) => {
+        const change = changeOn(entry.date);
+        (change.gone ??= new Set()).add(entry);
+        change.minutes -= entry.minutes;
+    });
+    added.forEach((entry) => {
+        const change = changeOn(entry.date);
+        change.added.push(entry);
+        change.minutes += entry.minutes;
+    });
     return changes;
 }
 
@@ -61,7 +62,8 @@ function applyChanges(index: LogIndex, changes: Map<DateKey, DayChange>): LogInd
     return { byDay, entryCount, totals: shifts.size > 0 ? shiftTotals(index.totals, shifts) : index.totals };
 }
 
-function newestFirst(a: Entry, b: Entry): number {
+/** The order of a day's entries. */
+export function newestFirst(a: Entry, b: Entry): number {
     return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
 }
 

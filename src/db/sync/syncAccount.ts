@@ -8,7 +8,7 @@ import type { Pace } from './pace';
 import { nextBatch } from './queue';
 import { undoableRows } from './undoable';
 import { rememberStanding } from '../milestones/celebrations';
-import { changeAnswered } from '../profile/profile';
+import { changeAnswered } from '../profile/profileSlice';
 import type { AccountThunk } from '../store/accountState';
 import { statusChanged } from '../store/statusSlice';
 
