@@ -1,12 +1,15 @@
-import { type AccountOverview, accountSchema, DELETE_WORD } from '@/src/domain/contract/account';
+import { type About, aboutSchema } from '@/src/domain/contract/about';
+import { DELETE_WORD, type DeletionPreview, deletionPreviewSchema } from '@/src/domain/contract/account';
 
 import type { Call } from './transport';
 
 export const accountCalls = {
-    overview: (): Call<AccountOverview> => ({ method: 'GET', path: '/account', reply: accountSchema }),
-    delete: (deleteGroups: boolean): Call<void> => ({
+    about: (): Call<About> => ({ method: 'GET', path: '/about', reply: aboutSchema }),
+    overview: (): Call<DeletionPreview> => ({ method: 'GET', path: '/account', reply: deletionPreviewSchema }),
+    /** `secret` is the password or the recovery code. */
+    delete: (deleteGroups: boolean, secret?: string): Call<void> => ({
         method: 'DELETE',
         path: '/account',
-        body: { confirm: DELETE_WORD, deleteGroups },
+        body: { confirm: DELETE_WORD, deleteGroups, password: secret, recoveryCode: secret },
     }),
 };

@@ -33,3 +33,6 @@ export const disk: Disk = {
     // A phone runs one copy of the app.
     onTakenOver: () => () => undefined,
 };
+
+/** A phone never clears an app's storage by itself. */
+export async function askForLastingStorage(): Promise<void> {}

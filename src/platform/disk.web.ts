@@ -27,20 +27,35 @@ function under(prefix: string): IDBKeyRange {
 
 type Rows = IDBPObjectStore<unknown, [typeof ROWS], typeof ROWS, 'readwrite'>;
 
-async function asOwner(change: (rows: Rows) => Promise<unknown>): Promise<void> {
+let claim: Promise<void> | undefined;
+/** Whose name is still stored, if the storage was too full for this tab's. That tab has been told to stop. */
+let replaced: { owner: unknown } | undefined;
+
+async function claimStorage(): Promise<void> {
+    const db = await connect();
+    try {
+        await db.put(ROWS, tabId, OWNER_KEY);
+    } catch {
+        replaced = { owner: await db.get(ROWS, OWNER_KEY) };
+    }
+    channel.postMessage(tabId);
+}
+
+/** A change that only removes rows works in full storage, so no claim is added to it. */
+async function asOwner(adds: boolean, change: (rows: Rows) => Promise<unknown>): Promise<void> {
     const transaction = (await connect()).transaction(ROWS, 'readwrite', { durability: 'strict' });
-    const changing = transaction.store.get(OWNER_KEY).then((owner) => {
-        if (owner !== tabId) throw new Error('Another tab is using the storage.');
-        return change(transaction.store);
+    const { store } = transaction;
+    const changing = store.get(OWNER_KEY).then((owner) => {
+        if (owner === tabId) return change(store);
+        if (!replaced || owner !== replaced.owner) throw new Error('Another tab is using the storage.');
+        return Promise.all([change(store), adds && store.put(tabId, OWNER_KEY)]);
     });
     await Promise.all([changing, transaction.done]);
 }
 
-let claim: Promise<void> | undefined;
-
-async function claimStorage(): Promise<void> {
-    await (await connect()).put(ROWS, tabId, OWNER_KEY);
-    channel.postMessage(tabId);
+/** Asks the browser not to clear the site's storage when space runs low. It is free to refuse. */
+export async function askForLastingStorage(): Promise<void> {
+    await navigator.storage?.persist?.();
 }
 
 export const disk: Disk = {
@@ -54,11 +69,15 @@ export const disk: Disk = {
     },
 
     write: (changes) =>
-        asOwner((rows) =>
-            Promise.all([...changes].map(([key, value]) => (value === null ? rows.delete(key) : rows.put(value, key)))),
+        asOwner(
+            [...changes.values()].some((value) => value !== null),
+            (rows) =>
+                Promise.all(
+                    [...changes].map(([key, value]) => (value === null ? rows.delete(key) : rows.put(value, key))),
+                ),
         ),
 
-    erase: (prefix) => asOwner((rows) => rows.delete(under(prefix))),
+    erase: (prefix) => asOwner(false, (rows) => rows.delete(under(prefix))),
 
     onTakenOver(listener) {
         channel.addEventListener('message', listener);

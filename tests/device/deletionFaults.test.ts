@@ -18,14 +18,14 @@ test.each([
 ])('%s leaves everything in place, and says so', async (_name, inject) => {
     const { phone, userId, onServer } = await drummer(server);
     inject();
-    expect(await phone.device.deleteAccount([])).toBe('failed');
+    expect(await phone.device.deleteAccount()).toBe('failed');
     expect([await onServer(), phone.entries.length, settings(phone).accounts[userId]]).toEqual([1, 1, 'active']);
 });
 
 test('a lost reply is followed up at once', async () => {
     const { phone, traces } = await drummer(server);
     server.loseReply(DELETE);
-    expect(await phone.device.deleteAccount([])).toBe('deleted');
+    expect(await phone.device.deleteAccount()).toBe('deleted');
     expect([settings(phone).notice, traces()]).toEqual(['deleted', []]);
 });
 
@@ -37,7 +37,7 @@ test('a 5xx that came after the deletion counts as deleted', async () => {
         if (call.method === 'DELETE') throw new Refusal(503, { code: 'unavailable', message: 'Try later.' });
         return reply;
     };
-    expect(await phone.device.deleteAccount([])).toBe('deleted');
+    expect(await phone.device.deleteAccount()).toBe('deleted');
     expect(traces()).toEqual([]);
 });
 
@@ -52,7 +52,7 @@ describe.each(['reconnect', 'restart'])('an unknown outcome is settled at the ne
             phone.online = false;
             throw new Unreachable();
         };
-        expect(await phone.device.deleteAccount([])).toBe('unknown');
+        expect(await phone.device.deleteAccount()).toBe('unknown');
         await phone.device.wakeUp();
         expect(settings(phone)).toMatchObject({ accounts: { [user.userId]: 'deleting' }, notice: null });
         expect([settings(phone).notDeleted, phone.entries.length]).toEqual([undefined, 1]);
@@ -116,7 +116,7 @@ test.each([
             }
             throw new Unreachable();
         });
-        const deletion = phone.device.deleteAccount([]);
+        const deletion = phone.device.deleteAccount();
         const atKill = await Promise.race([kill, deletion.then(() => undefined)]);
         const outcome = await deletion;
         await phone.device.close();
@@ -144,7 +144,7 @@ test('a full disk does not prevent it', async () => {
     const { phone, onServer, traces } = await drummer(server);
     await phone.account.flush();
     phone.diskFails = 'writes';
-    expect(await phone.device.deleteAccount([])).toBe('deleted');
+    expect(await phone.device.deleteAccount()).toBe('deleted');
     expect([await onServer(), phone.session, settings(phone).notice]).toEqual(['account_deleted', null, 'deleted']);
     expect([...phone.rows.keys()].filter((key) => !key.startsWith('device/'))).toEqual([]);
 
@@ -166,12 +166,12 @@ test.each([
         const { phone, traces } = await drummer(server);
         phone.online = false;
         await phone.log({ note: NOTE });
-        if (act === 'park') await phone.device.setPresence('parked');
+        if (act === 'park') await phone.device.signOut('keep');
         const inject = () => server.refuse(status, code);
         if (act === 'delete') beforeDelete(phone, inject);
         else inject();
         phone.online = true;
-        if (act === 'delete') expect(await phone.device.deleteAccount([])).not.toBe('deleted');
+        if (act === 'delete') expect(await phone.device.deleteAccount()).not.toBe('deleted');
         await phone.device.wakeUp();
         expect([act, traces()]).toEqual([act, expect.arrayContaining([NOTE])]);
         await phone.device.close();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { createTransport } from '@/src/api/transport';
-import { importMade } from '@/src/db/session/deviceState';
 
 import { TestDevice } from '../support/testDevice';
 
@@ -16,8 +15,6 @@ export async function drummer(server) {
     await phone.account.sync();
     const { userId } = phone.account;
     const { token } = phone.session;
-    phone.device.store.dispatch(importMade({ userId, receipt: { from: 1, at: 2 } }));
-    await phone.device.setPresence('active');
     return {
         phone,
         username,

@@ -11,6 +11,7 @@ import {
 import { changeSettings } from '@/src/db/profile/profile';
 import { repliesChanged, selectHeldPaths, selectReply } from '@/src/db/remote/serverCache';
 import { changeServer, forgetGroups, readServer } from '@/src/db/remote/serverData';
+import { startTimer } from '@/src/db/timer/timer';
 import { addDays } from '@/src/domain/dates/calendar';
 
 import { startStandIn } from '../support/standIn';
@@ -71,7 +72,7 @@ test('a teacher deletes their account: the group goes, its challenge is cancelle
     expect(selectActiveChallenges(student.state)).toMatchObject([{ groupId: group.id, daysMet: 1 }]);
     const traces = new RegExp(['Tess', 'Tuesday', 'Bring sticks', group.id, teacher.account.userId].join('|'));
 
-    expect(await teacher.device.deleteAccount([group.id])).toBe('deleted');
+    expect(await teacher.device.deleteAccount({ groupIds: [group.id] })).toBe('deleted');
     await expectGoneAfterSync(student, traces);
     expect(selectChallenges(student.state)).toMatchObject([{ status: 'cancelled', assignedBy: null }]);
     expect(student.entries).toMatchObject([{ minutes: 10, note: 'Flams' }]);
@@ -88,7 +89,7 @@ test.each([
     await openEverything(teacher);
     await teacher.account.flush();
 
-    await student.device.deleteAccount([]);
+    await student.device.deleteAccount();
     if (replaced) {
         await (await signUp('Noah')).account.call(groupCalls.join(group.inviteCode));
         await teacher.start();
@@ -148,9 +149,8 @@ test('unsent practice and settings reach the server before a group or board is r
 
 test('signing out with unsent changes kept leaves nothing of any group', async () => {
     await openEverything(student);
-    student.online = false;
-    await student.log();
-    await student.device.setPresence('parked');
+    await student.dispatch(startTimer('timer'));
+    await student.device.signOut('keep');
     expect([...student.rows].join()).not.toMatch(/Tess|Tuesday|Bring sticks/);
 });
 
@@ -164,7 +164,7 @@ test('a deleted drummer leaves a board that another device holds, at its next st
     await student.account.sync();
     await read(teacher, boardCall('worldwide'));
     await teacher.account.flush();
-    await student.device.deleteAccount([]);
+    await student.device.deleteAccount();
     await expectGoneAfterSync(await teacher.start(), /Zebedee/);
 });
 

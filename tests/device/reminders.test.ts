@@ -130,7 +130,7 @@ test('one that is on its way during sign-out does not stay', async () => {
     const { phone, notifier, update } = await phoneWithReminder();
     const schedule = notifier.schedule.getMockImplementation();
     notifier.schedule.mockImplementationOnce(schedule).mockImplementationOnce(async (instant) => {
-        await phone.device.setPresence('leaving');
+        await phone.device.signOut('discardAll');
         return schedule(instant);
     });
     expect(await update()).toEqual([]);
@@ -143,7 +143,10 @@ test.each([
     const { phone, username, update } = await phoneWithReminder();
     await update();
     if (!swept) jest.mocked(phone.host.cancelNotifications).mockResolvedValue();
-    await phone.device.setPresence('parked', 'sessionEnded');
+    phone.online = false;
+    await phone.log();
+    await phone.device.signOut('keep');
+    phone.online = true;
     await phone.signIn(username);
     expect(await update()).toEqual(daily('17:30'));
 });

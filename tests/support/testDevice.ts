@@ -12,7 +12,7 @@ import type { Removal } from '@/src/db/sync/removals';
 import { removalsSettled } from '@/src/db/sync/undoable';
 import type { EntryContent } from '@/src/domain/contract/entries';
 
-const PASSWORD = 'paradiddle-88';
+export const PASSWORD = 'paradiddle-88';
 
 /** The app's real stores and sync, on a disk, a clock and a connection that a test controls. */
 export class TestDevice {

@@ -1,71 +1,60 @@
 import { combineReducers, createAction, createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
+import * as z from 'zod';
 
 import type { Credentials } from './credentials';
 import type { Account } from './openAccount';
+import { NOTICES, PRESENCES, ruleFor, type Transition } from './presence';
 import type { StoreLayout } from '../store/persistence/rows';
-import type { ImportReceipt } from '../transfer/importLog';
 
-export type Appearance = 'light' | 'dark' | 'system';
-
-/**
- * Where an account stands on this device. It is stored before the work that it calls for,
- * so a start after a crash can finish that work.
- *
- * - active: signed in. At most one account is.
- * - deleting: signed in, with a deletion asked for and its outcome not yet known.
- * - parked: signed out, with its unsent changes kept for its next sign-in.
- * - leaving: signed out, with its data to be erased and its token to be revoked.
- * - deleted: gone from the server, with everything to be erased.
- */
-export type Presence = 'active' | 'deleting' | 'parked' | 'leaving' | 'deleted';
-
-/** Why Sign-in is showing, if the user did not simply sign out. */
-export type Notice = 'sessionEnded' | 'deleted' | 'deletedElsewhere';
-
-interface DeviceSettings {
-    appearance: Appearance;
-    accounts: Record<string, Presence>;
-    notice: Notice | null;
+// Every field has a default, for what an earlier version stored.
+const settingsSchema = z.object({
+    appearance: z.enum(['light', 'dark', 'system']).catch('system'),
+    /** An account in a state that is not known keeps its log. */
+    accounts: z.record(z.string(), z.enum(PRESENCES).catch('parked')).default({}),
+    notice: z.enum(NOTICES).nullable().catch(null),
     /** The account whose deletion turned out not to have happened, until its owner has been told. */
-    notDeleted?: string;
+    notDeleted: z.string().optional(),
     /** By account: the last import made here, for Undo. */
-    imports?: Record<string, ImportReceipt>;
-}
+    imports: z.record(z.string(), z.object({ from: z.number(), at: z.number() })).optional(),
+});
 
-const initialState: DeviceSettings = { appearance: 'system', accounts: {}, notice: null };
+export type Appearance = z.output<typeof settingsSchema>['appearance'];
 
 const slice = createSlice({
     name: 'device',
-    initialState,
+    initialState: settingsSchema.parse({}),
     reducers: {
-        appearanceChosen: (state, { payload }: PayloadAction<Appearance>) => void (state.appearance = payload),
-        presenceChanged(state, { payload }: PayloadAction<{ userId: string; presence: Presence; notice?: Notice }>) {
-            state.accounts[payload.userId] = payload.presence;
-            state.notice = payload.notice ?? null;
+        appearanceChosen(settings, { payload }: PayloadAction<Appearance>) {
+            settings.appearance = payload;
         },
-        accountForgotten(state, { payload: userId }: PayloadAction<string>) {
-            delete state.accounts[userId];
-            delete state.imports?.[userId];
-            if (state.notDeleted === userId) delete state.notDeleted;
+        accountMoved(settings, { payload }: PayloadAction<{ userId: string; transition: Transition }>) {
+            const { userId, transition } = payload;
+            const rule = ruleFor(transition, settings.accounts[userId]);
+            if (!rule) return;
+            if (rule.notice !== undefined) settings.notice = rule.notice;
+            if (rule.to !== 'absent') {
+                settings.accounts[userId] = rule.to;
+                return;
+            }
+            delete settings.accounts[userId];
+            delete settings.imports?.[userId];
+            if (settings.notDeleted === userId) delete settings.notDeleted;
         },
-        deletionFellThrough: (state, { payload }: PayloadAction<string>) => void (state.notDeleted = payload),
-        deletionNewsSeen: (state) => void delete state.notDeleted,
-        importMade(state, { payload }: PayloadAction<{ userId: string; receipt: ImportReceipt }>) {
-            state.imports = { ...state.imports, [payload.userId]: payload.receipt };
+        deletionFellThrough(settings, { payload: userId }: PayloadAction<string>) {
+            settings.notDeleted = userId;
+        },
+        deletionNewsSeen(settings) {
+            delete settings.notDeleted;
+        },
+        importMade(settings, { payload }: PayloadAction<{ userId: string; receipt: { from: number; at: number } }>) {
+            settings.imports = { ...settings.imports, [payload.userId]: payload.receipt };
         },
     },
 });
 
-export const {
-    appearanceChosen,
-    presenceChanged,
-    accountForgotten,
-    deletionFellThrough,
-    deletionNewsSeen,
-    importMade,
-} = slice.actions;
+export const { appearanceChosen, accountMoved, deletionFellThrough, deletionNewsSeen, importMade } = slice.actions;
 
-export interface OpenSession extends Credentials {
+export interface OpenSession extends Pick<Credentials, 'token' | 'username' | 'recoveryCode' | 'afterReset'> {
     account: Account;
 }
 
@@ -78,8 +67,10 @@ export const deviceReducer = combineReducers({ settings: slice.reducer, session:
 
 export type DeviceState = ReturnType<typeof deviceReducer>;
 
-export const DEVICE_LAYOUT: StoreLayout = { prefix: 'device/', slices: ['settings'], tables: [], migrations: [] };
-
-export function isSignedIn(presence: Presence): boolean {
-    return presence === 'active' || presence === 'deleting';
-}
+export const DEVICE_LAYOUT: StoreLayout = {
+    prefix: 'device/',
+    slices: ['settings'],
+    tables: [],
+    migrations: [],
+    parse: ({ settings = {} }) => ({ settings: settingsSchema.parse(settings) }),
+};

@@ -66,12 +66,19 @@ export const account = {
             unconfirmed: 'First switch on the deletion of your groups, above.',
         },
         typeWord: 'Type {{word}} to confirm',
+        secret: 'Password or recovery code',
+        secretHint: 'So that nobody else at this device can delete your account.',
+        forgot: 'Lost both?',
+        forgotHelp: 'They can give you a new recovery code, or delete the account for you.',
         submit: 'Delete my account',
         working: 'Deleting…',
         keep: 'Keep my account',
         outcomes: {
             offline: 'You need a connection to delete your account. Nothing has been changed.',
             failed: 'The server had a problem, so your account was not deleted. Everything is still here. Please try again later.',
+            passwordNeeded: 'Enter your password or your recovery code.',
+            notProven: 'That is not your password or your recovery code. Nothing was deleted.',
+            tooManyTries: 'That was a lot of tries, so nothing was deleted. Wait a few minutes, then try again.',
             groupsChanged: 'You have a new group, so nothing was deleted. Check your groups above and confirm again.',
         },
         unknown: {
@@ -90,7 +97,6 @@ export const account = {
             message:
                 'You can do it here, with or without your phone. It removes your log, notes, milestones, trainer progress, points and place in any group. It cannot be undone.',
             next: 'Sign in first, so that we know which account is yours. You will see what goes, and can keep a copy, before anything is deleted.',
-            action: 'Sign in to continue',
         },
     },
 };

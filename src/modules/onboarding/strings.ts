@@ -18,7 +18,7 @@ export const onboarding = {
         later: 'You can change your mind in Settings at any time.',
         yes: 'Yes, collect points',
         no: 'No, thanks',
+        back: 'Change my answers',
     },
-    signOut: 'Sign out',
     deleteAccount: 'Delete account',
 };

@@ -1,3 +1,5 @@
+import { signOut } from '@/src/modules/shared/session/strings';
+
 export const settings = {
     you: 'You',
     practice: 'Practice',
@@ -30,14 +32,6 @@ export const settings = {
         hint: 'Your other devices will need to sign in again.',
         changed: 'Password changed',
     },
-    signOut: {
-        title: 'Sign out',
-        working: 'Sending your changes…',
-        unsentTitle_one: '1 change is not sent yet',
-        unsentTitle_other: '{{count, number}} changes are not sent yet',
-        unsentMessage: 'Unsent changes can wait on this device, and be sent the next time you sign in here.',
-        keep: 'Keep them and sign out',
-        discard: 'Discard them and sign out',
-    },
+    signOut,
     version: 'Drum Practice Log {{version}}',
 };

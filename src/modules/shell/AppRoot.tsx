@@ -12,10 +12,12 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { recordFault } from '@/src/db/faults';
 import { DeviceContext, useDeviceState, useStage } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Interruption } from '@/src/modules/core/components/Interruption';
 import { dismissToast } from '@/src/modules/core/utils/toasts';
+import { askForLastingStorage } from '@/src/platform/disk';
 
 import { PageStack } from './PageStack';
 import { StorageTrouble } from './StorageTrouble';
@@ -32,6 +34,10 @@ function RootStack(): ReactElement {
     const appearance = useDeviceState((state) => state.settings.appearance);
     // One account's Undo must not be left for the next person.
     useEffect(() => (stage === 'ready' ? dismissToast : undefined), [stage]);
+    useEffect(() => {
+        if (stage === 'ready')
+            askForLastingStorage().catch((error) => recordFault('asking for lasting storage', error));
+    }, [stage]);
     return (
         <Themed appearance={appearance}>
             <PageStack>
@@ -40,7 +46,9 @@ function RootStack(): ReactElement {
                 </Stack.Protected>
                 <Stack.Protected guard={stage === 'signedOut'}>
                     <Stack.Screen name="sign-in" />
+                    <Stack.Screen name="create-account" />
                     <Stack.Screen name="recover" />
+                    <Stack.Screen name="kept-log" />
                 </Stack.Protected>
                 <Stack.Protected guard={stage === 'recoveryCode'}>
                     <Stack.Screen name="recovery-code" />

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { keepFaultsOn, recordFault } from '@/src/db/faults';
 import { type Device, openDevice } from '@/src/db/session/openDevice';
 import { realHost } from '@/src/db/session/realHost';
 import { onWakeUp } from '@/src/platform/wakeUps';
@@ -18,7 +19,10 @@ export function useStartUp(): [StartUp, retry: () => void] {
     useEffect(() => {
         let current = true;
         const opening = openDevice(realHost);
-        const withDevice = (act: (device: Device) => unknown): void => void opening.then(act).catch(() => undefined);
+        function withDevice(act: (device: Device) => unknown): void {
+            // A failure to open is shown below.
+            opening.then(act, () => undefined).catch((error) => recordFault('waking up or closing', error));
+        }
         const wakeUp = (): void => withDevice((device) => current && device.wakeUp());
         const subscriptions = [
             onWakeUp(wakeUp),
@@ -38,6 +42,7 @@ export function useStartUp(): [StartUp, retry: () => void] {
             (error) => current && setStartUp({ phase: 'failed', error }),
         );
         wakeUp();
+        withDevice(() => keepFaultsOn(realHost.disk));
         return stop;
     }, [attempt]);
 

@@ -5,14 +5,14 @@ import { Unreachable } from '@/src/api/errors';
 import type { DeletionOutcome } from '@/src/db/session/deletion';
 import { deletionNewsSeen } from '@/src/db/session/deviceState';
 import { useAccountState, useDevice, useDeviceState, useSession } from '@/src/db/store/hooks';
-import type { AccountOverview } from '@/src/domain/contract/account';
+import type { DeletionPreview } from '@/src/domain/contract/account';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 
-export type DeletionProblem = Exclude<DeletionOutcome, 'deleted' | 'unknown'>;
+export type DeletionProblem = Exclude<DeletionOutcome, 'deleted' | 'unknown'> | 'passwordNeeded';
 
 export interface Deletion {
     /** Undefined until the server has answered. Deleting waits for it. */
-    overview?: AccountOverview;
+    overview?: DeletionPreview;
     /** Why the server could not be asked. */
     loadProblem?: DeletionProblem;
     reload(): void;
@@ -24,8 +24,10 @@ export interface Deletion {
     fellThrough: boolean;
     groupsConfirmed: boolean;
     confirmGroups(confirmed: boolean): void;
+    /** Whether the password or recovery code has to be given. */
+    secretNeeded: boolean;
     busy: boolean;
-    submit(): void;
+    submit(secret: string): void;
 }
 
 export function useDeletion(): Deletion {
@@ -38,6 +40,7 @@ export function useDeletion(): Deletion {
     const [loads, setLoads] = useState(0);
     const [loaded, setLoaded] = useState<Pick<Deletion, 'overview' | 'loadProblem'>>({});
     const [problem, setProblem] = useState<DeletionProblem>();
+    const [refusedOnce, setRefusedOnce] = useState(false);
     // By id, so that a group which turns up later is not covered by an earlier yes.
     const [confirmedIds, setConfirmedIds] = useState<string[]>([]);
     const taughtIds = loaded.overview?.taughtGroups.map(({ id }) => id) ?? [];
@@ -50,12 +53,18 @@ export function useDeletion(): Deletion {
     useEffect(() => {
         let current = true;
         account.call(accountCalls.overview()).then(
-            (overview) => current && setLoaded({ overview }),
+            (overview) => {
+                if (!current) return;
+                setLoaded({ overview });
+                setProblem((old) => (old === 'offline' ? undefined : old));
+            },
             (error) =>
                 current &&
                 setLoaded((old) => ({ ...old, loadProblem: error instanceof Unreachable ? 'offline' : 'failed' })),
         );
-        return () => void (current = false);
+        return () => {
+            current = false;
+        };
     }, [account, connection, loads]);
 
     // The news has been on the screen, and must not come up again after leaving it.
@@ -63,12 +72,15 @@ export function useDeletion(): Deletion {
         if (fellThrough) return () => void device.store.dispatch(deletionNewsSeen());
     }, [device, fellThrough]);
 
-    async function submit(): Promise<void> {
+    async function submit(secret: string): Promise<void> {
         setProblem(undefined);
         device.store.dispatch(deletionNewsSeen());
-        const outcome = await device.deleteAccount(confirmedIds);
-        if (outcome !== 'deleted' && outcome !== 'unknown') setProblem(outcome);
-        if (outcome === 'groupsChanged') reload();
+        const outcome = await device.deleteAccount({ groupIds: confirmedIds, secret });
+        if (outcome === 'deleted' || outcome === 'unknown') return;
+        // The sign-in can grow old while the screen is open.
+        setProblem(outcome === 'notProven' && !secret ? 'passwordNeeded' : outcome);
+        if (outcome === 'notProven') setRefusedOnce(true);
+        if (outcome === 'groupsChanged' || outcome === 'offline') reload();
     }
 
     return {
@@ -79,7 +91,8 @@ export function useDeletion(): Deletion {
         fellThrough,
         groupsConfirmed: taughtIds.every((id) => confirmedIds.includes(id)),
         confirmGroups: (confirmed) => setConfirmedIds(confirmed ? taughtIds : []),
+        secretNeeded: refusedOnce || loaded.overview?.passwordNeeded === true,
         busy,
-        submit: () => void run(submit),
+        submit: (secret) => void run(() => submit(secret)),
     };
 }

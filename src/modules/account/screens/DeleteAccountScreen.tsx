@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceState, useStage } from '@/src/db/store/hooks';
-import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
@@ -16,7 +15,7 @@ import { DeletionForm } from '../components/deletion/DeletionForm';
 const FIRST_SCREENS = { recoveryCode: '/recovery-code', onboarding: '/onboarding', ready: '/' } as const;
 
 /** Sits outside the guards, so that its address works for anyone, signed in or not. */
-export default function DeleteAccountScreen(): ReactElement {
+export default function DeleteAccountScreen({ signInForm }: { signInForm: ReactElement }): ReactElement {
     const { t } = useTranslation();
     const stage = useStage();
     const notice = useDeviceState((state) => state.settings.notice);
@@ -44,11 +43,8 @@ export default function DeleteAccountScreen(): ReactElement {
                         <AppText variant="heading">{t('account.deletion.signedOut.title')}</AppText>
                         <AppText>{t('account.deletion.signedOut.message')}</AppText>
                         <AppText>{t('account.deletion.signedOut.next')}</AppText>
-                        <ActionButton
-                            label={t('account.deletion.signedOut.action')}
-                            onPress={() => router.push('/sign-in')}
-                        />
                     </Panel>
+                    {signInForm}
                 </>
             )}
         </Page>

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Glyph } from '@/src/modules/core/components/Glyph';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Page } from '@/src/modules/core/components/Page';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { ExportGroup } from '@/src/modules/shared/export/ExportGroup';
+import { openPrivacyPage } from '@/src/modules/shared/operator/privacyPage';
 
 import { SignOutOthersRow } from '../components/SignOutOthersRow';
 
@@ -39,6 +41,14 @@ export default function YourDataScreen(): ReactElement {
                         detail={t(`account.seenBy.${kind}.detail`)}
                     />
                 ))}
+                <ListRow
+                    role="link"
+                    icon="file-text-o"
+                    title={t('auth.operator.privacy')}
+                    detail={t('auth.operator.privacyDetail')}
+                    trailing={<Glyph name="external-link" tone="accent" />}
+                    onPress={openPrivacyPage}
+                />
             </RowGroup>
             <RowGroup title={t('account.security')}>
                 <SignOutOthersRow />

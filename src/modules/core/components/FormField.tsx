@@ -52,7 +52,7 @@ export function PasswordField<Values extends FieldValues, Output>(props: FormFie
 }
 
 export function NewPasswordField<Values extends FieldValues, Output>(
-    props: Omit<FormFieldProps<Values, Output>, 'label'>,
+    props: Omit<FormFieldProps<Values, Output>, 'label'> & { label?: string },
 ): ReactElement {
     const { t } = useTranslation();
     const hint = t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useAccountState, useDevice } from '@/src/db/store/hooks';
+import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { typedNumber } from '@/src/domain/contract/fields';
 import { ageOn, birthYearField, DEFAULT_GOAL_MINUTES, firstNameField, goalField } from '@/src/domain/profile/profile';
@@ -14,7 +14,7 @@ import { Line } from '@/src/modules/core/components/Line';
 import { Page } from '@/src/modules/core/components/Page';
 import { Question } from '@/src/modules/core/components/Question';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
-import { toastFailure } from '@/src/modules/core/utils/toasts';
+import { SignOut } from '@/src/modules/shared/session/SignOut';
 import { deviceTimeZone } from '@/src/platform/locale';
 
 const schema = z.object({
@@ -25,15 +25,25 @@ const schema = z.object({
 
 export type Basics = z.output<typeof schema>;
 
+interface AboutYouProps {
+    /** The answers to start from, after coming back. */
+    earlier?: Basics;
+    busy: boolean;
+    onConfirmed(basics: Basics): void;
+}
+
 /** Asks for the name, birth year and goal, and has the age confirmed. */
-export function AboutYou({ busy, onConfirmed }: { busy: boolean; onConfirmed(basics: Basics): void }): ReactElement {
+export function AboutYou({ earlier, busy, onConfirmed }: AboutYouProps): ReactElement {
     const { t } = useTranslation();
-    const device = useDevice();
     const today = useAccountState(selectToday);
     const [unconfirmed, setUnconfirmed] = useState<Basics>();
     const { control, submit } = useSchemaForm(
         schema,
-        { firstName: '', birthYear: '', dailyGoalMin: String(DEFAULT_GOAL_MINUTES) },
+        {
+            firstName: earlier?.firstName ?? '',
+            birthYear: String(earlier?.birthYear ?? ''),
+            dailyGoalMin: String(earlier?.dailyGoalMin ?? DEFAULT_GOAL_MINUTES),
+        },
         async (basics) => setUnconfirmed(basics),
     );
 
@@ -66,11 +76,7 @@ export function AboutYou({ busy, onConfirmed }: { busy: boolean; onConfirmed(bas
             />
             <AppText variant="detail">{t('onboarding.timeZone', { zone: deviceTimeZone() })}</AppText>
             <Line spread wrap>
-                <ActionButton
-                    look="quiet"
-                    label={t('onboarding.signOut')}
-                    onPress={() => device.setPresence('leaving').catch(toastFailure)}
-                />
+                <SignOut>{(control) => <ActionButton look="quiet" {...control} />}</SignOut>
                 <ActionButton
                     look="quietDanger"
                     label={t('onboarding.deleteAccount')}

@@ -7,8 +7,14 @@ import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 
+interface PointsQuestionProps {
+    busy: boolean;
+    onAnswer(enabled: boolean): void;
+    onBack(): void;
+}
+
 /** Two equal buttons and no preselection, since a child is deciding what others may see. */
-export function PointsQuestion({ busy, onAnswer }: { busy: boolean; onAnswer(enabled: boolean): void }): ReactElement {
+export function PointsQuestion({ busy, onAnswer, onBack }: PointsQuestionProps): ReactElement {
     const { t } = useTranslation();
     return (
         <Page title={t('onboarding.title')}>
@@ -29,6 +35,13 @@ export function PointsQuestion({ busy, onAnswer }: { busy: boolean; onAnswer(ena
                 label={t('onboarding.points.no')}
                 disabled={busy}
                 onPress={() => onAnswer(false)}
+            />
+            <ActionButton
+                look="quiet"
+                icon="chevron-left"
+                label={t('onboarding.points.back')}
+                disabled={busy}
+                onPress={onBack}
             />
         </Page>
     );

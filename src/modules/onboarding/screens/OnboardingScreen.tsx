@@ -14,24 +14,25 @@ function Steps(): ReactElement {
     const dispatch = useAccountDispatch();
     const today = useAccountState(selectToday);
     const [run, busy] = useTask();
-    const [youngDrummer, setYoungDrummer] = useState<Basics>();
-    const finish: (...answers: Parameters<typeof completeOnboarding>) => void = (answers) =>
-        void run(() => dispatch(completeOnboarding(answers)));
+    const [basics, setBasics] = useState<Basics>();
+    const [askingAboutPoints, setAskingAboutPoints] = useState(false);
 
-    if (youngDrummer) {
-        return (
-            <PointsQuestion
-                busy={busy}
-                onAnswer={(drumPointsEnabled) => finish({ ...youngDrummer, drumPointsEnabled, drumPointsAsked: true })}
-            />
-        );
+    function finish(answers: Parameters<typeof completeOnboarding>[0]): void {
+        void run(() => dispatch(completeOnboarding(answers)));
     }
+
+    function goOn(confirmed: Basics): void {
+        setBasics(confirmed);
+        if (isYoungDrummer(today, confirmed.birthYear)) setAskingAboutPoints(true);
+        else finish(confirmed);
+    }
+
+    if (!basics || !askingAboutPoints) return <AboutYou earlier={basics} busy={busy} onConfirmed={goOn} />;
     return (
-        <AboutYou
+        <PointsQuestion
             busy={busy}
-            onConfirmed={(basics) =>
-                isYoungDrummer(today, basics.birthYear) ? setYoungDrummer(basics) : finish(basics)
-            }
+            onAnswer={(drumPointsEnabled) => finish({ ...basics, drumPointsEnabled, drumPointsAsked: true })}
+            onBack={() => setAskingAboutPoints(false)}
         />
     );
 }

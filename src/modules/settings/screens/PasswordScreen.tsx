@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { authCalls } from '@/src/api/authCalls';
-import { useSession } from '@/src/db/store/hooks';
+import { useDevice } from '@/src/db/store/hooks';
 import { passwordChangeSchema } from '@/src/domain/contract/credentials';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
@@ -15,12 +14,12 @@ import { toastDone } from '@/src/modules/core/utils/toasts';
 
 export default function PasswordScreen(): ReactElement {
     const { t } = useTranslation();
-    const { account } = useSession();
+    const device = useDevice();
     const { control, submit, busy, failure } = useSchemaForm(
         passwordChangeSchema,
         { currentPassword: '', password: '' },
         async (change) => {
-            await account.call(authCalls.changePassword(change));
+            await device.changePassword(change);
             toastDone(t('settings.password.changed'));
             goBack('/settings');
         },

@@ -8,11 +8,11 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Page } from '@/src/modules/core/components/Page';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { SignOut } from '@/src/modules/shared/session/SignOut';
 
 import { AppearanceSettings } from '../components/AppearanceSettings';
 import { BoardSettings } from '../components/BoardSettings';
 import { PracticeSettings } from '../components/PracticeSettings';
-import { SignOutRow } from '../components/SignOutRow';
 
 export default function SettingsScreen(): ReactElement {
     const { t } = useTranslation();
@@ -34,7 +34,14 @@ export default function SettingsScreen(): ReactElement {
                     title={t('settings.password.title')}
                     onPress={() => router.navigate('/settings/password')}
                 />
-                <SignOutRow />
+                <ListRow
+                    icon="life-ring"
+                    title={t('auth.newCode.title')}
+                    onPress={() => router.navigate('/settings/recovery-code')}
+                />
+                <SignOut>
+                    {({ label, ...control }) => <ListRow icon="sign-out" title={label} trailing={null} {...control} />}
+                </SignOut>
                 <ListRow
                     danger
                     icon="trash"

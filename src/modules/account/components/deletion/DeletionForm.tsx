@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { accountCalls } from '@/src/api/accountCalls';
@@ -11,10 +12,12 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
+import { PasswordField } from '@/src/modules/core/components/FormField';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { TextField } from '@/src/modules/core/components/TextField';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { ExportGroup } from '@/src/modules/shared/export/ExportGroup';
+import { OperatorContact } from '@/src/modules/shared/operator/OperatorContact';
 
 import { TaughtGroups } from './TaughtGroups';
 import { WhatGoes } from './WhatGoes';
@@ -45,10 +48,13 @@ export function DeletionForm({ onKeep }: { onKeep(): void }): ReactElement {
     const { username } = useSession();
     const firstName = useAccountState((state) => selectProfileIfAny(state)?.firstName);
     const deletion = useDeletion();
-    const { overview, loadProblem, problem, groupsConfirmed, busy } = deletion;
+    const { overview, loadProblem, problem, groupsConfirmed, secretNeeded, busy } = deletion;
     const [typed, setTyped] = useState('');
     const wordTyped = typed.replace(/\s/g, '').toUpperCase() === DELETE_WORD;
-    const blocker = overview ? problem : loadProblem;
+    const { control } = useForm({ defaultValues: { secret: '' } });
+    const secret = useWatch({ control, name: 'secret' });
+    const secretProblem = problem === 'notProven' || problem === 'passwordNeeded' ? problem : undefined;
+    const blocker = secretProblem ? undefined : overview ? problem : loadProblem;
 
     if (deletion.inDoubt) return <InDoubt />;
     return (
@@ -85,6 +91,17 @@ export function DeletionForm({ onKeep }: { onKeep(): void }): ReactElement {
                     enterKeyHint="done"
                     error={wordTyped && !groupsConfirmed ? t('account.deletion.groups.unconfirmed') : undefined}
                 />
+                {secretNeeded && (
+                    <PasswordField
+                        control={control}
+                        name="secret"
+                        label={t('account.deletion.secret')}
+                        hint={t('account.deletion.secretHint')}
+                        error={secretProblem && t(`account.deletion.outcomes.${secretProblem}`)}
+                        autoComplete="off"
+                        enterKeyHint="done"
+                    />
+                )}
                 <FailureBanner
                     message={blocker && (wordTyped || problem) ? t(`account.deletion.outcomes.${blocker}`) : undefined}
                 />
@@ -93,11 +110,14 @@ export function DeletionForm({ onKeep }: { onKeep(): void }): ReactElement {
                     icon="trash"
                     label={t(busy ? 'account.deletion.working' : 'account.deletion.submit')}
                     busy={busy}
-                    disabled={!wordTyped || !groupsConfirmed || !overview}
-                    onPress={deletion.submit}
+                    disabled={!wordTyped || !groupsConfirmed || !overview || (secretNeeded && !secret)}
+                    onPress={() => deletion.submit(secret)}
                 />
                 <ActionButton look="quiet" label={t('account.deletion.keep')} disabled={busy} onPress={onKeep} />
             </Panel>
+            {secretNeeded && (
+                <OperatorContact title={t('account.deletion.forgot')} footnote={t('account.deletion.forgotHelp')} />
+            )}
         </>
     );
 }

@@ -1,0 +1,1 @@
+export { default } from '@/src/modules/auth/screens/NewRecoveryCodeScreen';

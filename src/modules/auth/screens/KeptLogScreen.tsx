@@ -1,0 +1,98 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OpenedLog } from '@/src/db/session/keptLogs';
+import type { AccountState } from '@/src/db/store/accountState';
+import { useDevice } from '@/src/db/store/hooks';
+import { liveRows } from '@/src/db/store/tables';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
+import { AppText } from '@/src/modules/core/components/AppText';
+import { Banner } from '@/src/modules/core/components/Banner';
+import { Page } from '@/src/modules/core/components/Page';
+import { Panel } from '@/src/modules/core/components/Panel';
+import { Question } from '@/src/modules/core/components/Question';
+import { SectionLabel } from '@/src/modules/core/components/RowGroup';
+import { useTask } from '@/src/modules/core/hooks/useTask';
+import { goBack } from '@/src/modules/core/utils/navigation';
+import { toastDone } from '@/src/modules/core/utils/toasts';
+
+import { NewAccountForm } from '../components/NewAccountForm';
+import { PasswordGate } from '../components/PasswordGate';
+import { useKeptLogs } from '../hooks/useKeptLogs';
+
+interface Opened {
+    log: OpenedLog;
+    state: AccountState;
+}
+
+function OpenedView({ log, state }: Opened): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <>
+            <Panel edged>
+                <AppText variant="heading">{t('auth.kept.opened', { username: log.username })}</AppText>
+                <AppText>{t('auth.kept.holds', { count: liveRows(state.entries).length })}</AppText>
+            </Panel>
+            <SectionLabel>{t('auth.kept.moveTitle')}</SectionLabel>
+            <AppText variant="detail">{t('auth.kept.moveHelp')}</AppText>
+            <NewAccountForm keptLog={log} />
+        </>
+    );
+}
+
+/** A log that waits on this device. Anyone can erase it, and only its password opens it. */
+export default function KeptLogScreen(): ReactElement {
+    const { t } = useTranslation();
+    const { keptLogs } = useDevice();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const logs = useKeptLogs();
+    const kept = logs?.find(({ userId }) => userId === id);
+    const [opened, setOpened] = useState<Opened>();
+    const [asking, setAsking] = useState(false);
+    const [run, busy] = useTask();
+
+    async function open(password: string): Promise<void> {
+        const log = await keptLogs.open(id, password);
+        setOpened({ log, state: await keptLogs.read(log) });
+    }
+
+    async function erase(): Promise<void> {
+        await keptLogs.erase(id);
+        toastDone(t('auth.kept.erased'));
+        goBack('/sign-in');
+    }
+
+    return (
+        <Page title={kept ? t('auth.kept.name', { initial: kept.initial }) : t('auth.kept.title')}>
+            {logs && !kept && <Banner icon="info-circle" message={t('auth.kept.gone')} />}
+            {kept && opened && <OpenedView {...opened} />}
+            {kept?.canBeOpened && !opened && (
+                <PasswordGate
+                    intro={t('auth.kept.intro')}
+                    hint={t('auth.kept.passwordHint')}
+                    action={t('auth.kept.open')}
+                    onSubmit={open}
+                />
+            )}
+            {kept?.canBeOpened === false && <Banner icon="lock" message={t('auth.kept.cannotOpen')} />}
+            {kept && (
+                <ActionButton
+                    look="quietDanger"
+                    icon="trash"
+                    label={t('auth.kept.erase')}
+                    busy={busy}
+                    onPress={() => setAsking(true)}
+                />
+            )}
+            {asking && (
+                <Question
+                    title={t('auth.kept.eraseQuestion')}
+                    message={t('auth.kept.eraseMessage')}
+                    answers={[{ label: t('auth.kept.eraseConfirm'), look: 'danger', onPress: () => run(erase) }]}
+                    onClose={() => setAsking(false)}
+                />
+            )}
+        </Page>
+    );
+}

@@ -1,0 +1,23 @@
+export const signOut = {
+    title: 'Sign out',
+    working: 'Sending your changes…',
+    question: 'Keep on this device?',
+    message: 'What you keep waits here for your next sign-in. Nobody else can open it.',
+    log: 'Your whole log',
+    logDetail: 'The server could not confirm that it has everything',
+    changes_one: '1 change is not sent yet',
+    changes_other: '{{count, number}} changes are not sent yet',
+    drafts_one: '1 entry that you have not saved',
+    drafts_other: '{{count, number}} entries that you have not saved',
+    timer: 'A timer that you have not logged',
+    runs_one: '1 Trainer run that is not finished',
+    runs_other: '{{count, number}} Trainer runs that are not finished',
+    keep_one: 'Keep it and sign out',
+    keep_other: 'Keep them and sign out',
+    discard_one: 'Discard it and sign out',
+    discard_other: 'Discard them and sign out',
+    allSent: 'Everything is sent',
+    allSentMessage: 'Your account has your whole log now, so it can be cleared from this device.',
+    storageFull:
+        'There is no room on this device to keep this, so you are still signed in. Free up some space and try again.',
+};
