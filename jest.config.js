@@ -19,8 +19,8 @@ const onNode = (displayName, folders) => ({
     displayName,
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
-    moduleNameMapper: alias,
-    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble/hashes)'],
+    moduleNameMapper: { '^@/src/platform/ids$': '<rootDir>/src/platform/ids.web.ts', ...alias },
+    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble/hashes|uuid)'],
     transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
 });
 

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlyphButton } from './GlyphButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextFieldProps, 'hint' | 'error' | 'autoCapitalize' | 'onSubmitEditing'> {
     label: string;
     value: string;
     onChange(value: string): void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChange, ...field }: SearchFieldProps): ReactElement {
     const { t } = useTranslation();
     return (
         <TextField
@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
                     />
                 )
             }
+            {...field}
         />
     );
 }

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 
-import { axisLook, HEADROOM, PLOT_HEIGHT, type ValueAxis } from './axisLook';
+import { axisLook, PLOT_HEIGHT, type ValueAxis } from './axisLook';
 import { FootLabel } from './ChartFrame';
+import { GoalLine } from './GoalLine';
 
 const BAR_SHARE = 0.64;
 const SHORTEST_BAR = 3;
 const LABEL_EVERY = 3;
-
-export const GOAL_DASHES = { strokeWidth: 1.5, strokeDasharray: '4 4' };
 
 export interface GoalBar {
     value: number;
@@ -32,8 +29,6 @@ export function GoalBars({ bars, axis, chosen, width }: GoalBarsProps): ReactEle
     const palette = usePalette();
     const column = (width - axis.width) / bars.length;
     const perUnit = PLOT_HEIGHT / (axis.step * axis.sections);
-    const steps = bars.map(({ goal }) => `V${HEADROOM + PLOT_HEIGHT - goal * perUnit}h${column}`);
-    const goalLine = `M${axis.width} ${steps.join('').slice(1)}`;
     const data = bars.map(({ value }, index) => ({
         value: value > 0 ? Math.max(value, SHORTEST_BAR / perUnit) : 0,
         frontColor: index === chosen ? palette.shade4 : palette.fill,
@@ -50,9 +45,7 @@ export function GoalBars({ bars, axis, chosen, width }: GoalBarsProps): ReactEle
                 barBorderTopRightRadius={3}
                 disablePress
             />
-            <Svg width={width} height={HEADROOM + PLOT_HEIGHT} style={styles.over}>
-                <Path d={goalLine} fill="none" stroke={palette.ink} {...GOAL_DASHES} />
-            </Svg>
+            <GoalLine goals={bars.map(({ goal }) => goal)} axis={axis} width={width} />
             {bars.map(
                 ({ label }, index) =>
                     index % LABEL_EVERY === 1 && (
@@ -64,5 +57,3 @@ export function GoalBars({ bars, axis, chosen, width }: GoalBarsProps): ReactEle
         </>
     );
 }
-
-const styles = StyleSheet.create({ over: { position: 'absolute' } });

@@ -7,6 +7,7 @@ import { numberText } from '@/src/modules/core/utils/formatting';
 
 import { axisLook, valueAxis } from './axisLook';
 import { ChartFrame, FootLabel } from './ChartFrame';
+import { GoalLine } from './GoalLine';
 
 const MARK_SIZE = 9;
 const ZOOM_MARGIN = 10;
@@ -33,14 +34,16 @@ interface TimeLineChartProps {
     area?: boolean;
     /** Starts the axis just under the lowest point instead of at zero, as suits tempos. */
     zoomed?: boolean;
+    /** Drawn as a dashed line. */
+    goal?: number;
     testID?: string;
 }
 
 /** A line over time, with its points as far apart as their times are. */
 export function TimeLineChart(props: TimeLineChartProps): ReactElement {
-    const { points, description, xLabel, yLabel = numberText, area, zoomed, testID } = props;
+    const { points, description, xLabel, yLabel = numberText, area, zoomed, goal, testID } = props;
     const palette = usePalette();
-    const values = points.map(({ y }) => y);
+    const values = points.map(({ y }) => y).concat(goal ?? []);
     const lowest = zoomed ? Math.max(0, Math.min(...values) - ZOOM_MARGIN) : 0;
     const axis = valueAxis(roundScale(lowest, Math.max(...values)), yLabel);
     const first = points[0].x;
@@ -73,6 +76,7 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
                     startOpacity={0.35}
                     endOpacity={0.05}
                 />
+                {goal !== undefined && <GoalLine goals={[goal]} axis={axis} width={width} />}
                 {start !== end && (
                     <>
                         <FootLabel x={axis.width} anchor="left">

@@ -1,18 +1,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { selectGoals } from '@/src/db/milestones/progress';
 import { useAccountState } from '@/src/db/store/hooks';
 import { PERIODS_SHOWN, type PeriodUnit, practiceIn, recentPeriods, type StatsBasis } from '@/src/domain/stats/periods';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { Segments } from '@/src/modules/core/components/Segments';
-import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { minutesText } from '@/src/modules/core/utils/formatting';
-import { GOAL_DASHES } from '@/src/modules/shared/charts/GoalBars';
+import { GoalLegend } from '@/src/modules/shared/charts/GoalLegend';
 
 import { PeriodChart } from './PeriodChart';
 import { labelled, periodText, practiceText } from './statsText';
@@ -25,7 +22,6 @@ const LATEST = PERIODS_SHOWN - 1;
 /** The last twelve weeks or months, with the values of one of them and the trend. */
 export function PeriodPanel({ basis }: { basis: StatsBasis }): ReactElement {
     const { t } = useTranslation();
-    const palette = usePalette();
     const goals = useAccountState(selectGoals);
     const [{ unit, chosen }, setView] = useState<{ unit: PeriodUnit; chosen: number }>({
         unit: 'week',
@@ -66,19 +62,9 @@ export function PeriodPanel({ basis }: { basis: StatsBasis }): ReactElement {
             </Stepper>
             <PeriodChart periods={periods} unit={unit} description={summary} chosen={chosen} onChoose={choose} />
             <View>
-                <Line style={styles.legend}>
-                    <Svg aria-hidden width={20} height={2}>
-                        <Path d="M0 1h20" stroke={palette.ink} {...GOAL_DASHES} />
-                    </Svg>
-                    <AppText
-                        variant="detail"
-                        tone={goalMet ? 'accent' : 'softInk'}
-                        testID="period-goal"
-                        style={styles.goal}
-                    >
-                        {t(goalMet ? 'stats.goalReached' : 'stats.goal', { time: minutesText(period.goal) })}
-                    </AppText>
-                </Line>
+                <GoalLegend met={goalMet} testID="period-goal">
+                    {t(goalMet ? 'stats.goalReached' : 'stats.goal', { time: minutesText(period.goal) })}
+                </GoalLegend>
                 <AppText aria-hidden variant="detail" centered>
                     {summary}
                 </AppText>
@@ -87,5 +73,3 @@ export function PeriodPanel({ basis }: { basis: StatsBasis }): ReactElement {
         </Panel>
     );
 }
-
-const styles = StyleSheet.create({ legend: { justifyContent: 'center' }, goal: { flexShrink: 1 } });
