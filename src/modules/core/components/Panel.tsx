@@ -13,6 +13,8 @@ interface PanelProps {
     onPress?(): void;
     /** What a screen reader says for a panel that can be tapped, if its text is not enough. */
     label?: string;
+    /** For a panel whose tap shows or hides more. */
+    'aria-expanded'?: boolean;
     style?: StyleProp<ViewStyle>;
     testID?: string;
 }
