@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { anEntry, createAccount, daysAgo, newUsername } from './support/accounts';
+import { anEntry, createAccount, daysAgo, newUsername, PASSWORD } from './support/accounts';
 import {
     awaitOfflineCopy,
     button,
@@ -13,9 +13,9 @@ import {
     signIn,
     signUp,
     submitSignIn,
-    test,
     text,
 } from './support/app';
+import { test } from './support/otherServer';
 import { browserStorage } from './support/storage';
 
 const NOTE = 'marker-note-7f3a';
@@ -88,13 +88,18 @@ test('deleting ends on Sign-in, leaves nothing on either device, and the name st
     await expect(text(page, 'No practice yet — log your first session')).toBeVisible();
 });
 
-test('the stable address explains itself, leads to Sign-in and back', async ({ page }) => {
+test('the stable address explains itself, offers no new account, and survives a reload', async ({ page }) => {
     const account = await createAccount();
     await page.goto('/app/delete-account');
     await expect(text(page, /with or without your phone/)).toBeVisible();
     await inspectScreen(page, 'delete-signed-out');
-    await button(page, 'Sign in to continue').click();
+    await submitSignIn(page, `${account.username}x`);
+    await expect(page.getByRole('alert')).toHaveText('There is no account with this username. Check the spelling.');
+    await expect(page.getByText(/new account|Create an account/)).toHaveCount(0);
+    await page.reload();
     await submitSignIn(page, account.username);
+    await expect(word(page)).toBeVisible();
+    await page.reload();
     await expect(word(page)).toBeVisible();
     await expect(page).toHaveURL(/\/app\/delete-account$/);
     await button(page, 'Keep my account').click();
@@ -103,6 +108,51 @@ test('the stable address explains itself, leads to Sign-in and back', async ({ p
     await page.goto('/app/delete-account');
     await confirm(page);
     await expect(text(page, CONFIRMATION)).toBeVisible();
+});
+
+for (const proof of ['password', 'recovery code']) {
+    test(`after ten minutes it also takes the ${proof}, and the name starts afresh`, async ({ page, otherServer }) => {
+        const account = await createAccount({ origin: otherServer.origin, entries: [anEntry()] });
+        const secret = field(page, 'Password or recovery code');
+        const growOld = () => (otherServer.clock.ahead = 11 * 60_000);
+        await otherServer.takeOver();
+        await signIn(page, account);
+        if (proof === 'password') growOld();
+        await openDeletion(page);
+        await word(page).fill('DELETE');
+        if (proof === 'recovery code') {
+            await expect(deleteButton(page)).toBeEnabled();
+            growOld();
+            await deleteButton(page).click();
+            await expect(page.getByRole('alert')).toHaveText('Enter your password or your recovery code.');
+        }
+        await expect(secret).toBeVisible();
+        await expect(deleteButton(page)).toBeDisabled();
+        await secret.fill('a sibling’s guess');
+        await deleteButton(page).click();
+        await expect(page.getByRole('alert')).toContainText('That is not your password');
+        if (proof === 'password') await inspectScreen(page, 'delete-old-sign-in');
+
+        await secret.fill(proof === 'password' ? PASSWORD : account.recoveryCode);
+        await deleteButton(page).click();
+        await expect(text(page, CONFIRMATION)).toBeVisible();
+        await signUp(page, account.username);
+        await onboard(page, 'Sam', 1990);
+        await openTab(page, 'Log');
+        await expect(text(page, 'No practice yet — log your first session')).toBeVisible();
+    });
+}
+
+test('the word that it needs a connection goes once there is one', async ({ page, context }) => {
+    await signIn(page, await createAccount());
+    await openDeletion(page);
+    await word(page).fill('DELETE');
+    await expect(deleteButton(page)).toBeEnabled();
+    await context.setOffline(true);
+    await deleteButton(page).click();
+    await expect(text(page, /You need a connection/)).toBeVisible();
+    await context.setOffline(false);
+    await expect(text(page, /You need a connection/)).toBeHidden();
 });
 
 test('someone who has not finished onboarding can delete', async ({ page }) => {

@@ -44,6 +44,26 @@ test('deleting clears the phone and leaves Sign-in alone on the stack', async ()
     expect(notifier.cancelAll).toHaveBeenCalled();
 });
 
+test('an old sign-in has to give its password or recovery code', async () => {
+    await storeAccount();
+    const deletion = jest.fn().mockRejectedValueOnce(new Refusal(422, { code: 'invalid', field: 'password', message: '' }));
+    answerCalls({
+        'GET /account': () => ({ ...overview(), passwordNeeded: true }),
+        'GET /about': () => ({ operatorName: 'Example Drum School', operatorContact: 'office@example.org' }),
+        'DELETE /account': deletion,
+    });
+    await startApp('office@example.org', '/delete-account');
+    await type('Type DELETE to confirm', 'DELETE');
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+    await type('Password or recovery code', 'a guess');
+    await press('Delete my account');
+    expect(await screen.findByText(/That is not your password/)).toBeOnTheScreen();
+    await type('Password or recovery code', 'paradiddle');
+    await press('Delete my account');
+    expect(await screen.findByText(/Your account is deleted/)).toBeOnTheScreen();
+    expect(deletion.mock.lastCall[0].body).toMatchObject({ password: 'paradiddle', recoveryCode: 'paradiddle' });
+});
+
 test('a session that ends at the last moment is not taken for a deletion', async () => {
     await storeAccount();
     answerCalls({

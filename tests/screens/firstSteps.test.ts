@@ -1,7 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
+import { startTimer } from '@/src/db/timer/timer';
 import { createProfile } from '@/src/domain/profile/profile';
+import { shareText } from '@/src/platform/files';
 
 import { press, type } from '../support/gestures';
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
@@ -67,4 +69,37 @@ test('a short new password is refused at its field', async () => {
     await type('New password', 'flam');
     await press('Save');
     expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+});
+
+test('a new recovery code is shared with its username, and confirmed', async () => {
+    await storeAccount();
+    const confirm = jest.fn();
+    answerCalls({
+        'POST /auth/recovery-code': () => ({ recoveryCode: 'ABCD-EFGH' }),
+        'POST /auth/recovery-code/confirm': confirm,
+    });
+    await startApp('Show a new code', '/settings/recovery-code');
+    await type('Password', 'paradiddle');
+    await press('Show a new code');
+    await press('Share');
+    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Username: sam\nRecovery code: ABCD-EFGH/));
+    expect(confirm).not.toHaveBeenCalled();
+    await press('I have written it down');
+    expect(confirm.mock.calls).toMatchObject([[{ body: { recoveryCode: 'ABCD-EFGH' } }]]);
+});
+
+test('a timer that is kept at sign-out shows as a kept log, which can be erased', async () => {
+    await storeAccount({ prepare: ({ store }) => store.dispatch(startTimer('timer')) });
+    await startApp('Appearance', '/settings');
+    await press('Sign out');
+    expect(await screen.findByText('A timer that you have not logged')).toBeOnTheScreen();
+    await press('Keep it and sign out');
+    await press(/Log of s•••/);
+    await type('Password', 'paradiddle');
+    await press('Open it');
+    expect(await screen.findByText('The log of “sam”')).toBeOnTheScreen();
+    await press('Erase from this device');
+    await press('Erase it');
+    expect(await screen.findByText('Erased from this device')).toBeOnTheScreen();
+    expect(screen.queryByText('Kept on this device')).toBeNull();
 });
