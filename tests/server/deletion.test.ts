@@ -13,7 +13,13 @@ async function fillAccount(server: Server, mark: string, seconds = 90) {
     const user = await server.signUp(profile, `${mark}-username`);
     const [kept, removed] = [entry({ note: `${mark} first draft` }), entry({ note: `${mark} removed` })];
     await user.sync({ entries: [kept, removed], attempts: [attempt({ seconds })], challenges: [challenge()] });
-    await user.sync({ pieces: [{ id: randomUUID(), title: `${mark} piece`, updatedAt: NOON }] });
+    const piece = { id: randomUUID(), title: `${mark} piece`, folder: `${mark} folder`, updatedAt: NOON };
+    const pin = { id: piece.id, text: `${mark} pin`, updatedAt: NOON };
+    await user.sync({
+        pieces: [piece],
+        pins: [pin],
+        breaks: [{ id: randomUUID(), date: '2025-06-05', updatedAt: NOON }],
+    });
     const edited = { ...kept, note: `${mark} note`, otherNotes: [`${mark} other`], updatedAt: NOON };
     await user.sync({ entries: [edited, { id: removed.id, deleted: true, updatedAt: NOON }] });
 
@@ -69,8 +75,8 @@ onBothDatabases((newDatabase) => {
                 attempts: 1,
                 challenges: 1,
                 pieces: 1,
-                pins: 0,
-                breaks: 0,
+                pins: 1,
+                breaks: 1,
                 ownMilestones: 0,
                 points: 3,
                 memberships: 1,

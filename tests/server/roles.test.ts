@@ -71,7 +71,14 @@ onBothDatabases((newDatabase) => {
         const signUp = async () => {
             const user = await server.signUp(PROFILE);
             const texts = { note: `${NOTE} ${user.username}`, otherNotes: [`${NOTE} of ${user.username}`] };
-            await user.sync({ entries: [entry(texts)], attempts: [attempt()] });
+            const piece = { id: randomUUID(), title: texts.note, folder: NOTE, updatedAt: NOON };
+            const { rejected } = await user.sync({
+                entries: [entry({ ...texts, exerciseIds: [piece.id] })],
+                attempts: [attempt()],
+                pieces: [piece],
+                pins: [{ id: piece.id, text: texts.note, updatedAt: NOON }],
+            });
+            expect(rejected).toEqual([]);
             return user;
         };
         const { teacher, student, group, path, join } = await startClass({ signUp });
@@ -95,7 +102,7 @@ onBothDatabases((newDatabase) => {
         for (const [index, caller] of world.callers.entries()) {
             const { status, text } = await caller.call(method, url, bodyFor?.(world));
             answers[CALLERS[index]] = status;
-            // Every username starts with "user-", and every note holds one.
+            // Every username starts with "user-", and every note, title and pinned line holds one.
             expect(text.replaceAll(caller.username, '')).not.toContain('user-');
             if (/^\/(groups|boards)/.test(url)) expect(text).not.toMatch(PRIVATE);
         }

@@ -3,7 +3,10 @@ export const account = {
         title: 'Who can see what',
         footnote:
             'Everything is kept on this device and on the server. Whoever runs the server can read what is there. There are no ads and no tracking.',
-        notes: { title: 'Your notes', detail: 'Only you and whoever runs the server. Never a teacher or a group.' },
+        notes: {
+            title: 'Your notes and pieces',
+            detail: 'Only you and whoever runs the server, never a teacher or a group. That goes for titles, folders and pinned lines too.',
+        },
         log: {
             title: 'Your log and progress',
             detail: 'No other drummer sees your entries, trainer attempts, milestones or own challenges.',
