@@ -7,13 +7,20 @@ export interface PickedFile {
 export const FILE_FORMATS = {
     csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
     json: { mimeType: 'application/json', UTI: 'public.json' },
+    png: { mimeType: 'image/png', UTI: 'public.png' },
 } as const;
 
 export interface TextFile {
     /** With its extension, such as `practice-log.csv`. */
     name: string;
-    format: keyof typeof FILE_FORMATS;
+    format: 'csv' | 'json';
     text: string;
+}
+
+export interface PictureFile {
+    name: string;
+    format: 'png';
+    bytes: Uint8Array<ArrayBuffer>;
 }
 
 export type ShareOutcome = 'shared' | 'copied' | 'dismissed';

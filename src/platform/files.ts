@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { FILE_FORMATS, type PickedFile, type ShareOutcome, type TextFile } from './fileTypes';
+import { FILE_FORMATS, type PickedFile, type PictureFile, type ShareOutcome, type TextFile } from './fileTypes';
 
 function exportFolder(userId: string): Directory {
     return new Directory(Paths.cache, 'exports', userId);
@@ -29,13 +29,13 @@ export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
 }
 
 /** The file stays cached until `clearExportFiles`, as the receiving app may read it after the sheet has closed. */
-export async function shareFile(userId: string, { name, format, text }: TextFile): Promise<void> {
+export async function shareFile(userId: string, { name, format, ...content }: TextFile | PictureFile): Promise<void> {
     const folder = exportFolder(userId);
     folder.create({ intermediates: true, idempotent: true });
     const file = new File(folder, name);
     file.create({ overwrite: true });
     // As bytes, so that no native string conversion can drop the byte-order mark that Excel needs.
-    file.write(new TextEncoder().encode(text));
+    file.write('text' in content ? new TextEncoder().encode(content.text) : content.bytes);
     await shareAsync(file.uri, FILE_FORMATS[format]);
 }
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FILE_FORMATS, type PickedFile, type ShareOutcome, type TextFile } from './fileTypes';
+import { FILE_FORMATS, type PickedFile, type PictureFile, type ShareOutcome, type TextFile } from './fileTypes';
 
 // Safari starts reading a download's address some time after the click.
 const DOWNLOAD_GRACE_MS = 30_000;
@@ -14,9 +14,10 @@ export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
     return { name: file.name, bytes: file.size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
 }
 
-export async function shareFile(_userId: string, { name, format, text }: TextFile): Promise<void> {
+export async function shareFile(_userId: string, { name, format, ...content }: TextFile | PictureFile): Promise<void> {
+    const data = 'text' in content ? content.text : content.bytes;
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: FILE_FORMATS[format].mimeType }));
+    link.href = URL.createObjectURL(new Blob([data], { type: FILE_FORMATS[format].mimeType }));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { Unreachable } from '@/src/api/errors';
+import { startChallenge } from '@/src/db/challenges/challenges';
 import { deleteEntries } from '@/src/db/log/entries';
-import { celebrationEnded, commitPractice } from '@/src/db/milestones/celebrations';
+import { celebrating, commitPractice } from '@/src/db/milestones/celebrations';
+import { celebrationEnded } from '@/src/db/milestones/celebrationsSlice';
+import { saveOwnMilestone } from '@/src/db/milestones/ownMilestones';
 import { selectMilestones } from '@/src/db/milestones/progress';
+import { addPiece, editPiece } from '@/src/db/pieces/editPieces';
 import { changeSettings } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { addDays, DAY_MS } from '@/src/domain/dates/calendar';
-import { eventsOf } from '@/src/domain/milestones/celebrations';
 
 import { climbs, passAt } from '../support/climbs';
 import { generateHistory } from '../support/history';
@@ -30,13 +34,11 @@ beforeEach(async () => {
 
 const ago = (days: number): string => addDays(phone.state.status.today, -days);
 
-/** Empties the queue, and gives the events of each celebration. */
+/** Empties the queue, and gives the feats of each celebration. */
 function played(device = phone): string[][] {
     const queue = device.state.celebrationQueue;
     queue.forEach(() => device.dispatch(celebrationEnded()));
-    return queue.map((celebration) =>
-        eventsOf(celebration).map((event) => ('milestone' in event ? event.milestone.id : event.kind)),
-    );
+    return queue.map((feats) => feats.map((feat) => ('milestone' in feat ? feat.milestone.id : feat.kind)));
 }
 
 async function waitDays(days: number): Promise<void> {
@@ -66,6 +68,7 @@ test('a streak that is a milestone is named once', async () => {
 
 test('filling in yesterday never says that the goal was met today', async () => {
     await phone.log({ date: ago(1), minutes: 25 });
+    expect(phone.state.celebrationQueue[0].at(-1)).toMatchObject({ kind: 'streak', playedToday: false });
     expect(played()).toEqual([['goalDays:1', 'streak']]);
 });
 
@@ -114,11 +117,12 @@ test('a quiet save, as an import is, reports its milestones on their true dates 
     expect(played()).toEqual([]);
 });
 
-test('lowering the goal celebrates nothing, and raising it does not replay the day', async () => {
+test('what a lower goal earns is celebrated, and raising it does not replay the day', async () => {
     await phone.log({ minutes: 10 });
     played();
-    await phone.dispatch(changeSettings({ dailyGoalMin: 10 }));
-    await phone.dispatch(changeSettings({ dailyGoalMin: 30 }));
+    await phone.dispatch(celebrating(changeSettings({ dailyGoalMin: 10 })));
+    expect(played()).toEqual([['goalDays:1', 'goal']]);
+    await phone.dispatch(celebrating(changeSettings({ dailyGoalMin: 30 })));
     await phone.log({ minutes: 25 });
     expect(played()).toEqual([]);
 });
@@ -152,4 +156,90 @@ test('the last tempo of a level is led by the level', async () => {
     await phone.dispatch(commitPractice([rowsWritten({ attempts: [last] })]));
     await phone.dispatch(commitPractice([rowsWritten({ attempts: [passAt(last.exerciseId, 5, ago(0))] })]));
     expect(played()).toEqual([['levelUp:1', expect.stringContaining(`tempoUnlocked:${last.exerciseId}`)]]);
+});
+
+test.each([
+    ['edited', (id) => phone.log({ id, minutes: 60 })],
+    ['deleted and typed again', (id) => phone.remove(id).then(() => phone.log({ minutes: 60 }))],
+])('a milestone really reached on the day that its typo was %s is celebrated, once', async (_how, correct) => {
+    const typo = await phone.log({ minutes: 600 });
+    played();
+    await correct(typo);
+    expect(played()).toEqual([]);
+    const id = await phone.log({ minutes: 240 });
+    expect(played()).toEqual([['totalMinutes:300']]);
+    await phone.log({ id, minutes: 10 });
+    await phone.log({ id, minutes: 240 });
+    expect(played()).toEqual([]);
+});
+
+test('a milestone reached today is celebrated after correcting a typo of yesterday', async () => {
+    const id = await phone.log({ date: ago(1), minutes: 100 });
+    await phone.log({ id, minutes: 10 });
+    played();
+    await phone.log({ minutes: 50 });
+    expect(played()[0]).toContain('totalMinutes:60');
+});
+
+test('practice saved before the first sync ends is celebrated against the whole history', async () => {
+    await phone.log({ date: ago(1), minutes: 280 });
+    await phone.account.sync();
+    const tablet = new TestDevice(server.url, () => now);
+    const { transport } = tablet.host;
+    let syncs = false;
+    tablet.host.transport = (call, token) =>
+        call.path === '/sync' && !syncs ? Promise.reject(new Unreachable()) : transport(call, token);
+    await tablet.signIn(username);
+    await tablet.log({ minutes: 60 });
+    expect(played(tablet)).toEqual([]);
+    syncs = true;
+    await tablet.account.sync();
+    expect(played(tablet)).toEqual([['totalMinutes:300', 'goal', 'streak']]);
+    await tablet.account.sync();
+    expect(played(tablet)).toEqual([]);
+});
+
+test('finishing a challenge is celebrated, and not again when its last day is put back', async () => {
+    await phone.dispatch(startChallenge({ id: randomUUID(), exerciseId: null, minutesPerDay: 3, days: 2 }));
+    await phone.log({ minutes: 3 });
+    expect(played()).toEqual([['streak']]);
+    await waitDays(1);
+    await phone.remove(await phone.log({ minutes: 3 }));
+    await phone.log({ minutes: 3 });
+    expect(played()).toEqual([['challenge', 'streak']]);
+});
+
+test('a new best tempo is celebrated, but not a first, an equal or a re-added one, and a target is named once', async () => {
+    const exerciseId = await phone.dispatch(addPiece({ title: 'Rosanna', targetBpm: 120 }));
+    const play = (bpm) => phone.log({ minutes: 1, exerciseIds: [exerciseId], parts: [{ exerciseId, bpm }] });
+    for (const bpm of [90, 90, 80]) await play(bpm);
+    expect(played()).toEqual([['streak']]);
+    await phone.remove(await play(100));
+    await play(100);
+    expect(played()).toEqual([['best']]);
+    await play(120);
+    await phone.dispatch(editPiece(exerciseId, { targetBpm: 140 }));
+    expect(played()).toEqual([[`pieceTempo:${exerciseId}:120`]]);
+    expect(selectMilestones(phone.state)).toMatchObject([{ type: 'pieceTempo', value: 120 }]);
+});
+
+test('mastering a tempo is celebrated', async () => {
+    for (let run = 0; run < 3; run++) {
+        const attempts = [passAt('flam', 0, ago(0), { rating: 'easy', seconds: 10 })];
+        await phone.dispatch(commitPractice([rowsWritten({ attempts })]));
+    }
+    expect(played()).toEqual([['mastered']]);
+});
+
+test('a small step is celebrated lightly', async () => {
+    for (let day = 25; day > 0; day--) await phone.log({ date: ago(2 * day), minutes: 1 });
+    expect(phone.state.celebrationQueue.at(-1)).toMatchObject([{ kind: 'step', id: 'practiceDays:25' }]);
+});
+
+test('an own milestone is celebrated when it is news, and not when it is edited or filed from long ago', async () => {
+    const [id, values] = [randomUUID(), { title: 'First gig', date: ago(1), badge: 'gig', exerciseId: null }];
+    await phone.dispatch(saveOwnMilestone(id, values));
+    await phone.dispatch(saveOwnMilestone(id, { ...values, title: 'Our first gig' }, values));
+    await phone.dispatch(saveOwnMilestone(randomUUID(), { ...values, date: ago(300) }));
+    expect(played()).toEqual([[id]]);
 });

@@ -1,15 +1,18 @@
-import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
+import Svg from 'react-native-svg';
 
+import { gainsCounted } from '@/src/db/milestones/celebrationsSlice';
 import { changeSettings } from '@/src/db/profile/profile';
 import { addDays } from '@/src/domain/dates/calendar';
-import { shareText } from '@/src/platform/files';
+import { shareFile } from '@/src/platform/files';
 import { playSound } from '@/src/platform/sounds';
 import { localDate } from '@/src/utils/localDate';
 
 import { passAt } from '../support/climbs';
 import { press, type } from '../support/gestures';
-import { generateHistory } from '../support/history';
+import { generateHistory, generatePieces } from '../support/history';
 import { startApp, storeAccount } from '../support/phoneApp';
 
 const ago = (days: number): string => addDays(localDate(Date.now()), -days);
@@ -39,12 +42,12 @@ test('a new account is led from Home to its first targets and its locked badges'
     expect(await screen.findByText('Practise on 7 days in a row. Even one minute counts.')).toBeOnTheScreen();
 });
 
-test('a broken streak shows the best so far and the way back', async () => {
+test('after days off, no day streak is pushed, and its own page shows the way back', async () => {
     await storeAccount({ entries: practice([9, 8, 7, 6], 140) });
     await startApp('40 minutes to 10 hours', '/milestones');
-    expect(screen.getByTestId('next-streak')).toHaveTextContent(
-        /Your best so far is 4 days in a row. One session today starts the next run./,
-    );
+    expect(screen.queryByTestId('next-streak')).toBeNull();
+    act(() => router.navigate('/milestones/streak:7'));
+    expect(await screen.findByText(/Your best so far is 4 days in a row. One session today/)).toBeOnTheScreen();
 });
 
 test("the timeline folds a day's tempos, and filters by type", async () => {
@@ -55,16 +58,53 @@ test("the timeline folds a day's tempos, and filters by type", async () => {
     expect(screen.getByText('Flam at 80 BPM')).toBeOnTheScreen();
     await press('Hours', 'radio');
     expect(within(screen.getByTestId('timeline-row')).getByText('First hour')).toBeOnTheScreen();
-    await press('Levels', 'radio');
+    await press('Streaks', 'radio');
     expect(screen.getByText('None of these yet')).toBeOnTheScreen();
 });
 
-test('a milestone says how long it took, and shares one line without the note', async () => {
-    await storeAccount({ entries: practice([430, 2], 200) });
-    await startApp('after “First hour”', '/milestones/totalMinutes:300');
+test('a milestone says how long it took, and is shared as the picture that was shown', async () => {
+    const [piece] = generatePieces(1);
+    const entries = practice([430, 2], 300).map((entry) => ({ ...entry, exerciseIds: [piece.id] }));
+    await storeAccount({ entries, pieces: [piece] });
+    await startApp(`after “5 hours on ${piece.title}”`, `/milestones/pieceMinutes:${piece.id}:600`);
     expect(screen.getByText('1 year 2 months')).toBeOnTheScreen();
     await press('Share');
-    expect(jest.mocked(shareText).mock.calls).toEqual([['I have practised drums for 5 hours!']]);
+    expect(screen.getByLabelText(new RegExp(`^Picture: 10 hours on ${piece.title}`))).toBeOnTheScreen();
+    await press('Show piece titles', 'switch');
+    expect(screen.getByLabelText(/^Picture: 10 hours on one piece/)).toBeOnTheScreen();
+    expect(shareFile).not.toHaveBeenCalled();
+
+    // The native view that draws the PNG is not there under jest.
+    screen.getByTestId('picture').findByType(Svg).instance.toDataURL = (done) => done(btoa('PNG'));
+    await press('Share this picture');
+    const file = { name: `drum-milestone-${ago(2)}.png`, format: 'png', bytes: Uint8Array.of(80, 78, 71) };
+    await waitFor(() => expect(shareFile).toHaveBeenCalledWith('user', file));
+});
+
+test('an own milestone is added, celebrated until a tap, and shown on Home', async () => {
+    await storeAccount();
+    await startApp('What happened?', '/own-milestone/new');
+    await type('What happened?', 'Passed grade 3');
+    await press('Grade', 'radio');
+    await press('Save');
+    fireEvent.press(await screen.findByTestId('celebration', {}, { timeout: 5000 }));
+    await waitFor(() => expect(screen.queryByTestId('celebration')).toBeNull());
+    expect(await screen.findByTestId('milestones-panel')).toHaveTextContent(/Passed grade 3/);
+});
+
+test('a look back steps to a period with no practice, and an address that names none opens this month', async () => {
+    await storeAccount({ entries: [...practice([0], 90), ...practice([200], 30)] });
+    await startApp(/so far$/, '/look-back?period=9999');
+    expect(screen.getByTestId('hours')).toHaveTextContent('1.5');
+    await press('Previous month');
+    expect(await screen.findByText(/^No practice in/)).toBeOnTheScreen();
+});
+
+test('Home sums up the milestones that an update found, until that is dismissed', async () => {
+    await storeAccount({ prepare: ({ store }) => store.dispatch(gainsCounted(12)) });
+    await startApp('12 new milestones');
+    await press('Dismiss “12 new milestones”');
+    expect(screen.queryByText('12 new milestones')).toBeNull();
 });
 
 test('an address that names no milestone says so', async () => {

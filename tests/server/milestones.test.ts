@@ -93,7 +93,7 @@ onBothDatabases((newDatabase) => {
             const { entries, attempts, profile, milestones } = await user.sync();
             const today = toDateKey(Math.floor(server.clock.now / DAY_MS));
             const derived = [
-                ...practiceMilestones(totalsOf(live(entries)), profile.goals, today),
+                ...practiceMilestones({ totals: totalsOf(live(entries)), profile, breaks: [], today }),
                 ...ladderMilestones(deriveProgress(attempts)),
             ];
             expect(live(milestones).sort(byDateReached)).toMatchObject(derived.sort(byDateReached));

@@ -1,11 +1,7 @@
-import { firstGoal } from '@/src/domain/log/goals';
 import { type Milestone, practiceMilestones } from '@/src/domain/milestones/derive';
-import { DEFAULT_GOAL_MINUTES } from '@/src/domain/profile/profile';
 
 import type { UserChange } from '../users/change';
 import type { UserWithTotals } from '../users/queries';
-
-const GOALS_BEFORE_ONBOARDING = firstGoal(DEFAULT_GOAL_MINUTES);
 
 /** Writes only what was earned, moved to another day, or withdrawn. */
 export async function saveMilestoneChanges(change: UserChange, before: Milestone[], after: Milestone[]): Promise<void> {
@@ -26,6 +22,6 @@ export async function saveMilestoneChanges(change: UserChange, before: Milestone
 /** The stored rows are what `before` derives, so they need not be read. */
 export async function updatePracticeMilestones(change: UserChange, before: UserWithTotals): Promise<void> {
     const derive = ({ totals, profile, settledOn }: UserWithTotals): Milestone[] =>
-        practiceMilestones(totals, profile?.goals ?? GOALS_BEFORE_ONBOARDING, settledOn);
+        practiceMilestones({ totals, profile, breaks: [], today: settledOn });
     await saveMilestoneChanges(change, derive(before), derive(change.user));
 }

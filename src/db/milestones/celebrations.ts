@@ -1,75 +1,129 @@
-import { createAction, createReducer, type UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { toDay } from '@/src/domain/dates/calendar';
-import { goalLookup } from '@/src/domain/log/goals';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
 import {
-    type Celebrated,
-    type Celebration,
-    findCelebration,
-    NOTHING_CELEBRATED,
-    remember,
-    type Standing,
+    type Achievements,
+    celebrationOf,
+    type Feat,
+    featsBetween,
+    isReplay,
 } from '@/src/domain/milestones/celebrations';
+import type { Milestone } from '@/src/domain/milestones/derive';
 
-import { selectGoals, selectMilestones, selectStreaks } from './progress';
-import { selectMinutesToday } from '../log/logIndex';
+import { celebrationQueued, earlySavesChanged, featsChanged } from './celebrationsSlice';
+import { selectItemHistories } from './itemMilestones';
+import { selectLadders, selectMilestonesById, selectOwnMilestones, selectStreaks } from './progress';
+import { selectRecentChallenges } from '../challenges/challenges';
+import { type LogIndex, selectLog } from '../log/logIndex';
+import { selectGoalToday } from '../profile/goals';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit } from '../store/commit';
 import { selectToday } from '../store/status';
-import { signedOutKeepingUnsent } from '../sync/events';
+import { changedRows, findRow, mapBuckets, type Table } from '../store/tables';
+import type { syncReplied } from '../sync/events';
 
-const remembered = createAction<Celebrated>('celebrations/remembered');
-const queued = createAction<Celebration>('celebrations/queued');
+export interface Earned {
+    milestones: Milestone[];
+}
 
-/** Takes the first celebration off the queue. */
-export const celebrationEnded = createAction('celebrations/ended');
+interface Snapshot extends Achievements {
+    log: LogIndex;
+}
 
-export const celebratedReducer = createReducer(NOTHING_CELEBRATED, (builder) =>
-    builder
-        .addCase(remembered, (_old, { payload }) => payload)
-        .addCase(signedOutKeepingUnsent, () => NOTHING_CELEBRATED),
-);
-
-/** Not stored, so a restart never replays one. */
-export const celebrationQueueReducer = createReducer<Celebration[]>([], (builder) =>
-    builder
-        .addCase(queued, (queue, { payload }) => [...queue, payload])
-        .addCase(celebrationEnded, (queue) => queue.slice(1)),
-);
-
-function standingOf(state: AccountState): Standing {
-    const today = selectToday(state);
+function snapshotOf(state: AccountState): Snapshot {
+    const { met, minutes } = selectGoalToday(state);
     return {
-        today,
-        goalMet: selectMinutesToday(state) >= goalLookup(selectGoals(state))(toDay(today)),
+        today: selectToday(state),
+        playedToday: minutes > 0,
+        goalMet: met,
         streak: selectStreaks(state).current,
-        milestones: selectMilestones(state),
+        milestones: selectMilestonesById(state),
+        own: selectOwnMilestones(state),
+        ladders: selectLadders(state),
+        items: selectItemHistories(state),
+        finishedChallenges: selectRecentChallenges(state).filter(({ status }) => status === 'completed'),
+        log: selectLog(state),
     };
 }
 
-/** Before another device's changes are applied: what they withdraw is no news if it is added again here. */
-export const rememberStanding: AccountThunk<void> = (dispatch, getState) => {
-    const state = getState();
-    if (state.profile.confirmed) dispatch(remembered(remember(state.celebrated, standingOf(state))));
-};
+function entriesOn({ log }: Snapshot, date: DateKey): number {
+    return log.byDay.get(toDay(date))?.length ?? 0;
+}
+
+/** Notes what has been withdrawn since `before`, and gives what has been achieved and is no replay. */
+function featsSince(before: Snapshot): AccountThunk<Feat[]> {
+    return (dispatch, getState) => {
+        const after = snapshotOf(getState());
+        const known = getState().celebrated.withdrawn;
+        const gained = featsBetween(before, after);
+        const lost = featsBetween(after, before);
+        const regained = gained.map(({ id }) => id).filter((id) => id in known);
+        if (regained.length > 0 || lost.length > 0) {
+            const withdrawn = lost.map(({ id, date }) => [id, { date, entries: entriesOn(before, date) }]);
+            dispatch(featsChanged({ regained, withdrawn: Object.fromEntries(withdrawn) }));
+        }
+        return gained.filter((feat) => !isReplay(feat, known[feat.id], entriesOn(after, feat.date)));
+    };
+}
+
+function celebrate(feats: Feat[]): AccountThunk<void> {
+    return (dispatch) => {
+        if (feats.length > 0) dispatch(celebrationQueued(celebrationOf(feats)));
+    };
+}
+
+function addedIds(before: Table<{ id: string }>, after: Table<{ id: string }>): string[] {
+    return changedRows(before, after).added.flatMap(({ id }) => (findRow(before, id) ? [] : id));
+}
 
 /**
- * Commits a change to the log or the attempts, and queues one celebration for whatever it achieved.
- * With `quiet`, as for an import, nothing is queued. Resolves to what was achieved.
+ * Runs a save that applies its changes at once, as `commit` does, and queues one celebration for whatever it
+ * achieved. With `quiet`, as for an import, nothing is queued.
  */
-export function commitPractice(
-    changes: UnknownAction[],
+export function celebrating(
+    save: AccountThunk<Promise<unknown>>,
     { quiet = false } = {},
-): AccountThunk<Promise<Celebration | undefined>> {
-    return async (dispatch, getState) => {
-        const { celebrated } = getState();
-        const before = standingOf(getState());
-        changes.forEach((change) => dispatch(change));
-        const after = standingOf(getState());
-        const celebration = findCelebration(celebrated, before, after);
-        await dispatch(commit(remembered(remember(remember(celebrated, before), after))));
+): AccountThunk<Promise<Earned>> {
+    return async (dispatch, getState, { flush }) => {
+        const start = getState();
+        const before = snapshotOf(start);
+        const saved = dispatch(save);
+        const feats = dispatch(featsSince(before));
         // Until the history has arrived, a first streak may be nothing of the kind.
-        if (celebration && !quiet && getState().cursor.caughtUp) dispatch(queued(celebration));
-        return celebration;
+        if (!quiet && !start.cursor.caughtUp) {
+            const { entries, attempts, earlySaves } = getState();
+            const ids = [...addedIds(start.entries, entries), ...addedIds(start.attempts, attempts)];
+            dispatch(earlySavesChanged([...earlySaves, ...ids]));
+        }
+        await Promise.all([saved, getState().celebrated !== start.celebrated && flush()]);
+        if (!quiet && start.cursor.caughtUp) dispatch(celebrate(feats));
+        return { milestones: feats.flatMap(({ id }) => selectMilestonesById(getState()).get(id) ?? []) };
+    };
+}
+
+/** Commits changes that can earn or withdraw something, as `celebrating` describes. */
+export function commitPractice(changes: UnknownAction[], options?: { quiet?: boolean }): AccountThunk<Promise<Earned>> {
+    return celebrating(commit(...changes), options);
+}
+
+/** Sets the whole history against itself without the early saves. */
+const celebrateEarlySaves: AccountThunk<void> = (dispatch, getState) => {
+    const state = getState();
+    const isOther = ({ id }: { id: string }): boolean => !state.earlySaves.includes(id);
+    const entries = mapBuckets(state.entries, (rows) => rows.filter(isOther));
+    const attempts = mapBuckets(state.attempts, (rows) => rows.filter(isOther));
+    dispatch(earlySavesChanged([]));
+    dispatch(celebrate(dispatch(featsSince(snapshotOf({ ...state, entries, attempts })))));
+};
+
+/** Applies a reply. What it brings is not celebrated, and what it withdraws is no news if it is added again here. */
+export function applyReply(action: ReturnType<typeof syncReplied>): AccountThunk<void> {
+    return (dispatch, getState) => {
+        const isWhole = ({ cursor, profile }: AccountState): boolean => cursor.caughtUp && profile.confirmed !== null;
+        const before = action.payload.reply.entries.length > 0 && isWhole(getState()) && snapshotOf(getState());
+        dispatch(action);
+        if (!isWhole(getState())) return;
+        if (before) dispatch(featsSince(before));
+        if (getState().earlySaves.length > 0) dispatch(celebrateEarlySaves);
     };
 }

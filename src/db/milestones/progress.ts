@@ -1,17 +1,28 @@
 import type { Attempt } from '@/src/domain/contract/attempts';
 import { summarizeStreaks } from '@/src/domain/log/streaks';
-import { byDateReached, ladderMilestones, practiceMilestones } from '@/src/domain/milestones/derive';
-import { outlookOf } from '@/src/domain/milestones/targets';
+import type { LookBackFacts } from '@/src/domain/lookBack/lookBack';
+import {
+    byDateReached,
+    countedMilestones,
+    ladderMilestones,
+    type Milestone,
+    talliesOf,
+} from '@/src/domain/milestones/derive';
+import { momentsOf } from '@/src/domain/milestones/moments';
+import { nextTargets } from '@/src/domain/milestones/nextUp';
+import { outlookOf } from '@/src/domain/milestones/outlook';
 import { type LadderProgress, progressOf, recordAttempts, type RungRecords } from '@/src/domain/trainer/ladder';
 
+import { selectItemHistories, selectItemMilestones } from './itemMilestones';
 import { selectTotals } from '../log/logIndex';
 import { selectProfile } from '../profile/profile';
+import { selectWeekBasis } from '../profile/weeks';
 import type { AccountState } from '../store/accountState';
 import { accountSelector, perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
-import { allRows, type Table } from '../store/tables';
+import { allRows, liveRows, type Table } from '../store/tables';
 
-// Everything here is derived from the log, the attempts and the goal history. None of it is stored.
+// Everything here is derived from the synced rows and the profile. None of it is stored.
 
 export const selectStreaks = accountSelector([selectTotals, selectToday], summarizeStreaks);
 
@@ -43,19 +54,52 @@ export const selectLadders = perAccount(() => {
     };
 });
 
-const selectLadderMilestones = accountSelector([selectLadders], ladderMilestones);
+const selectBasis = accountSelector([selectWeekBasis, selectGoals], (weeks, goals) => ({ ...weeks, goals }));
 
-const selectPracticeMilestones = accountSelector([selectTotals, selectGoals, selectToday], practiceMilestones);
+const selectTallies = accountSelector([selectBasis], talliesOf);
+
+/** Keeps the last list while no milestone differs, so that most saves sort and redraw nothing. */
+function whileUnchanged(select: (state: AccountState) => Milestone[]): (state: AccountState) => Milestone[] {
+    return perAccount(() => {
+        let kept: Milestone[] = [];
+        return accountSelector([select], (list) => {
+            const isKept = ({ id, at }: Milestone, index: number): boolean =>
+                id === kept[index].id && at === kept[index].at;
+            if (list.length !== kept.length || !list.every(isKept)) kept = list;
+            return kept;
+        });
+    });
+}
 
 /** Oldest first. */
 export const selectMilestones = accountSelector(
-    [selectPracticeMilestones, selectLadderMilestones],
-    (practice, ladders) => [...practice, ...ladders].sort(byDateReached),
+    [
+        whileUnchanged(accountSelector([selectTallies], countedMilestones)),
+        whileUnchanged(accountSelector([selectLadders], ladderMilestones)),
+        whileUnchanged(selectItemMilestones),
+    ],
+    (practice, ladders, items) => practice.concat(ladders, items).sort(byDateReached),
 );
 
-export const selectMilestonesById = accountSelector(
-    [selectMilestones],
-    (milestones) => new Map(milestones.map((milestone) => [milestone.id, milestone])),
+export const selectMilestonesById = accountSelector([selectMilestones], (milestones) => {
+    const byId = new Map<string, Milestone>();
+    milestones.forEach((milestone) => byId.set(milestone.id, milestone));
+    return byId;
+});
+
+export const selectOwnMilestones = accountSelector([(state: AccountState) => state.ownMilestones], liveRows);
+
+/** Derived and own milestones together, oldest first. */
+export const selectMoments = accountSelector([selectMilestones, selectOwnMilestones], momentsOf);
+
+export const selectOutlook = accountSelector(
+    [selectBasis, selectTallies, selectLadders, selectItemHistories],
+    outlookOf,
 );
 
-export const selectOutlook = accountSelector([selectTotals, selectGoals, selectStreaks, selectToday], outlookOf);
+export const selectNextTargets = accountSelector([selectOutlook], nextTargets);
+
+export const selectLookBackFacts = accountSelector(
+    [selectTotals, selectItemHistories, selectMoments, selectToday],
+    (totals, items, moments, today): LookBackFacts => ({ totals, items, moments, today }),
+);

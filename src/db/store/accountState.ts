@@ -12,7 +12,7 @@ import { SYNCED_KINDS } from '@/src/domain/sync/kinds';
 import { MIGRATIONS, parseStored } from './formats';
 import { statusReducer } from './statusSlice';
 import { draftsReducer } from '../log/drafts';
-import { celebratedReducer, celebrationQueueReducer } from '../milestones/celebrations';
+import { celebratedReducer, celebrationQueueReducer, earlySavesReducer } from '../milestones/celebrationsSlice';
 import type { StoreLayout } from './persistence/rows';
 import { profileReducer } from '../profile/profile';
 import { remindersReducer } from '../profile/reminders';
@@ -44,6 +44,7 @@ export const accountReducer = combineReducers({
     status: statusReducer,
     serverReplies: serverRepliesReducer,
     celebrationQueue: celebrationQueueReducer,
+    earlySaves: earlySavesReducer,
 });
 
 export function accountLayout(userId: string): StoreLayout {

@@ -7,7 +7,7 @@ import { backfilled, resendRequested, syncReplied } from './events';
 import type { Pace } from './pace';
 import { nextBatch } from './queue';
 import { undoableRows } from './undoable';
-import { rememberStanding } from '../milestones/celebrations';
+import { applyReply } from '../milestones/celebrations';
 import { changeAnswered } from '../profile/profileSlice';
 import type { AccountThunk } from '../store/accountState';
 import { statusChanged } from '../store/statusSlice';
@@ -73,12 +73,11 @@ export function syncAccount(run: SyncRun): AccountThunk<Promise<void>> {
         for (let first = true, unfinished = true; unfinished; first = false) {
             await dispatch(sendProfileChanges(run));
             const pushed = dispatch(dueRows(run, first && run.retryRefused));
-            const { since, caughtUp } = getState().cursor;
+            const { since } = getState().cursor;
             const reply = await dispatch(exchange(run, { since, ...pushed }));
             const clockOffset = reply.serverTime - now();
             if (reply.resend) dispatch(resendRequested());
-            if (reply.entries.length > 0 && caughtUp) dispatch(rememberStanding);
-            dispatch(syncReplied({ pushed: reply.resend ? {} : pushed, reply, clockOffset }));
+            dispatch(applyReply(syncReplied({ pushed: reply.resend ? {} : pushed, reply, clockOffset })));
             unfinished =
                 reply.more ||
                 (await dispatch(backfill(run, reply))) ||

@@ -18,6 +18,8 @@ export interface ExerciseSource {
     timeSignature: TimeSignature;
     /** Permanent too: an attempt is valid only at a tempo on the ladder. */
     tempos: [first: number, step: number];
+    /** For one that joined after the first release: the day from which its level needs it. */
+    addedOn?: string;
     /** See docs/catalogue.md for the syntax. */
     pattern: string;
 }

@@ -1,16 +1,21 @@
-import { CATALOGUE, findExercise, LEVELS } from '../catalogue';
-import { type CountedType, stepValue } from './steps';
-import { type DateKey, DAY_MS, toDateKey, toDay } from '../dates/calendar';
-import { countBefore, type DayTotals } from '../log/dayTotals';
-import { goalLookup, type GoalPeriod } from '../log/goals';
+import { CATALOGUE, findExercise, type Level, LEVELS } from '../catalogue';
+import { COUNTED_TYPES, type CountedType, type MilestoneType, SERIES } from './series';
+import { type Steps, stepValue } from './steps';
+import { itemMinutesTally, type PracticeBasis, type Tally } from './tallies';
+import { type DateKey, type Day, DAY_MS, toDateKey, toDay } from '../dates/calendar';
+import type { DayTotals } from '../log/dayTotals';
+import { firstGoal } from '../log/goals';
+import { firstWeeklyGoal } from '../log/weeks';
+import type { ItemDay } from '../pieces/itemPractice';
+import { DEFAULT_GOAL_MINUTES, firstWeekdayOf, type Profile } from '../profile/profile';
 import type { LadderProgress } from '../trainer/ladder';
 
-export const MILESTONE_TYPES = ['streak', 'totalMinutes', 'goalDays', 'tempoUnlocked', 'levelUp'] as const;
+// Milestones come in three groups that share no ids: of practice, of ladders, and of one piece or exercise.
 
-export type MilestoneType = (typeof MILESTONE_TYPES)[number];
+export const MILESTONE_TYPES = Object.keys(SERIES) as MilestoneType[];
 
 export interface Milestone {
-    /** `type:value`, or `tempoUnlocked:exerciseId:value`. */
+    /** `type:value`, or `type:exerciseId:value`. */
     id: string;
     type: MilestoneType;
     value: number;
@@ -18,6 +23,7 @@ export interface Milestone {
     date: DateKey;
     /** Noon UTC on `date`. */
     at: number;
+    /** A catalogue exercise, or the canonical id of a piece. */
     exerciseId?: string;
 }
 
@@ -25,52 +31,101 @@ export function milestoneId(type: MilestoneType, value: number, exerciseId?: str
     return exerciseId ? `${type}:${exerciseId}:${value}` : `${type}:${value}`;
 }
 
-function reached(type: MilestoneType, value: number, date: DateKey, exerciseId?: string): Milestone {
-    const at = (toDay(date) + 0.5) * DAY_MS;
-    return { id: milestoneId(type, value, exerciseId), type, value, date, at, ...(exerciseId && { exerciseId }) };
+function reached(type: MilestoneType, value: number, day: Day, exerciseId?: string): Milestone {
+    const id = milestoneId(type, value, exerciseId);
+    const milestone: Milestone = { id, type, value, date: toDateKey(day), at: (day + 0.5) * DAY_MS };
+    if (exerciseId) milestone.exerciseId = exerciseId;
+    return milestone;
 }
 
-/** Streak, total-time and goal-day milestones, in one pass over the days up to `today`. */
-export function practiceMilestones(totals: DayTotals, goals: readonly GoalPeriod[], today: DateKey): Milestone[] {
-    const { days, minutes } = totals;
+function stepsPassed(type: MilestoneType, steps: Steps, { days, gains }: Tally, exerciseId?: string): Milestone[] {
     const milestones: Milestone[] = [];
-    const earned: Record<CountedType, number> = { streak: 0, totalMinutes: 0, goalDays: 0 };
-    const award = (type: CountedType, index: number): number => {
-        milestones.push(reached(type, stepValue(type, earned[type]++), toDateKey(days[index])));
-        return stepValue(type, earned[type]);
-    };
-
-    const goalFor = goalLookup(goals);
-    let nextRun = stepValue('streak', 0);
-    let nextTotal = stepValue('totalMinutes', 0);
-    let nextGoalDays = stepValue('goalDays', 0);
-    let run = 0;
-    let total = 0;
-    let goalDays = 0;
-    for (let i = 0, count = countBefore(totals, toDay(today) + 1); i < count; i++) {
-        run = i > 0 && days[i] === days[i - 1] + 1 ? run + 1 : 1;
-        total += minutes[i];
-        if (minutes[i] >= goalFor(days[i])) goalDays++;
-        if (run >= nextRun) nextRun = award('streak', i);
-        while (total >= nextTotal) nextTotal = award('totalMinutes', i);
-        if (goalDays >= nextGoalDays) nextGoalDays = award('goalDays', i);
+    let next = stepValue(steps, 0);
+    for (let i = 0, count = 0; i < days.length; i++) {
+        count += gains ? gains[i] : 1;
+        while (count >= next) next = stepValue(steps, milestones.push(reached(type, next, days[i], exerciseId)));
     }
     return milestones;
 }
 
-/** Tempo and level milestones. A level is up once every exercise in it has its last rung unlocked. */
-export function ladderMilestones(progress: ReadonlyMap<string, LadderProgress>): Milestone[] {
-    const tempos = [...progress.values()].flatMap(({ exerciseId, unlockDates }) => {
+export interface PracticeFacts {
+    totals: DayTotals;
+    /** Null before onboarding, when the default goals hold. */
+    profile: Pick<Profile, 'goals' | 'weeklyGoals' | 'firstWeekday'> | null;
+    breaks: readonly { date: DateKey }[];
+    today: DateKey;
+}
+
+export type Tallies = Record<CountedType, Tally>;
+
+function basisOf({ profile, ...facts }: PracticeFacts): PracticeBasis {
+    return {
+        ...facts,
+        goals: profile?.goals ?? firstGoal(DEFAULT_GOAL_MINUTES),
+        weeklyGoals: profile?.weeklyGoals ?? firstWeeklyGoal(),
+        firstWeekday: firstWeekdayOf(profile ?? { firstWeekday: null }),
+    };
+}
+
+export function talliesOf(basis: PracticeBasis): Tallies {
+    return Object.fromEntries(COUNTED_TYPES.map((type) => [type, SERIES[type].tally(basis)])) as Tallies;
+}
+
+export function countedMilestones(tallies: Tallies): Milestone[] {
+    return COUNTED_TYPES.flatMap((type) => stepsPassed(type, SERIES[type].steps, tallies[type]));
+}
+
+/** Streaks, hours, goal days and practice days, from the days up to today. */
+export function practiceMilestones(facts: PracticeFacts): Milestone[] {
+    return countedMilestones(talliesOf(basisOf(facts)));
+}
+
+export type Ladders = ReadonlyMap<string, LadderProgress>;
+
+/** The first day on which every exercise that a level had by then had its last rung unlocked. */
+export function levelFinishedOn(level: Level, ladders: Ladders): DateKey | undefined {
+    const exercises = CATALOGUE.filter((exercise) => exercise.level === level);
+    const tops = exercises.map(({ id, ladder }) => ladders.get(id)?.unlockDates[ladder.length - 2]);
+    const isDoneBy = (date: DateKey): boolean =>
+        exercises.every(({ addedOn = '' }, index) => {
+            const top = tops[index];
+            return addedOn > date || (top !== undefined && top <= date);
+        });
+    return [...tops].sort().find((date) => date && isDoneBy(date));
+}
+
+/** Unlocked tempos, and finished levels. */
+export function ladderMilestones(ladders: Ladders): Milestone[] {
+    const tempos = [...ladders.values()].flatMap(({ exerciseId, unlockDates }) => {
         const ladder = findExercise(exerciseId)?.ladder ?? [];
-        return unlockDates.map((date, index) => reached('tempoUnlocked', ladder[index + 1], date, exerciseId));
+        return unlockDates.map((date, index) => reached('tempoUnlocked', ladder[index + 1], toDay(date), exerciseId));
     });
     const levels = LEVELS.flatMap((level, index) => {
-        const exercises = CATALOGUE.filter((exercise) => exercise.level === level);
-        const topped = exercises.flatMap(({ id, ladder }) => progress.get(id)?.unlockDates[ladder.length - 2] ?? []);
-        const last = topped.sort().at(-1);
-        return last && topped.length === exercises.length ? [reached('levelUp', index + 1, last)] : [];
+        const date = levelFinishedOn(level, ladders);
+        return date ? [reached('levelUp', index + 1, toDay(date))] : [];
     });
     return [...tempos, ...levels];
+}
+
+/** A piece or a catalogue exercise, with all that was played on it. */
+export interface ItemHistory {
+    /** Its canonical id. */
+    id: string;
+    /** Oldest first. */
+    days: readonly ItemDay[];
+    /** Its target tempos, present and earlier. */
+    targets: readonly number[];
+}
+
+/** Time on one item, and each of its target tempos on the day that it or a faster one was first logged. */
+export function itemMilestones({ id, days, targets }: ItemHistory, today: DateKey): Milestone[] {
+    const lastDay = toDay(today);
+    const milestones = stepsPassed('pieceMinutes', SERIES.pieceMinutes.steps, itemMinutesTally(days, lastDay), id);
+    for (const target of new Set(targets)) {
+        const first = days.find(({ bpm }) => (bpm ?? 0) >= target);
+        if (first && first.day <= lastDay) milestones.push(reached('pieceTempo', target, first.day, id));
+    }
+    return milestones;
 }
 
 /** Oldest first, in the same order on every device. */

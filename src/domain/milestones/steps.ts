@@ -1,29 +1,27 @@
-/** The milestone types that are a count passing fixed steps. */
-export const COUNTED_TYPES = ['streak', 'totalMinutes', 'goalDays'] as const;
+/** Rising values that never run out: those listed, and then evenly spaced ones. */
+export interface Steps {
+    first: readonly number[];
+    thenEvery: number;
+}
 
-export type CountedType = (typeof COUNTED_TYPES)[number];
-
-const STEPS: Record<CountedType, { first: readonly number[]; thenEvery: number }> = {
-    streak: { first: [3, 7, 14, 30, 50, 100, 200, 365, 500], thenEvery: 250 },
-    totalMinutes: { first: [60, 300, 600, 1500, 3000, 6000, 15000, 30000], thenEvery: 15000 },
-    goalDays: { first: [1, 7, 30, 50, 100, 200, 365, 500], thenEvery: 250 },
-};
-
-/** The value of a type's milestone number `index`, counting from 0. The steps never run out. */
-export function stepValue(type: CountedType, index: number): number {
-    const { first, thenEvery } = STEPS[type];
+/** The value of step number `index`, counting from 0. */
+export function stepValue({ first, thenEvery }: Steps, index: number): number {
     const last = first.length - 1;
     return index <= last ? first[index] : first[last] + (index - last) * thenEvery;
 }
 
 /** How many steps a count has reached, which is also the index of the next one. */
-export function stepsReached(type: CountedType, count: number): number {
-    const { first, thenEvery } = STEPS[type];
-    const beyond = Math.max(0, Math.floor((count - first[first.length - 1]) / thenEvery));
-    return first.filter((value) => value <= count).length + beyond;
+export function stepsReached({ first, thenEvery }: Steps, count: number): number {
+    const last = first[first.length - 1];
+    return count < last
+        ? first.findIndex((value) => value > count)
+        : first.length + Math.floor((count - last) / thenEvery);
 }
 
-/** How many steps a type has before they become evenly spaced. */
-export function openingSteps(type: CountedType): number {
-    return STEPS[type].first.length;
+export function nextStep(steps: Steps, count: number): number {
+    return stepValue(steps, stepsReached(steps, count));
+}
+
+export function isStep(steps: Steps, value: number): boolean {
+    return nextStep(steps, value - 1) === value;
 }

@@ -1,157 +1,128 @@
 import { CATALOGUE, type Exercise, LEVELS } from '../catalogue';
-import { type Badge, badgeOf, stepOf } from './badges';
-import { COUNTED_TYPES, type CountedType, stepsReached, stepValue } from './steps';
-import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
-import { countBefore, type DayTotals } from '../log/dayTotals';
-import { goalLookup, type GoalPeriod } from '../log/goals';
-import type { StreakSummary } from '../log/streaks';
-import type { LadderProgress } from '../trainer/ladder';
+import { type Badge, placeOf } from './badges';
+import type { ItemHistory } from './derive';
+import type { Outlook } from './outlook';
+import { SERIES } from './series';
+import { gainSince, itemMinutesTally, type Tally, totalOf } from './tallies';
+import { type DateKey, toDateKey, toDay } from '../dates/calendar';
 
-const RECENT_DAYS = 28;
-const SHORTEST_WINDOW = 7;
 /** With fewer recent days of progress than this, a pace would be a guess. */
 const DAYS_FOR_A_PACE = 3;
 const FURTHEST_ESTIMATE_DAYS = 730;
 
-export type Ladders = ReadonlyMap<string, LadderProgress>;
-
-/** How far something has come, and how much of that was recent. */
-interface Tally {
-    total: number;
-    recent: number;
-    recentDays: number;
-}
-
-/** Where a drummer's practice stands today. */
-export interface Outlook {
-    today: Day;
-    /** How many days count as recent: four weeks, or fewer for a new drummer. */
-    window: number;
-    dailyGoal: number;
-    practisedToday: boolean;
-    goalMetToday: boolean;
-    streak: number;
-    bestStreak: number;
-    totalMinutes: Tally;
-    goalDays: Tally;
-}
-
 /** The way to a badge that has not been earned. */
 export interface Target {
     badge: Badge;
-    /** In days, minutes or unlocked tempos. */
+    /** In days, weeks, minutes, BPM or unlocked tempos. */
     have: number;
     need: number;
+    /** Days from today at the drummer's own rhythm, and Infinity if that does not lead there. */
+    daysAway: number;
     /** When it should be reached, where recent practice gives grounds to say. */
     estimate?: DateKey;
 }
 
-export function outlookOf(
-    totals: DayTotals,
-    goals: readonly GoalPeriod[],
-    streaks: StreakSummary,
-    date: DateKey,
-): Outlook {
-    const { days, minutes } = totals;
-    const today = toDay(date);
-    const count = countBefore(totals, today + 1);
-    const window = Math.min(RECENT_DAYS, Math.max(SHORTEST_WINDOW, count > 0 ? today - days[0] + 1 : 0));
-    const firstRecent = countBefore(totals, today - window + 1);
-    const goalFor = goalLookup(goals);
-    const sum = (start: number, end: number): [minutes: number, goalDays: number] => {
-        let total = 0;
-        let met = 0;
-        for (let i = start; i < end; i++) {
-            total += minutes[i];
-            if (minutes[i] >= goalFor(days[i])) met++;
-        }
-        return [total, met];
-    };
-    const [oldMinutes, oldMet] = sum(0, firstRecent);
-    const [recentMinutes, recentMet] = sum(firstRecent, count);
-    const practisedToday = days[count - 1] === today;
-    return {
-        today,
-        window,
-        dailyGoal: goalFor(today),
-        practisedToday,
-        goalMetToday: practisedToday && minutes[count - 1] >= goalFor(today),
-        streak: streaks.current,
-        bestStreak: streaks.longest,
-        totalMinutes: { total: oldMinutes + recentMinutes, recent: recentMinutes, recentDays: count - firstRecent },
-        goalDays: { total: oldMet + recentMet, recent: recentMet, recentDays: recentMet },
-    };
+type Forecast = Pick<Target, 'daysAway' | 'estimate'>;
+
+const OUT_OF_REACH: Forecast = { daysAway: Infinity };
+
+function forecast({ today }: Outlook, daysAway: number, grounded: boolean): Forecast {
+    return grounded && daysAway <= FURTHEST_ESTIMATE_DAYS
+        ? { daysAway, estimate: toDateKey(today + daysAway) }
+        : { daysAway };
 }
 
-function unlockTally(exercises: readonly Exercise[], ladders: Ladders, { today, window }: Outlook): Tally {
-    const dates = exercises.flatMap(({ id }) => ladders.get(id)?.unlockDates ?? []);
-    const firstRecent = toDateKey(today - window + 1);
-    const recent = dates.filter((date) => date >= firstRecent);
-    return { total: dates.length, recent: recent.length, recentDays: new Set(recent).size };
+function hasRhythm({ tallies, recent }: Outlook): boolean {
+    return gainSince(tallies.practiceDays, recent.first).days >= DAYS_FOR_A_PACE;
 }
 
-/** `todayIsOpen` says whether today is the first of the `days`. */
-function dateAfter({ today }: Outlook, days: number, todayIsOpen: boolean): DateKey | undefined {
-    return days <= FURTHEST_ESTIMATE_DAYS ? toDateKey(today + days - (todayIsOpen ? 1 : 0)) : undefined;
+/** `planned` is the gain on a practice day. It stands in, at the weekly goal, until the drummer has a rhythm. */
+function paced(badge: Badge, tally: Tally, need: number, outlook: Outlook, planned?: number): Target {
+    const have = totalOf(tally);
+    const { gain, days } = gainSince(tally, outlook.recent.first);
+    const [amount, span] =
+        planned && !hasRhythm(outlook) ? [planned * outlook.weeks.thisWeek.goal, 7] : [gain, outlook.recent.length];
+    const todayIsOpen = tally.days.at(-1) !== outlook.today;
+    const daysAway = Math.ceil(((need - have) * span) / amount) - (todayIsOpen ? 1 : 0);
+    return { badge, have, need, ...forecast(outlook, daysAway, days >= DAYS_FOR_A_PACE) };
 }
 
-function paced(badge: Badge, tally: Tally, need: number, outlook: Outlook, todayIsOpen = false): Target {
-    const days = Math.ceil(((need - tally.total) * outlook.window) / tally.recent);
-    const estimate = tally.recentDays >= DAYS_FOR_A_PACE ? dateAfter(outlook, days, todayIsOpen) : undefined;
-    return { badge, have: tally.total, need, estimate };
+function streakTarget(badge: Badge, outlook: Outlook): Target {
+    const { streaks, tallies, today, takesRestDays } = outlook;
+    const daysAway = badge.value - streaks.current - (tallies.practiceDays.days.at(-1) === today ? 0 : 1);
+    const when = takesRestDays ? OUT_OF_REACH : forecast(outlook, daysAway, streaks.current > 1);
+    return { badge, have: streaks.current, need: badge.value, ...when };
 }
 
-function countedTarget(type: CountedType, value: number, outlook: Outlook): Target {
-    const badge = badgeOf(type, value);
-    const { streak, practisedToday, goalMetToday } = outlook;
-    if (type !== 'streak') {
-        return paced(badge, outlook[type], value, outlook, type === 'goalDays' ? !goalMetToday : !practisedToday);
-    }
-    const estimate = streak > 1 ? dateAfter(outlook, value - streak, !practisedToday) : undefined;
-    return { badge, have: streak, need: value, estimate };
+function weekStreakTarget(badge: Badge, outlook: Outlook): Target {
+    const { today, recent, tallies } = outlook;
+    const { current, thisWeek } = outlook.weeks;
+    const daysPerWeek = (gainSince(tallies.practiceDays, recent.first).days * 7) / recent.length;
+    const keepsUp = current > 0 || daysPerWeek >= thisWeek.goal || !hasRhythm(outlook);
+
+    const toPlay = thisWeek.goal - thisWeek.days;
+    const thisWeekMetOn = today + toPlay - (tallies.practiceDays.days.at(-1) === today ? 0 : 1);
+    const thisWeekCounts = thisWeek.state === 'open' && thisWeekMetOn <= thisWeek.last;
+    const laterWeeks = badge.value - current - (thisWeekCounts ? 1 : 0);
+    const reachedOn = laterWeeks > 0 ? thisWeek.first + 7 * laterWeeks + thisWeek.goal - 1 : thisWeekMetOn;
+    const when = keepsUp ? forecast(outlook, reachedOn - today, current > 0) : OUT_OF_REACH;
+    return { badge, have: current, need: badge.value, ...when };
 }
 
-export function targetFor(badge: Badge, outlook: Outlook, ladders: Ladders): Target {
-    const { type, value, exerciseId } = badge;
-    if (type === 'tempoUnlocked') {
-        const exercises = CATALOGUE.filter(({ id }) => id === exerciseId);
-        return { badge, have: unlockTally(exercises, ladders, outlook).total, need: stepOf(badge) + 1 };
-    }
-    if (type !== 'levelUp') return countedTarget(type, value, outlook);
-    const exercises = CATALOGUE.filter(({ level }) => level === LEVELS[value - 1]);
+function unlockTally(exercises: readonly Exercise[], { ladders }: Outlook): Tally {
+    const dates = exercises.flatMap(({ id }) => ladders.get(id)?.unlockDates ?? []).sort();
+    const days = [...new Set(dates)];
+    return { days: days.map(toDay), gains: days.map((date) => dates.lastIndexOf(date) - dates.indexOf(date) + 1) };
+}
+
+/** One tempo is too small a step to date. It takes its place by how often the drummer unlocks any. */
+function tempoTarget(badge: Badge, outlook: Outlook): Target {
+    const { ladders, recent } = outlook;
+    const have = ladders.get(badge.exerciseId ?? '')?.unlockedIndex ?? 0;
+    const need = placeOf(badge) + 1;
+    const since = toDateKey(recent.first);
+    let unlocked = 0;
+    for (const { unlockDates } of ladders.values()) unlocked += unlockDates.filter((date) => date >= since).length;
+    return { badge, have, need, daysAway: Math.ceil(((need - have) * recent.length) / unlocked) };
+}
+
+function levelTarget(badge: Badge, outlook: Outlook): Target {
+    const exercises = CATALOGUE.filter(({ level }) => level === LEVELS[badge.value - 1]);
     const need = exercises.reduce((sum, { ladder }) => sum + ladder.length - 1, 0);
-    return paced(badge, unlockTally(exercises, ladders, outlook), need, outlook);
+    return paced(badge, unlockTally(exercises, outlook), need, outlook);
 }
 
-/** The next streak, hours and goal-day badges, the one that takes the fewest days of practice first. */
-export function nextCountedTargets(outlook: Outlook): Target[] {
-    const daysAway = ({ badge, have, need }: Target): number =>
-        (need - have) / (badge.type === 'totalMinutes' ? outlook.dailyGoal : 1);
-    return COUNTED_TYPES.map((type) => {
-        const best = type === 'streak' ? outlook.bestStreak : outlook[type].total;
-        return countedTarget(type, stepValue(type, stepsReached(type, best)), outlook);
-    }).sort((a, b) => daysAway(a) - daysAway(b));
+export function bestTempoOf(days: ItemHistory['days'], first = -Infinity, last = Infinity): number {
+    return days.reduce((best, { day, bpm = 0 }) => (day >= first && day <= last && bpm > best ? bpm : best), 0);
 }
 
-/** The next rung of the unfinished exercise that moved last; failing that, of one that was tried, or the first. */
-function nextTempo(ladders: Ladders): Badge | undefined {
-    const rungOf = ({ id }: Exercise): number => (ladders.get(id)?.unlockedIndex ?? 0) + 1;
-    const recency = ({ id }: Exercise): string => ladders.get(id)?.unlockDates.at(-1) ?? (ladders.has(id) ? '0' : '');
-    const open = CATALOGUE.filter((exercise) => rungOf(exercise) < exercise.ladder.length);
-    if (open.length === 0) return undefined;
-    const exercise = open.reduce((best, other) => (recency(other) > recency(best) ? other : best));
-    return badgeOf('tempoUnlocked', exercise.ladder[rungOf(exercise)], exercise.id);
+/** Tempo does not rise evenly, so its recent gain gives a place in the order, but no date. */
+function pieceTempoTarget(badge: Badge, days: ItemHistory['days'], { today, recent }: Outlook): Target {
+    const have = bestTempoOf(days, -Infinity, today);
+    const before = bestTempoOf(days, -Infinity, recent.first - 1) || (days.find(({ bpm }) => bpm)?.bpm ?? 0);
+    const daysAway = have > before ? Math.ceil(((badge.value - have) * recent.length) / (have - before)) : Infinity;
+    return { badge, have, need: badge.value, daysAway };
 }
 
-/** The nearest badge of each type. Tempos and levels can run out, and are then left off. */
-export function nextTargets(outlook: Outlook, ladders: Ladders): Target[] {
-    const tempo = nextTempo(ladders);
-    const levels = LEVELS.map((_, index) => targetFor(badgeOf('levelUp', index + 1), outlook, ladders))
-        .filter(({ have, need }) => have < need)
-        .sort((a, b) => b.have / b.need - a.have / a.need);
-    return [
-        ...nextCountedTargets(outlook),
-        ...(tempo ? [targetFor(tempo, outlook, ladders)] : []),
-        ...levels.slice(0, 1),
-    ];
+export function targetFor(badge: Badge, outlook: Outlook): Target {
+    const { type, value, exerciseId = '' } = badge;
+    const itemDays = outlook.items.get(exerciseId)?.days ?? [];
+    switch (type) {
+        case 'streak':
+            return streakTarget(badge, outlook);
+        case 'weekStreak':
+            return weekStreakTarget(badge, outlook);
+        case 'tempoUnlocked':
+            return tempoTarget(badge, outlook);
+        case 'levelUp':
+            return levelTarget(badge, outlook);
+        case 'pieceMinutes':
+            return paced(badge, itemMinutesTally(itemDays, outlook.today), value, outlook);
+        case 'pieceTempo':
+            return pieceTempoTarget(badge, itemDays, outlook);
+        default: {
+            const planned = SERIES[type].inMinutes ? outlook.dailyGoal : 1;
+            return paced(badge, outlook.tallies[type], value, outlook, planned);
+        }
+    }
 }

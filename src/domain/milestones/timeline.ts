@@ -1,100 +1,62 @@
-import { byImportance } from './badges';
 import type { Milestone } from './derive';
-import { type DateKey, type Day, toDay, yearOf } from '../dates/calendar';
-import { countBefore, type DayTotals } from '../log/dayTotals';
+import { byProminence, hasBadge, highlightsOf, isOwn, type Moment } from './moments';
+import { type DateKey, yearOf } from '../dates/calendar';
 
-/** The hours curve has about this many points, besides those that are marked. */
-const CURVE_POINTS = 60;
-/** More marks than this would run together and hide the curve. */
-const MOST_MARKS = 20;
+/** The latest years start unfolded. */
+const OPEN_YEARS = 2;
+const YEAR_HIGHLIGHTS = 4;
 
 export type TimelineRow = { key: string } & (
-    | { kind: 'year'; year: number; count: number }
+    | { kind: 'year'; year: number; count: number; open: boolean; highlights: Moment[] }
     | { kind: 'month'; date: DateKey }
-    | { kind: 'milestone'; milestone: Milestone; unfolded?: boolean }
+    | { kind: 'badge'; moment: Moment; inset?: boolean }
+    | { kind: 'step'; moment: Moment }
     | { kind: 'tempos'; date: DateKey; milestones: Milestone[]; open: boolean }
 );
 
-function groupBy<Key>(milestones: readonly Milestone[], keyOf: (date: DateKey) => Key): Map<Key, Milestone[]> {
-    const groups = new Map<Key, Milestone[]>();
-    for (const milestone of milestones) {
-        const key = keyOf(milestone.date);
-        if (!groups.get(key)?.push(milestone)) groups.set(key, [milestone]);
+function groupBy<Key>(moments: readonly Moment[], keyOf: (date: DateKey) => Key): Map<Key, Moment[]> {
+    const groups = new Map<Key, Moment[]>();
+    for (const moment of moments) {
+        const key = keyOf(moment.date);
+        const group = groups.get(key);
+        if (group) group.push(moment);
+        else groups.set(key, [moment]);
     }
     return groups;
 }
 
-function dayRows(date: DateKey, milestones: Milestone[], open: boolean): TimelineRow[] {
-    const row = (milestone: Milestone): TimelineRow => ({ key: milestone.id, kind: 'milestone', milestone });
-    const tempos = milestones.sort(byImportance).filter(({ type }) => type === 'tempoUnlocked');
-    if (tempos.length < 2) return milestones.map(row);
+const isTempo = (moment: Moment): moment is Milestone => !isOwn(moment) && moment.type === 'tempoUnlocked';
+
+const rowOf = (moment: Moment): TimelineRow => ({ key: moment.id, kind: hasBadge(moment) ? 'badge' : 'step', moment });
+
+function dayRows(date: DateKey, moments: Moment[], open: boolean): TimelineRow[] {
+    const tempos = moments.sort(byProminence).filter(isTempo);
+    if (tempos.length < 2) return moments.map(rowOf);
     return [
-        ...milestones.filter(({ type }) => type !== 'tempoUnlocked').map(row),
+        ...moments.filter((moment) => !isTempo(moment)).map(rowOf),
         { key: date, kind: 'tempos', date, milestones: tempos, open },
-        ...(open ? tempos.map((tempo) => ({ ...row(tempo), unfolded: true })) : []),
+        ...(open ? tempos.map((tempo) => ({ ...rowOf(tempo), inset: true })) : []),
     ];
 }
 
 /**
- * Milestones, given oldest first, as rows under their year and month, newest first. The tempo unlocks
- * of one day are one row, which they follow if that day is among `openDays`.
+ * Moments, given oldest first, as rows under their year and month, newest first. Older years are folded into one row,
+ * and so are the tempo unlocks of one day. `toggled` holds the keys of the rows that were folded or unfolded since.
  */
-export function timelineRows(milestones: readonly Milestone[], openDays: readonly DateKey[] = []): TimelineRow[] {
+export function timelineRows(moments: readonly Moment[], toggled: readonly string[] = []): TimelineRow[] {
     const rows: TimelineRow[] = [];
-    for (const [year, ofYear] of groupBy([...milestones].reverse(), yearOf)) {
-        rows.push({ key: String(year), kind: 'year', year, count: ofYear.length });
+    [...groupBy([...moments].reverse(), yearOf)].forEach(([year, ofYear], age) => {
+        const key = String(year);
+        const open = age < OPEN_YEARS !== toggled.includes(key);
+        const highlights = open ? [] : highlightsOf(ofYear, YEAR_HIGHLIGHTS);
+        rows.push({ key, kind: 'year', year, count: ofYear.length, open, highlights });
+        if (!open) return;
         for (const [month, ofMonth] of groupBy(ofYear, (date) => date.slice(0, 7))) {
             rows.push({ key: month, kind: 'month', date: `${month}-01` });
             for (const [date, ofDay] of groupBy(ofMonth, String)) {
-                rows.push(...dayRows(date, ofDay, openDays.includes(date)));
+                rows.push(...dayRows(date, ofDay, toggled.includes(date)));
             }
         }
-    }
+    });
     return rows;
-}
-
-/** The biggest milestone of the last day that earned any. They are given oldest first. */
-export function latestMilestone(milestones: readonly Milestone[]): Milestone | undefined {
-    const date = milestones.at(-1)?.date;
-    const first = milestones.findLastIndex((milestone) => milestone.date !== date) + 1;
-    return milestones.slice(first).reverse().sort(byImportance)[0];
-}
-
-export interface CurvePoint {
-    day: Day;
-    /** All the minutes up to and including the day. */
-    minutes: number;
-    milestone?: Milestone;
-}
-
-/**
- * Practice time adding up, from the day before the first practice to today. Where milestones
- * crowd, only the biggest is marked, so ten years cost no more to draw than two months.
- */
-export function hoursCurve(totals: DayTotals, milestones: readonly Milestone[], date: DateKey): CurvePoint[] {
-    const today = toDay(date);
-    const count = countBefore(totals, today + 1);
-    if (count === 0) return [];
-    const start = totals.days[0] - 1;
-    const stretch = Math.ceil((today - start) / CURVE_POINTS);
-
-    const marks = new Map<number, Milestone>();
-    for (const milestone of milestones) {
-        const day = toDay(milestone.date);
-        const index = Math.ceil(((day - start) * MOST_MARKS) / (today - start));
-        const rival = marks.get(index);
-        if (day > start && day <= today && (!rival || byImportance(milestone, rival) < 0)) marks.set(index, milestone);
-    }
-    const stops = new Map<Day, Milestone | undefined>([[today, undefined]]);
-    for (let day = start; day < today; day += stretch) stops.set(day, undefined);
-    for (const milestone of marks.values()) stops.set(toDay(milestone.date), milestone);
-
-    let read = 0;
-    let minutes = 0;
-    return [...stops]
-        .sort(([a], [b]) => a - b)
-        .map(([day, milestone]) => {
-            while (read < count && totals.days[read] <= day) minutes += totals.minutes[read++];
-            return { day, minutes, milestone };
-        });
 }

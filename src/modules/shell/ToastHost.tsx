@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -9,6 +9,7 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
+import { useToastClearance } from '@/src/modules/core/utils/toastClearance';
 import { dismissToast, type ToastKind, type ToastOffer } from '@/src/modules/core/utils/toasts';
 
 const MARKS = {
@@ -46,10 +47,17 @@ const render = (params: ToastConfigParams<{ offer?: ToastOffer }>): ReactElement
 const renderers = { done: render, info: render, failed: render };
 
 export function ToastHost(): ReactElement {
-    return <Toast config={renderers} type="done" topOffset={useSafeAreaInsets().top + gap.small} />;
+    const { top } = useSafeAreaInsets();
+    const clearance = useToastClearance();
+    return (
+        <View style={[StyleSheet.absoluteFill, styles.host, { top: clearance }]}>
+            <Toast config={renderers} type="done" topOffset={top + gap.small} />
+        </View>
+    );
 }
 
 const styles = StyleSheet.create({
+    host: { pointerEvents: 'box-none' },
     card: { maxWidth: 420, marginHorizontal: gap.medium, paddingVertical: 0, boxShadow: '0 6px 16px rgba(0,0,0,0.25)' },
     passive: { pointerEvents: 'none' },
     line: { gap: gap.snug },

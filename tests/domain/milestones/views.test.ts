@@ -1,18 +1,21 @@
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { toDay } from '@/src/domain/dates/calendar';
-import { findBadge, rankOf } from '@/src/domain/milestones/badges';
+import { findBadge, isLandmark, rankOf } from '@/src/domain/milestones/badges';
 import { neighboursOf, previousMilestone, shelvesOf } from '@/src/domain/milestones/collection';
-import { hoursCurve, latestMilestone, timelineRows } from '@/src/domain/milestones/timeline';
+import { hoursCurve } from '@/src/domain/milestones/hoursCurve';
+import { highlightsOf, latestMoment, momentsOf } from '@/src/domain/milestones/moments';
+import { timelineRows } from '@/src/domain/milestones/timeline';
 
-import { ago, daily, drummer, TODAY } from './support';
+import { ago, daily, drummer, on, TODAY } from './support';
 import { climbs, passAt } from '../../support/climbs';
 
-const veteran = drummer(daily(45, 3649), climbs(CATALOGUE, TODAY, 3400));
+const veteran = drummer(on('song', daily(45, 3649), 100), climbs(CATALOGUE, TODAY, 3400), { targets: { song: [100] } });
+const landmarks = veteran.milestones.filter(isLandmark);
 
-test('every milestone has a badge, one tier above the one before it', () => {
+test('every milestone is found by its id, and each landmark is a tier above the one before it', () => {
     for (const { date, at, ...badge } of veteran.milestones) expect(findBadge(badge.id)).toEqual(badge);
-    for (const milestone of veteran.milestones) {
-        const previous = previousMilestone(milestone, veteran.milestones);
+    for (const milestone of landmarks) {
+        const previous = previousMilestone(milestone, landmarks);
         expect(rankOf(milestone)).toBeGreaterThan(previous ? rankOf(previous) : -1);
     }
 });
@@ -31,6 +34,10 @@ test.each([
     'tempoUnlocked:flam:40',
     'tempoUnlocked:nothing:80',
     'constructor:1',
+    'practiceDays:35',
+    'pieceMinutes:300',
+    'pieceMinutes:song:301',
+    'pieceTempo:song:401',
 ])('"%s" names no badge', (id) => {
     expect(findBadge(id)).toBeUndefined();
 });
@@ -56,14 +63,34 @@ describe('the timeline', () => {
         ]);
     });
 
+    test('gives small steps a line, and puts an own milestone first on its day', () => {
+        const own = { id: 'gig', title: 'First gig', date: ago(5), badge: 'gig' };
+        const rows = timelineRows(momentsOf(drummer(daily(1, 29, 5)).milestones, [own]));
+        expect(rows.slice(2, 5)).toMatchObject([
+            { key: 'gig', kind: 'badge' },
+            { key: 'weekStreak:4', kind: 'badge' },
+            { key: 'practiceDays:25', kind: 'step' },
+        ]);
+    });
+
+    test('folds each older year into one row, until it is opened', () => {
+        const years = (toggled) => timelineRows(veteran.milestones, toggled).filter(({ kind }) => kind === 'year');
+        const rows = timelineRows(veteran.milestones);
+        expect(rows.slice(-8).map(({ kind, open, highlights }) => [kind, open, highlights.length])).toEqual(
+            Array(8).fill(['year', false, 4]),
+        );
+        expect(years(['2020']).find(({ year }) => year === 2020).open).toBe(true);
+        expect(years([]).reduce((sum, { count }) => sum + count, 0)).toBe(veteran.milestones.length);
+    });
+
     test('unfolds a day', () => {
         expect(keys([TODAY]).slice(2, 5)).toEqual([TODAY, 'tempoUnlocked:flam:100', 'tempoUnlocked:flam:80']);
     });
 });
 
 test('the latest milestone is the biggest of its day', () => {
-    expect(latestMilestone(drummer(daily(600, 0), [passAt('flam', 0, TODAY)]).milestones).id).toBe('totalMinutes:600');
-    expect(latestMilestone([])).toBeUndefined();
+    expect(latestMoment(drummer(daily(600, 0), [passAt('flam', 0, TODAY)]).milestones).id).toBe('totalMinutes:600');
+    expect(latestMoment([])).toBeUndefined();
 });
 
 test('the hours curve is exact at every point, and small for ten years', () => {
@@ -78,11 +105,19 @@ test('the hours curve is exact at every point, and small for ten years', () => {
     expect(hoursCurve(drummer(daily(5, -1, -1)).totals, [], TODAY)).toEqual([]);
 });
 
-test('the collection counts every milestone, and always has counted badges left to earn', () => {
+test('the collection counts every landmark, and always has counted badges left to earn', () => {
     const shelves = shelvesOf(veteran.milestones);
-    expect(shelves.reduce((sum, { earned }) => sum + earned, 0)).toBe(veteran.milestones.length);
-    expect(shelves.slice(0, 3).map(({ badges, earned }) => badges.length - earned)).toEqual([2, 2, 2]);
-    expect(shelves.slice(4).flatMap(({ badges }) => badges)).toHaveLength(CATALOGUE.length);
+    expect(shelves.reduce((sum, { earned }) => sum + earned, 0)).toBe(landmarks.length);
+    expect(shelves.slice(0, 5).map(({ badges, earned }) => badges.length - earned)).toEqual([2, 2, 2, 2, 2]);
+    expect(shelves.slice(5, 7).flatMap(({ badges }) => badges.map(({ id }) => id))).toEqual([
+        'pieceMinutes:song:162000',
+        'pieceTempo:song:100',
+    ]);
+    expect(shelves.filter(({ level }) => level).flatMap(({ badges }) => badges)).toHaveLength(CATALOGUE.length);
+});
+
+test('highlights take one of each type before a second of any', () => {
+    expect(new Set(highlightsOf(veteran.milestones, 9).map(({ type }) => type)).size).toBe(9);
 });
 
 test('a badge’s page shows it among at most twelve of its series, however long that is', () => {

@@ -7,17 +7,14 @@ import { gap } from '@/src/constants/metrics';
 import { CelebrationCard } from './CelebrationCard';
 import { useCelebration } from '../hooks/useCelebration';
 
-// Clear of the tab bar, or of a screen's footer button.
-const CLEARANCE = 80;
-
-/** Celebrations rise from the bottom, away from the toasts and the goal ring. Taps pass through them. */
+/** Celebrations drop in over the header, the one place where no screen has its main control. */
 export function CelebrationHost(): ReactElement {
     const showing = useCelebration();
-    const { bottom } = useSafeAreaInsets();
+    const { top } = useSafeAreaInsets();
     return (
         <View
             aria-live={Platform.OS === 'web' ? 'polite' : undefined}
-            style={[StyleSheet.absoluteFill, styles.host, { paddingBottom: bottom + CLEARANCE }]}
+            style={[StyleSheet.absoluteFill, styles.host, { paddingTop: top + gap.tiny }]}
         >
             {showing && <CelebrationCard {...showing} />}
         </View>
@@ -25,11 +22,5 @@ export function CelebrationHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    host: {
-        pointerEvents: 'none',
-        overflow: 'hidden',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        paddingHorizontal: gap.medium,
-    },
+    host: { pointerEvents: 'box-none', overflow: 'hidden', alignItems: 'center', paddingHorizontal: gap.small },
 });

@@ -7,22 +7,20 @@ import Animated, {
     useSharedValue,
     withTiming,
 } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 
 import { radius } from '@/src/constants/metrics';
-import type { CelebratedEvent } from '@/src/domain/milestones/celebrations';
-import { BadgeArt, Shapes } from '@/src/modules/shared/badges/BadgeArt';
+import type { Feat } from '@/src/domain/milestones/celebrations';
+import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { METALS } from '@/src/modules/shared/badges/metals';
-import { MOTIFS } from '@/src/modules/shared/badges/shapes';
 
-import { type Choreography, CHOREOGRAPHIES, type Pose } from '../utils/choreography';
+import { type Choreography, CHOREOGRAPHIES, FANFARES, type Pose } from '../utils/choreography';
 
 const SIZE = 76;
-const DISC = 64;
+const DISC = 52;
 const PLAY_MS = 2000;
 const GOLDEN_RATIO = 0.618;
 
-const { maple, bronze, gold, emerald, sapphire, ruby, amethyst } = METALS;
+const { bronze, gold, emerald, sapphire, ruby, amethyst } = METALS;
 const COLOURS = {
     ripple: [emerald.mid],
     ember: [gold.mid, bronze.mid],
@@ -50,29 +48,25 @@ function Mover({ time, move, place = 0, luck = 0, style, children }: MoverProps)
     return <Animated.View style={[style, motion]}>{children}</Animated.View>;
 }
 
-/** A goal or a streak day earns no badge, so it gets a plain disc. */
-function Picture({ event }: { event: CelebratedEvent }): ReactElement {
-    if ('milestone' in event) return <BadgeArt badge={event.milestone} size={SIZE} />;
-    const [motif, metal] = event.kind === 'goal' ? [MOTIFS.goalDays, maple] : [MOTIFS.streak, gold];
-    return (
-        <View style={[styles.disc, { backgroundColor: metal.face }]}>
-            <Svg width={DISC} height={DISC} viewBox="-32 -32 64 64">
-                <Shapes shapes={motif} metal={metal} />
-            </Svg>
-        </View>
-    );
-}
+/** A feat that earns no badge gets a plain coin. */
+const COINS = {
+    goal: 'goalDays',
+    streak: 'streak',
+    challenge: 'practiceDays',
+    best: 'pieceTempo',
+    mastered: 'tempoUnlocked',
+} as const;
 
-/** The picture of an event, moving in that event's own way. With reduced motion, time jumps to its end. */
-export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
+/** The picture of a feat, moving in the way of its fanfare. With reduced motion, time jumps to its end. */
+export function Emblem({ feat }: { feat: Feat }): ReactElement {
     const time = useSharedValue(0);
     useEffect(() => time.set(withTiming(1, { duration: PLAY_MS, easing: Easing.linear })), [time]);
-    const { emblem, particle, flight } = CHOREOGRAPHIES[event.kind];
+    const { emblem, particle, flight } = CHOREOGRAPHIES[FANFARES[feat.kind]];
     const colours = COLOURS[particle.shape];
     const paint = particle.shape === 'ripple' ? 'borderColor' : 'backgroundColor';
 
     return (
-        <View aria-hidden testID={`animation-${event.kind}`} style={styles.stage}>
+        <View aria-hidden testID={`animation-${feat.kind}`} style={styles.stage}>
             {Array.from({ length: particle.count }, (_, index) => (
                 <Mover
                     key={index}
@@ -84,7 +78,7 @@ export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
                 />
             ))}
             <Mover time={time} move={emblem}>
-                <Picture event={event} />
+                <BadgeArt badge={'milestone' in feat ? feat.milestone : { coin: COINS[feat.kind] }} size={SIZE} />
             </Mover>
         </View>
     );
@@ -92,8 +86,7 @@ export function Emblem({ event }: { event: CelebratedEvent }): ReactElement {
 
 const styles = StyleSheet.create({
     stage: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-    disc: { borderRadius: radius.round },
-    particle: { position: 'absolute', borderRadius: radius.round },
+    particle: { position: 'absolute', pointerEvents: 'none', borderRadius: radius.round },
     ripple: { width: DISC, height: DISC, borderWidth: 2 },
     ember: { width: 7, height: 7 },
     confetti: { width: 7, height: 12, borderRadius: 2 },

@@ -1,4 +1,20 @@
-import type { CelebratedEvent } from '@/src/domain/milestones/celebrations';
+import type { Feat } from '@/src/domain/milestones/celebrations';
+
+/** A movement and a sound of the same name. */
+export type Fanfare = 'goal' | 'streak' | 'milestone' | 'tempo' | 'level';
+
+export const FANFARES: Record<Feat['kind'], Fanfare> = {
+    goal: 'goal',
+    step: 'goal',
+    streak: 'streak',
+    milestone: 'milestone',
+    own: 'milestone',
+    challenge: 'milestone',
+    tempo: 'tempo',
+    mastered: 'tempo',
+    best: 'tempo',
+    level: 'level',
+};
 
 // Each movement is a function of the time `t`, which runs from 0 to 1. They run on the UI thread.
 
@@ -37,7 +53,7 @@ function visibleWhile(progress: number): number {
     return progress > 0 ? Math.min(1, 3 * (1 - progress)) : 0;
 }
 
-export const CHOREOGRAPHIES: Record<CelebratedEvent['kind'], Choreography> = {
+export const CHOREOGRAPHIES: Record<Fanfare, Choreography> = {
     // A drum head, struck three times.
     goal: {
         emblem: (t) => {
@@ -62,7 +78,7 @@ export const CHOREOGRAPHIES: Record<CelebratedEvent['kind'], Choreography> = {
             'worklet';
             const up = through(t, luck * 0.5, luck * 0.5 + 0.5);
             const x = (place - 0.5) * 56 + 8 * Math.sin(up * 7 + place * 20);
-            return { x, y: -20 - up * 110, scale: 1.2 - up * 0.8, opacity: visibleWhile(up) };
+            return { x, y: 10 - up * 70, scale: 1.2 - up * 0.8, opacity: visibleWhile(up) };
         },
     },
     // A medal that spins in under confetti.
@@ -76,7 +92,7 @@ export const CHOREOGRAPHIES: Record<CelebratedEvent['kind'], Choreography> = {
         flight: (t, place, luck) => {
             'worklet';
             const x = (place - 0.2) * 300 * through(t, 0.1, 1);
-            const y = -(110 + luck * 110) * through(t, 0.1, 0.55) + 130 * t ** 3;
+            const y = (luck * 150 - 60) * through(t, 0.1, 0.55) + 150 * t ** 3;
             return { x, y, turn: (luck - 0.5) * 1400 * t, opacity: t > 0.1 ? visibleWhile(t) : 0 };
         },
     },
@@ -91,22 +107,22 @@ export const CHOREOGRAPHIES: Record<CelebratedEvent['kind'], Choreography> = {
             'worklet';
             const out = through(t, place * 0.8 + 0.05, place * 0.8 + 0.33);
             const side = Math.round(place * 6) % 2 === 0 ? 1 : -1;
-            return { x: side * (20 + out * 34), y: -30 - out * 50, scale: 1.4, opacity: visibleWhile(out) };
+            return { x: side * (20 + out * 34), y: -10 - out * 30, scale: 1.4, opacity: visibleWhile(out) };
         },
     },
-    // The badge rises in a wheel of stage lights.
+    // The badge swells in a wheel of stage lights.
     level: {
         emblem: (t) => {
             'worklet';
             const lifted = through(t, 0, 0.3) - through(t, 0.75, 1);
-            return { y: -44 * lifted, scale: 1 + 0.45 * lifted };
+            return { scale: 1 + 0.3 * lifted };
         },
         particle: { shape: 'beam', count: 16 },
         flight: (t, place) => {
             'worklet';
             const angle = (place + t / 4) * 2 * Math.PI;
-            const reach = 84 * through(t, 0.1, 0.4);
-            const [x, y] = [reach * Math.sin(angle), -44 - reach * Math.cos(angle)];
+            const reach = 64 * through(t, 0.1, 0.4);
+            const [x, y] = [reach * Math.sin(angle), -reach * Math.cos(angle)];
             return { x, y, turn: (angle * 180) / Math.PI, opacity: through(t, 0.1, 0.3) - through(t, 0.7, 0.9) };
         },
     },

@@ -10,7 +10,7 @@ interface FigureProps {
     testID?: string;
 }
 
-/** A big figure under a small capital label. Several share a Line equally. */
+/** A big figure under a small capital label. Several share a Line. Let it wrap, so that large text splits no number. */
 export function Figure({ label, value, unit, testID }: FigureProps): ReactElement {
     return (
         <View accessible style={styles.figure}>
@@ -29,4 +29,6 @@ export function Figure({ label, value, unit, testID }: FigureProps): ReactElemen
     );
 }
 
-const styles = StyleSheet.create({ figure: { flex: 1, alignSelf: 'stretch', justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+    figure: { flexGrow: 1, flexShrink: 1, minWidth: '28%', alignSelf: 'stretch', justifyContent: 'flex-end' },
+});

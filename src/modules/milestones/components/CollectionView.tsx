@@ -2,41 +2,56 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { selectMilestones } from '@/src/db/milestones/progress';
+import { selectMilestones, selectMoments } from '@/src/db/milestones/progress';
 import { useAccountState } from '@/src/db/store/hooks';
 import { type Shelf, shelvesOf } from '@/src/domain/milestones/collection';
+import { isOwn } from '@/src/domain/milestones/moments';
+import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
-import { Line } from '@/src/modules/core/components/Line';
 import { pageColumn } from '@/src/modules/core/components/Page';
-import { Panel } from '@/src/modules/core/components/Panel';
-import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 
-import { BadgeGrid } from './BadgeGrid';
-import { openBadge } from '../utils/openBadge';
+import { ShelfPanel } from './ShelfPanel';
+import { openOwnMilestoneForm } from '../utils/routes';
 
-function ShelfPanel({ shelf: { type, level, badges, earned, total } }: { shelf: Shelf }): ReactElement {
+function OwnShelf(): ReactElement {
+    const { t } = useTranslation();
+    const own = useAccountState(selectMoments).filter(isOwn).reverse();
+    return (
+        <ShelfPanel title={t('milestones.groups.own')} badges={own}>
+            {own.length === 0 && <AppText variant="detail">{t('milestones.own.invitation')}</AppText>}
+            <ActionButton
+                look="outline"
+                icon="plus"
+                label={t('milestones.own.add')}
+                onPress={() => openOwnMilestoneForm()}
+            />
+        </ShelfPanel>
+    );
+}
+
+function EarnedShelf({ shelf: { type, level, badges, keeps, earned, total } }: { shelf: Shelf }): ReactElement {
     const { t } = useTranslation();
     return (
-        <Panel>
-            <Line spread wrap>
-                <AppText variant="heading">
-                    {level
-                        ? t('milestones.collection.tempos', { level: t(`common.levels.${level}`) })
-                        : t(`milestones.types.${type}`)}
-                </AppText>
-                <AppText variant="detail">
-                    {total
-                        ? t('milestones.outOf', { have: earned, need: total })
-                        : t('milestones.collection.earned', { count: earned })}
-                </AppText>
-            </Line>
-            <BadgeGrid
-                badges={badges}
-                caption={(badge) => (badge.exerciseId ? exerciseName(badge.exerciseId) : badgeText(badge))}
-                onOpen={openBadge}
-            />
-        </Panel>
+        <ShelfPanel
+            title={
+                level
+                    ? t('milestones.collection.tempos', { level: t(`common.levels.${level}`) })
+                    : t(`milestones.types.${type}`)
+            }
+            count={
+                total
+                    ? t('milestones.outOf', { have: earned, need: total })
+                    : t('milestones.collection.earned', { count: earned })
+            }
+            badges={badges}
+            keeps={keeps}
+            caption={({ exerciseId }) => level && exerciseId && exerciseName(exerciseId)}
+        >
+            {badges.length === 0 && (type === 'pieceMinutes' || type === 'pieceTempo') && (
+                <AppText variant="detail">{t(`milestones.collection.none.${type}`)}</AppText>
+            )}
+        </ShelfPanel>
     );
 }
 
@@ -48,8 +63,9 @@ export function CollectionView(): ReactElement {
         <FlatList
             data={shelves}
             keyExtractor={({ type, level }) => level ?? type}
-            renderItem={({ item }) => <ShelfPanel shelf={item} />}
-            initialNumToRender={1}
+            renderItem={({ item }) => <EarnedShelf shelf={item} />}
+            ListHeaderComponent={OwnShelf}
+            initialNumToRender={2}
             maxToRenderPerBatch={1}
             windowSize={5}
             contentContainerStyle={pageColumn}

@@ -5,25 +5,21 @@ import { selectTotals } from '@/src/db/log/logIndex';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, toDateKey, yearOf } from '@/src/domain/dates/calendar';
-import { rankOf } from '@/src/domain/milestones/badges';
-import type { Milestone } from '@/src/domain/milestones/derive';
-import { hoursCurve } from '@/src/domain/milestones/timeline';
+import { hoursCurve } from '@/src/domain/milestones/hoursCurve';
+import { hasBadge, type Moment } from '@/src/domain/milestones/moments';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
-import { metalFor } from '@/src/modules/shared/badges/metals';
+import { lookOf } from '@/src/modules/shared/badges/looks';
 import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
 
 const YEAR_DAYS = 365;
 
-/** Practice time adding up, with `milestones` marked on it. */
-export const HoursChart = memo(function HoursChart({
-    milestones,
-}: {
-    milestones: readonly Milestone[];
-}): ReactElement | null {
+/** Practice time adding up, with the badges among `moments` marked on it. */
+export const HoursChart = memo(function HoursChart({ moments }: { moments: readonly Moment[] }): ReactElement | null {
     const { t } = useTranslation();
+    const milestones = moments.filter(hasBadge);
     const curve = hoursCurve(useAccountState(selectTotals), milestones, useAccountState(selectToday));
     const last = curve.at(-1);
     if (!last) return null;
@@ -43,7 +39,7 @@ export const HoursChart = memo(function HoursChart({
                 points={curve.map(({ day, minutes, milestone }) => ({
                     x: day,
                     y: minutes / 60,
-                    mark: milestone && metalFor(rankOf(milestone)).dark,
+                    mark: milestone && lookOf(milestone).metal.dark,
                 }))}
                 xLabel={(day) => label(toDateKey(day))}
                 description={t('milestones.timeline.chartText', { time, date: dateText(toDateKey(curve[0].day + 1)) })}

@@ -2,16 +2,19 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Outlook, Target } from '@/src/domain/milestones/targets';
+import type { Outlook } from '@/src/domain/milestones/outlook';
+import type { Target } from '@/src/domain/milestones/targets';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
+import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { estimateText, wayBackText } from '@/src/modules/shared/badges/targetWording';
 
 export function LockedDetails({ target, outlook }: { target: Target; outlook: Outlook }): ReactElement {
     const { t } = useTranslation();
+    const itemName = useItemName();
     const { type, exerciseId } = target.badge;
     const notes = [wayBackText(target, outlook), estimateText(target, outlook)].filter(Boolean);
     const trainer: Href = exerciseId ? `/trainer/${exerciseId}` : '/trainer';
@@ -20,7 +23,7 @@ export function LockedDetails({ target, outlook }: { target: Target; outlook: Ou
             <AppText role="heading" variant="capitals">
                 {t('milestones.detail.howTo')}
             </AppText>
-            <AppText>{badgeText(target.badge, 'howTo')}</AppText>
+            <AppText>{badgeText(target.badge, itemName, 'howTo')}</AppText>
             <TargetMeter target={target} />
             {notes.length > 0 && <AppText variant="detail">{notes.join(' ')}</AppText>}
             {type === 'tempoUnlocked' || type === 'levelUp' ? (

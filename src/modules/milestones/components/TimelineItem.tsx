@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { DateKey } from '@/src/domain/dates/calendar';
 import type { TimelineRow } from '@/src/domain/milestones/timeline';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
-import { Line } from '@/src/modules/core/components/Line';
+import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow, type ListRowProps } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { SectionLabel } from '@/src/modules/core/components/RowGroup';
+import { Tappable } from '@/src/modules/core/components/Tappable';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
-import { badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
+import { milestoneName, tierText } from '@/src/modules/shared/badges/badgeWording';
+import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 
-import { openBadge } from '../utils/openBadge';
+import { openMilestone } from '../utils/routes';
+
+const BADGE_SIZE = 48;
 
 function RowCard({ inset, ...row }: ListRowProps & { inset?: boolean }): ReactElement {
     return (
@@ -25,20 +28,35 @@ function RowCard({ inset, ...row }: ListRowProps & { inset?: boolean }): ReactEl
     );
 }
 
+function Chevron({ open }: { open: boolean }): ReactElement {
+    return <Glyph name={open ? 'chevron-up' : 'chevron-down'} size={12} />;
+}
+
 interface TimelineItemProps {
     row: TimelineRow;
-    onToggle(date: DateKey): void;
+    onToggle(key: string): void;
 }
 
 export const TimelineItem = memo(function TimelineItem({ row, onToggle }: TimelineItemProps): ReactElement {
     const { t } = useTranslation();
+    const itemName = useItemName();
     switch (row.kind) {
         case 'year':
             return (
-                <Line spread style={styles.year}>
-                    <AppText variant="title">{row.year}</AppText>
-                    <AppText variant="detail">{t('milestones.timeline.count', { count: row.count })}</AppText>
-                </Line>
+                <Tappable aria-expanded={row.open} onPress={() => onToggle(row.key)} style={styles.year}>
+                    <Fill>
+                        <AppText variant="title" role={undefined}>
+                            {row.year}
+                        </AppText>
+                        <AppText variant="detail">{t('milestones.timeline.count', { count: row.count })}</AppText>
+                    </Fill>
+                    <Line style={styles.highlights}>
+                        {row.highlights.map((moment) => (
+                            <BadgeArt key={moment.id} badge={moment} size={36} />
+                        ))}
+                    </Line>
+                    <Chevron open={row.open} />
+                </Tappable>
             );
         case 'month':
             return (
@@ -49,24 +67,37 @@ export const TimelineItem = memo(function TimelineItem({ row, onToggle }: Timeli
         case 'tempos':
             return (
                 <RowCard
-                    leading={<BadgeArt badge={row.milestones[0]} size={48} />}
+                    leading={<BadgeArt badge={row.milestones[0]} size={BADGE_SIZE} />}
                     title={t('milestones.timeline.tempos', { count: row.milestones.length })}
                     detail={dateText(row.date, 'weekdayAndDate')}
-                    trailing={<Glyph name={row.open ? 'chevron-up' : 'chevron-down'} size={12} />}
+                    trailing={<Chevron open={row.open} />}
                     aria-expanded={row.open}
-                    onPress={() => onToggle(row.date)}
+                    onPress={() => onToggle(row.key)}
                 />
             );
-        case 'milestone': {
-            const { milestone, unfolded } = row;
-            const tier = tierText(milestone);
+        case 'step':
+            return (
+                <Line accessible testID="timeline-step" style={styles.step}>
+                    <View style={styles.coin}>
+                        <BadgeArt badge={row.moment} size={32} />
+                    </View>
+                    <Fill>
+                        <AppText variant="label">{milestoneName(row.moment, itemName)}</AppText>
+                    </Fill>
+                    <AppText variant="detail">{dateText(row.moment.date, 'dayAndMonth')}</AppText>
+                </Line>
+            );
+        case 'badge': {
+            const { moment, inset } = row;
+            const tier = tierText(moment);
+            const day = dateText(moment.date, 'weekdayAndDate');
             return (
                 <RowCard
-                    inset={unfolded}
-                    leading={<BadgeArt badge={milestone} size={unfolded ? 40 : 48} />}
-                    title={badgeText(milestone)}
-                    detail={unfolded ? tier : `${dateText(milestone.date, 'weekdayAndDate')} · ${tier}`}
-                    onPress={() => openBadge(milestone)}
+                    inset={inset}
+                    leading={<BadgeArt badge={moment} size={inset ? 40 : BADGE_SIZE} />}
+                    title={milestoneName(moment, itemName)}
+                    detail={inset ? tier : t('milestones.timeline.dayAndTier', { day, tier })}
+                    onPress={() => openMilestone(moment)}
                 />
             );
         }
@@ -74,8 +105,18 @@ export const TimelineItem = memo(function TimelineItem({ row, onToggle }: Timeli
 });
 
 const styles = StyleSheet.create({
-    year: { paddingTop: gap.medium, paddingHorizontal: gap.tiny },
+    year: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: gap.snug,
+        marginTop: gap.snug,
+        paddingLeft: gap.tiny,
+        paddingRight: gap.medium,
+    },
+    highlights: { gap: 0 },
     month: { paddingTop: gap.tiny },
     card: { padding: 0 },
     inset: { marginLeft: gap.large },
+    step: { gap: gap.snug, paddingHorizontal: gap.medium + 1 },
+    coin: { width: BADGE_SIZE, alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import { useAccountState } from '@/src/db/store/hooks';
+import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { pageColumn, PageFrame } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
 
@@ -12,9 +13,17 @@ import { CollectionView } from '../components/CollectionView';
 import { Fetching } from '../components/Fetching';
 import { NextUpView } from '../components/NextUpView';
 import { TimelineView } from '../components/TimelineView';
+import { openOwnMilestoneForm } from '../utils/routes';
 
 const VIEWS = ['next', 'timeline', 'collection'] as const;
 const BODIES = { next: NextUpView, timeline: TimelineView, collection: CollectionView };
+
+function AddOwnButton(): ReactElement {
+    const { t } = useTranslation();
+    return <GlyphButton icon="plus" label={t('milestones.own.new')} onPress={() => openOwnMilestoneForm()} />;
+}
+
+const headerRight = (): ReactElement => <AddOwnButton />;
 
 export default function MilestonesScreen(): ReactElement {
     const { t } = useTranslation();
@@ -22,7 +31,7 @@ export default function MilestonesScreen(): ReactElement {
     const view = VIEWS.find((name) => name === params.view) ?? 'next';
     const Body = useAccountState((state) => state.cursor.caughtUp) ? BODIES[view] : Fetching;
     return (
-        <PageFrame title={t('milestones.title')}>
+        <PageFrame title={t('milestones.title')} headerRight={headerRight}>
             <View style={[pageColumn, styles.switcher]}>
                 <Segments
                     options={VIEWS.map((value) => ({ value, label: t(`milestones.views.${value}`) }))}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { celebrating } from '@/src/db/milestones/celebrations';
 import { changeSettings } from '@/src/db/profile/profile';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { ProfileSettings } from '@/src/domain/profile/profile';
@@ -39,7 +40,7 @@ export function SettingEditor<Name extends keyof ProfileSettings>({
         value: rule as z.ZodType<unknown, string>,
     });
     const { control, submit, busy, failure } = useSchemaForm(schema, { value: current }, async ({ value }) => {
-        await dispatch(changeSettings({ [setting]: value }));
+        await dispatch(celebrating(changeSettings({ [setting]: value })));
         onClose();
         toastDone(t('common.saved'));
     });

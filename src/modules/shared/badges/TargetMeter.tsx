@@ -9,15 +9,17 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
 
 import { badgeText } from './badgeWording';
+import { useItemName } from './itemLinks';
 import { leftText } from './targetWording';
 
 /** How far along a target is, and what is left. */
 export function TargetMeter({ target }: { target: Target }): ReactElement {
     const { t } = useTranslation();
+    const itemName = useItemName();
     const share = target.have / target.need;
     return (
         <View style={styles.meter}>
-            <ProgressBar share={share} label={badgeText(target.badge)} />
+            <ProgressBar share={share} label={badgeText(target.badge, itemName)} />
             <Line style={styles.words}>
                 <Fill>
                     <AppText variant="label">{leftText(target)}</AppText>

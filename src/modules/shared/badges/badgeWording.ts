@@ -1,23 +1,30 @@
 import i18next from 'i18next';
 
 import { findExercise, LEVELS } from '@/src/domain/catalogue';
-import { type Badge, rankOf, stepOf, TIERS, TOP_RANK } from '@/src/domain/milestones/badges';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
+import type { OwnMilestone } from '@/src/domain/contract/ownMilestones';
+import { type Badge, isLandmark, placeOf, rankOf, TIERS, TOP_RANK } from '@/src/domain/milestones/badges';
+import { SERIES } from '@/src/domain/milestones/series';
 
-/** The number that a badge is known by. Practice time is stored in minutes, and spoken of in hours. */
+import type { ItemName } from './itemLinks';
+
+/** The number that a badge is known by. */
 export function badgeNumber({ type, value }: Badge): number {
-    return type === 'totalMinutes' ? value / 60 : value;
+    return SERIES[type].inMinutes ? value / 60 : value;
 }
 
-/** A badge's name, how it is earned, what earned it, or the line that sharing it sends. */
-export function badgeText(badge: Badge, kind: 'names' | 'howTo' | 'done' | 'shared' = 'names'): string {
+/** A badge's name, how it is earned, or what earned it. */
+export function badgeText(badge: Badge, itemName: ItemName, kind: 'names' | 'howTo' | 'done' = 'names'): string {
     const { type, value, exerciseId } = badge;
     return i18next.t(`milestones.${kind}.${type}`, {
         count: badgeNumber(badge),
-        exercise: exerciseId && exerciseName(exerciseId),
-        before: exerciseId && findExercise(exerciseId)?.ladder[stepOf(badge)],
+        exercise: exerciseId && itemName(exerciseId),
+        before: exerciseId && findExercise(exerciseId)?.ladder[placeOf(badge)],
         level: type === 'levelUp' && i18next.t(`common.levels.${LEVELS[value - 1]}`),
     });
+}
+
+export function milestoneName(milestone: Badge | OwnMilestone, itemName: ItemName): string {
+    return 'title' in milestone ? milestone.title : badgeText(milestone, itemName);
 }
 
 function tierName(badge: Badge): string {
@@ -27,7 +34,9 @@ function tierName(badge: Badge): string {
         : i18next.t(`milestones.tiers.${TIERS[rank]}`);
 }
 
-/** "Gold badge". */
-export function tierText(badge: Badge): string {
-    return i18next.t('milestones.tierBadge', { tier: tierName(badge) });
+/** "Gold badge", or what stands in for that where there is no tier. */
+export function tierText(milestone: Badge | OwnMilestone): string {
+    if ('title' in milestone) return i18next.t('milestones.own.tier');
+    if (!isLandmark(milestone)) return i18next.t('milestones.step');
+    return i18next.t('milestones.tierBadge', { tier: tierName(milestone) });
 }

@@ -3,23 +3,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/modules/core/components/AppText';
 
-import { HEADROOM, PLOT_HEIGHT } from './axisLook';
+import { FONT_SIZE, HEADROOM, PLOT_HEIGHT } from './axisLook';
 
 const LABEL_WIDTH = 72;
 const LABEL_TOP = HEADROOM + PLOT_HEIGHT + 6;
 export const CHART_HEIGHT = LABEL_TOP + 16;
 
+/** It is as wide as the font is large. */
+const EM_SPACE = '\u2003';
+
+function scaleOf(emWidth: number): number {
+    return Math.max(1, Math.floor((emWidth / FONT_SIZE) * 4) / 4);
+}
+
 interface ChartFrameProps {
     /** The text equivalent, which screen readers get in place of the drawing. */
     description: string;
     height?: number;
-    children(width: number): ReactNode;
+    /** `textScale` is above 1 where a browser enlarges text that was told to keep its size. */
+    children(width: number, textScale: number): ReactNode;
     testID?: string;
 }
 
 /** Gives a drawing the width that there is. It holds its height from the start, so nothing jumps. */
 export function ChartFrame({ description, height = CHART_HEIGHT, children, testID }: ChartFrameProps): ReactElement {
     const [width, setWidth] = useState(0);
+    const [textScale, setTextScale] = useState(1);
+    const extra = (textScale - 1) * FONT_SIZE;
     return (
         <View
             accessible
@@ -28,8 +38,16 @@ export function ChartFrame({ description, height = CHART_HEIGHT, children, testI
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
             testID={testID}
         >
-            <View aria-hidden style={[styles.drawing, { height }]}>
-                {width > 0 && children(width)}
+            <View aria-hidden style={[styles.drawing, { height: height + 2 * extra }]}>
+                <AppText
+                    variant="caption"
+                    allowFontScaling={false}
+                    onLayout={({ nativeEvent }) => setTextScale(scaleOf(nativeEvent.layout.width))}
+                    style={styles.probe}
+                >
+                    {EM_SPACE}
+                </AppText>
+                <View style={{ height, marginTop: extra / 2 }}>{width > 0 && children(width, textScale)}</View>
             </View>
         </View>
     );
@@ -41,19 +59,21 @@ interface FootLabelProps {
     /** The side of the label that is at `x`. */
     anchor?: 'left' | 'center' | 'right';
     strong?: boolean;
+    textScale?: number;
     children: string;
 }
 
 /** A label under a chart. The library's own are cut to the width of one bar, and ignore uneven spacing. */
-export function FootLabel({ x, anchor = 'center', strong, children }: FootLabelProps): ReactElement {
-    const left = x - LABEL_WIDTH * { left: 0, center: 0.5, right: 1 }[anchor];
+export function FootLabel({ x, anchor = 'center', strong, textScale = 1, children }: FootLabelProps): ReactElement {
+    const width = LABEL_WIDTH * textScale;
+    const left = x - width * { left: 0, center: 0.5, right: 1 }[anchor];
     return (
         <AppText
             variant="caption"
             tone={strong ? 'ink' : undefined}
             allowFontScaling={false}
             numberOfLines={1}
-            style={[styles.label, { left, textAlign: anchor }]}
+            style={[styles.label, { left, width, textAlign: anchor }]}
         >
             {children}
         </AppText>
@@ -62,5 +82,6 @@ export function FootLabel({ x, anchor = 'center', strong, children }: FootLabelP
 
 const styles = StyleSheet.create({
     drawing: { overflow: 'hidden', pointerEvents: 'none' },
-    label: { position: 'absolute', top: LABEL_TOP, width: LABEL_WIDTH },
+    probe: { position: 'absolute' },
+    label: { position: 'absolute', top: LABEL_TOP },
 });

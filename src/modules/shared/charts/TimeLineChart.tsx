@@ -45,12 +45,12 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
     const palette = usePalette();
     const values = points.map(({ y }) => y).concat(goal ?? []);
     const lowest = zoomed ? Math.max(0, Math.min(...values) - ZOOM_MARGIN) : 0;
-    const axis = valueAxis(roundScale(lowest, Math.max(...values)), yLabel);
     const first = points[0].x;
     const span = points[points.length - 1].x - first;
     const [start, middle, end] = [0, 0.5, 1].map((share) => xLabel(Math.round(first + span * share)));
 
-    const draw = (width: number): ReactElement => {
+    const draw = (width: number, textScale: number): ReactElement => {
+        const axis = valueAxis(roundScale(lowest, Math.max(...values)), yLabel, textScale);
         const plotWidth = width - axis.width;
         const perUnit = span > 0 ? (plotWidth - 2 * INSET) / span : 0;
         const data = points.map(({ x, y, mark, markSize = MARK_SIZE }, index) => ({
@@ -79,16 +79,18 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
                 {goal !== undefined && <GoalLine goals={[goal]} axis={axis} width={width} />}
                 {start !== end && (
                     <>
-                        <FootLabel x={axis.width} anchor="left">
+                        <FootLabel x={axis.width} anchor="left" textScale={textScale}>
                             {start}
                         </FootLabel>
-                        <FootLabel x={width} anchor="right">
+                        <FootLabel x={width} anchor="right" textScale={textScale}>
                             {end}
                         </FootLabel>
                     </>
                 )}
-                {(start === end || (middle !== start && middle !== end)) && (
-                    <FootLabel x={axis.width + plotWidth / 2}>{middle}</FootLabel>
+                {(start === end || (textScale === 1 && middle !== start && middle !== end)) && (
+                    <FootLabel x={axis.width + plotWidth / 2} textScale={textScale}>
+                        {middle}
+                    </FootLabel>
                 )}
             </>
         );

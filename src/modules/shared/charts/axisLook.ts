@@ -8,7 +8,7 @@ export const PLOT_HEIGHT = 150;
 /** The room above the top rule, for its label and for marks. */
 export const HEADROOM = 10;
 
-const FONT_SIZE = 12;
+export const FONT_SIZE = 12;
 const LETTER_WIDTH = 6.5;
 const LABEL_GAP = 8;
 
@@ -18,9 +18,9 @@ export interface ValueAxis extends Scale {
     width: number;
 }
 
-export function valueAxis(scale: Scale, label: (value: number) => string): ValueAxis {
+export function valueAxis(scale: Scale, label: (value: number) => string, textScale = 1): ValueAxis {
     const labels = Array.from({ length: scale.sections + 1 }, (_, index) => label(scale.floor + index * scale.step));
-    const width = Math.ceil(Math.max(...labels.map(({ length }) => length)) * LETTER_WIDTH) + LABEL_GAP;
+    const width = Math.ceil(Math.max(...labels.map(({ length }) => length)) * LETTER_WIDTH * textScale) + LABEL_GAP;
     return { ...scale, labels, width };
 }
 
