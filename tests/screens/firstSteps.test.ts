@@ -3,7 +3,6 @@ import { screen } from 'expo-router/testing-library';
 import { Refusal } from '@/src/api/errors';
 import { startTimer } from '@/src/db/timer/timer';
 import { createProfile } from '@/src/domain/profile/profile';
-import { shareText } from '@/src/platform/files';
 
 import { press, type } from '../support/gestures';
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
@@ -58,7 +57,7 @@ test('settings change offline, and signing out asks about what is unsent', async
     expect(await screen.findByText('45 min')).toBeOnTheScreen();
     await press('Sign out');
     expect(await screen.findByText('1 change is not sent yet')).toBeOnTheScreen();
-    await press('Discard them and sign out');
+    await press('Discard it and sign out');
     expect(await screen.findByText('Forgot your password?')).toBeOnTheScreen();
 });
 
@@ -82,7 +81,9 @@ test('a new recovery code is shared with its username, and confirmed', async () 
     await type('Password', 'paradiddle');
     await press('Show a new code');
     await press('Share');
-    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Username: sam\nRecovery code: ABCD-EFGH/));
+    expect(jest.requireMock('@/src/platform/files').shareText).toHaveBeenCalledWith(
+        expect.stringMatching(/Username: sam\nRecovery code: ABCD-EFGH/),
+    );
     expect(confirm).not.toHaveBeenCalled();
     await press('I have written it down');
     expect(confirm.mock.calls).toMatchObject([[{ body: { recoveryCode: 'ABCD-EFGH' } }]]);

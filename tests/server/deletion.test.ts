@@ -51,7 +51,7 @@ onBothDatabases((newDatabase) => {
         const after = await dump(server);
         expect(JSON.stringify(after)).not.toMatch(new RegExp(`${user.id}|${user.group.id}|zebedee`, 'i'));
         const orphans = after.tokens.filter((row) => !before.tokens.includes(row));
-        expect(orphans).toEqual([expect.stringMatching(/^[\w-]{43}\|null\|1$/)]);
+        expect(orphans).toEqual([expect.stringMatching(/^[\w-]{43}\|null\|1\|0\|0$/)]);
         expect({ ...after, tokens: before.tokens }).toEqual(before);
     });
 

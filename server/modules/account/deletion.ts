@@ -26,7 +26,9 @@ export function deleteAccount(db: Db, userId: string, deleteGroups: boolean, now
             throw new Refusal(409, { code: GROUPS_NOT_CONFIRMED, message, groups });
         }
         for (const { id } of groups) await deleteGroup(trx, id, now);
-        await trx.updateTable('tokens').set({ user_id: null, revoked: 1 }).where('user_id', '=', userId).execute();
+        // Only the hash is left, with nothing else that could tell whose it was.
+        const unlinked = { user_id: null, revoked: 1, issued_at: 0, droppable: 0 };
+        await trx.updateTable('tokens').set(unlinked).where('user_id', '=', userId).execute();
         await trx.deleteFrom('users').where('id', '=', userId).execute();
     });
 }

@@ -1,18 +1,14 @@
 import { authCalls } from '@/src/api/authCalls';
 import { isRefusal, Refusal, Unreachable } from '@/src/api/errors';
-import { ACCOUNT_DELETED, SESSION_ENDED } from '@/src/domain/contract/apiError';
+import { SESSION_ENDED } from '@/src/domain/contract/apiError';
 
 import { readCredentials, removeCredentials, updateCredentials } from './credentials';
+import { saysDeleted } from './deletionCalls';
 import { isSignedIn } from './presence';
 import { accountsWhere, laterAgain, presenceOf, record, type Runtime } from './runtime';
 import { eraseStoredAccount } from './storedAccount';
 
 // What is left to do for accounts that are signed out.
-
-/** The one answer on which a device wipes an account. */
-export function saysDeleted(answer: unknown): boolean {
-    return isRefusal(answer, 401) && answer.code === ACCOUNT_DELETED;
-}
 
 /** Rejects if the server does not say. */
 export async function revokeToken({ host }: Runtime, token: string): Promise<'revoked' | 'accountDeleted'> {

@@ -5,7 +5,8 @@ import type { PasswordChange, Recovery, SignIn } from '@/src/domain/contract/cre
 
 import { closeUnsaved, eraseAllButToken, forget, settleSignedOut } from './cleanUp';
 import { readCredentials } from './credentials';
-import { deleteAccount, type DeletionOutcome, type DeletionRequest } from './deletion';
+import { deleteAccount } from './deletion';
+import type { DeletionOutcome, DeletionRequest } from './deletionCalls';
 import { DEVICE_LAYOUT, deviceReducer, type DeviceState, type OpenSession, sessionChanged } from './deviceState';
 import type { Host } from './host';
 import {
@@ -79,7 +80,7 @@ export async function openDevice(host: Host): Promise<Device> {
         middleware: () => new Tuple(),
     });
     const { flush, stop } = persist(store, rows);
-    const runtime: Runtime = { host, store, flush, inTurn: pLimit(1), unsaved: new Map(), beingDeleted: new Set() };
+    const runtime: Runtime = { host, store, flush, inTurn: pLimit(1), unsaved: new Map(), beingDeleted: new Map() };
     await resume(runtime);
 
     function session(): OpenSession {
@@ -87,8 +88,6 @@ export async function openDevice(host: Host): Promise<Device> {
         if (!current) throw new Error('Nobody is signed in.');
         return current;
     }
-
-    let deletion: Promise<DeletionOutcome> | undefined;
 
     return {
         store,
@@ -99,10 +98,7 @@ export async function openDevice(host: Host): Promise<Device> {
         requestRecoveryCode: async (password) => requestRecoveryCode(runtime, session().account, password),
         changePassword: async (change) => changePassword(runtime, session().account, change),
         signOut: async (choice) => signOut(runtime, session().account, choice),
-        async deleteAccount(request = {}) {
-            deletion ??= deleteAccount(runtime, session().account, request).finally(() => (deletion = undefined));
-            return deletion;
-        },
+        deleteAccount: async (request = {}) => deleteAccount(runtime, session().account, request),
 
         keptLogs: {
             list: () => listKeptLogs(runtime),

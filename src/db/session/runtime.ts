@@ -1,6 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 import type { Limit } from 'p-limit';
 
+import type { DeletionOutcome } from './deletionCalls';
 import { accountMoved, type DeviceState } from './deviceState';
 import type { Host } from './host';
 import type { Account } from './openAccount';
@@ -18,8 +19,8 @@ export interface Runtime {
     inTurn: Limit;
     /** Accounts whose session ended while the disk was full. Each stays open, unseen, until it has been saved. */
     unsaved: Map<string, Account>;
-    /** The accounts whose deletion is waiting for the server's answer. */
-    beingDeleted: Set<string>;
+    /** By account: the deletion that is waiting for the server's answer. */
+    beingDeleted: Map<string, Promise<DeletionOutcome>>;
 }
 
 export function presenceOf({ store }: Runtime, userId: string): Presence | undefined {

@@ -1,7 +1,4 @@
-import { operator } from '@/src/modules/shared/operator/strings';
-
 export const auth = {
-    operator,
     icon: 'A snare drum',
     tagline: 'Your private practice companion',
     promise: 'No e-mail, no ads, no tracking.',

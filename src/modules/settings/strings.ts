@@ -1,5 +1,3 @@
-import { signOut } from '@/src/modules/shared/session/strings';
-
 export const settings = {
     you: 'You',
     practice: 'Practice',
@@ -32,6 +30,5 @@ export const settings = {
         hint: 'Your other devices will need to sign in again.',
         changed: 'Password changed',
     },
-    signOut,
     version: 'Drum Practice Log {{version}}',
 };

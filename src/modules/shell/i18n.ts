@@ -16,6 +16,8 @@ import { onboarding } from '@/src/modules/onboarding/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
 import { dataExport } from '@/src/modules/shared/export/strings';
+import { operator } from '@/src/modules/shared/operator/strings';
+import { signOut } from '@/src/modules/shared/session/strings';
 import { sync } from '@/src/modules/shared/sync/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
@@ -34,8 +36,10 @@ const english = {
     log,
     milestones,
     onboarding,
+    operator,
     reminder,
     settings,
+    signOut,
     stats,
     sync,
     timer,

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { accountCalls } from '@/src/api/accountCalls';
 import { Unreachable } from '@/src/api/errors';
-import type { DeletionOutcome } from '@/src/db/session/deletion';
+import type { DeletionOutcome } from '@/src/db/session/deletionCalls';
 import { deletionNewsSeen } from '@/src/db/session/deviceState';
 import { useAccountState, useDevice, useDeviceState, useSession } from '@/src/db/store/hooks';
 import type { DeletionPreview } from '@/src/domain/contract/account';

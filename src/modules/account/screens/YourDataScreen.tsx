@@ -44,8 +44,8 @@ export default function YourDataScreen(): ReactElement {
                 <ListRow
                     role="link"
                     icon="file-text-o"
-                    title={t('auth.operator.privacy')}
-                    detail={t('auth.operator.privacyDetail')}
+                    title={t('operator.privacy')}
+                    detail={t('operator.privacyDetail')}
                     trailing={<Glyph name="external-link" tone="accent" />}
                     onPress={openPrivacyPage}
                 />

@@ -14,7 +14,7 @@ export default function CreateAccountScreen(): ReactElement {
         <Page title={t('auth.create.title')}>
             <AppText>{t('auth.create.intro')}</AppText>
             <NewAccountForm />
-            <ActionButton look="quiet" role="link" label={t('auth.operator.privacy')} onPress={openPrivacyPage} />
+            <ActionButton look="quiet" role="link" label={t('operator.privacy')} onPress={openPrivacyPage} />
         </Page>
     );
 }

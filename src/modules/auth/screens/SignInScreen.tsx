@@ -50,7 +50,7 @@ export default function SignInScreen(): ReactElement {
                 <AppText variant="detail">{t('auth.promise')}</AppText>
                 <Tappable role="link" style={styles.link} onPress={openPrivacyPage}>
                     <AppText variant="label" tone="accent">
-                        {t('auth.operator.privacy')}
+                        {t('operator.privacy')}
                     </AppText>
                 </Tappable>
             </Line>

@@ -35,12 +35,12 @@ export function OperatorContact({ title, footnote }: { title?: string; footnote?
     const about = useAbout();
     const contact = about?.operatorContact;
     const link = contact ? contactLink(contact) : undefined;
-    const missing = about === undefined ? '…' : t(about ? 'auth.operator.noContact' : 'auth.operator.unreachable');
+    const missing = about === undefined ? '…' : t(about ? 'operator.noContact' : 'operator.unreachable');
     return (
         <RowGroup title={title} footnote={footnote}>
             <ListRow
                 icon="life-ring"
-                title={about?.operatorName ?? t('auth.operator.title')}
+                title={about?.operatorName ?? t('operator.title')}
                 detail={contact ?? missing}
                 role={link ? 'link' : undefined}
                 trailing={link ? <Glyph name="external-link" tone="accent" /> : null}

@@ -21,7 +21,7 @@ export function SignOut({ children }: SignOutProps): ReactElement {
     return (
         <>
             {children({
-                label: t(busy ? 'settings.signOut.working' : 'settings.signOut.title'),
+                label: t(busy ? 'signOut.working' : 'signOut.title'),
                 disabled: busy,
                 onPress: () => run(() => device.signOut().then(setResult)),
             })}

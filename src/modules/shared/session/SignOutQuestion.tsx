@@ -46,9 +46,7 @@ export function SignOutQuestion({ syncedAtFirst, onClose }: { syncedAtFirst: boo
         return device.signOut(choice).then(
             (result) => setSynced(result.synced),
             (error) =>
-                setFailure(
-                    error instanceof StorageWriteError ? t('settings.signOut.storageFull') : describeFailure(error),
-                ),
+                setFailure(error instanceof StorageWriteError ? t('signOut.storageFull') : describeFailure(error)),
         );
     }
 
@@ -58,11 +56,11 @@ export function SignOutQuestion({ syncedAtFirst, onClose }: { syncedAtFirst: boo
     const buttons = (
         <>
             <FailureBanner message={failure} />
-            {count === 0 && button(t('settings.signOut.title'), 'solid')}
-            {count > 0 && button(t('settings.signOut.keep', { count }), 'solid', 'keep')}
+            {count === 0 && button(t('signOut.title'), 'solid')}
+            {count > 0 && button(t('signOut.keep', { count }), 'solid', 'keep')}
             {count > 0 &&
                 button(
-                    t('settings.signOut.discard', { count }),
+                    t('signOut.discard', { count }),
                     'quietDanger',
                     unconfirmed.log ? 'discardAll' : 'discardUnsent',
                 )}
@@ -70,24 +68,20 @@ export function SignOutQuestion({ syncedAtFirst, onClose }: { syncedAtFirst: boo
         </>
     );
     return (
-        <Sheet
-            title={t(count > 0 ? 'settings.signOut.question' : 'settings.signOut.allSent')}
-            onClose={onClose}
-            footer={buttons}
-        >
+        <Sheet title={t(count > 0 ? 'signOut.question' : 'signOut.allSent')} onClose={onClose} footer={buttons}>
             {count > 0 && (
                 <RowGroup>
                     {sorts.map((sort) => (
                         <ListRow
                             key={sort}
                             icon={ICONS[sort]}
-                            title={t(`settings.signOut.${sort}`, { count: unconfirmed[sort] })}
-                            detail={sort === 'log' ? t('settings.signOut.logDetail') : undefined}
+                            title={t(`signOut.${sort}`, { count: unconfirmed[sort] })}
+                            detail={sort === 'log' ? t('signOut.logDetail') : undefined}
                         />
                     ))}
                 </RowGroup>
             )}
-            <AppText>{t(count > 0 ? 'settings.signOut.message' : 'settings.signOut.allSentMessage')}</AppText>
+            <AppText>{t(count > 0 ? 'signOut.message' : 'signOut.allSentMessage')}</AppText>
         </Sheet>
     );
 }

@@ -2,7 +2,7 @@ export const signOut = {
     title: 'Sign out',
     working: 'Sending your changes…',
     question: 'Keep on this device?',
-    message: 'What you keep waits here for your next sign-in. Nobody else can open it.',
+    message: 'What you keep waits here for your next sign-in. Only your password opens it.',
     log: 'Your whole log',
     logDetail: 'The server could not confirm that it has everything',
     changes_one: '1 change is not sent yet',
