@@ -12,6 +12,10 @@ describe('Drum Points', () => {
         expect(pointsFor({ ...run, seconds }, profile)).toBe(points);
     });
 
+    it('gives a restored run nothing', () => {
+        expect(pointsFor({ ...run, restored: true }, profile)).toBe(0);
+    });
+
     it('follows the switch as it was when the run started', () => {
         const pointsSwitches = [...profile.pointsSwitches, { at: 400, on: false }, { at: 600, on: true }];
         const earned = [50, 399, 400, 599, 600].map((at) => pointsFor({ ...run, at }, { ...profile, pointsSwitches }));

@@ -14,8 +14,6 @@ const settingsSchema = z.object({
     notice: z.enum(NOTICES).nullable().catch(null),
     /** The account whose deletion turned out not to have happened, until its owner has been told. */
     notDeleted: z.string().optional(),
-    /** By account: the last import made here, for Undo. */
-    imports: z.record(z.string(), z.object({ from: z.number(), at: z.number() })).optional(),
 });
 
 export type Appearance = z.output<typeof settingsSchema>['appearance'];
@@ -37,7 +35,6 @@ const slice = createSlice({
                 return;
             }
             delete settings.accounts[userId];
-            delete settings.imports?.[userId];
             if (settings.notDeleted === userId) delete settings.notDeleted;
         },
         deletionFellThrough(settings, { payload: userId }: PayloadAction<string>) {
@@ -46,13 +43,10 @@ const slice = createSlice({
         deletionNewsSeen(settings) {
             delete settings.notDeleted;
         },
-        importMade(settings, { payload }: PayloadAction<{ userId: string; receipt: { from: number; at: number } }>) {
-            settings.imports = { ...settings.imports, [payload.userId]: payload.receipt };
-        },
     },
 });
 
-export const { appearanceChosen, accountMoved, deletionFellThrough, deletionNewsSeen, importMade } = slice.actions;
+export const { appearanceChosen, accountMoved, deletionFellThrough, deletionNewsSeen } = slice.actions;
 
 export interface OpenSession extends Pick<Credentials, 'token' | 'username' | 'recoveryCode' | 'afterReset'> {
     account: Account;

@@ -22,6 +22,7 @@ import { tableReducers } from '../sync/tableReducers';
 import { undoableReducer } from '../sync/undoable';
 import { timerReducer } from '../timer/timer';
 import { trainerRunReducer } from '../trainer/trainerRun';
+import { lastImportReducer } from '../transfer/lastImportSlice';
 
 // Each of these is one storage row, and must be an object.
 const storedSlices = {
@@ -38,6 +39,7 @@ const storedSlices = {
 export const accountReducer = combineReducers({
     ...storedSlices,
     ...tableReducers,
+    lastImport: lastImportReducer,
     undoable: undoableReducer,
     // An object of its own for each store, by which selectors keep their memory apart.
     identity: (identity: object = {}) => identity,
@@ -51,7 +53,7 @@ export function accountLayout(userId: string): StoreLayout {
     return {
         prefix: `account/${userId}/`,
         slices: Object.keys(storedSlices),
-        tables: SYNCED_KINDS,
+        tables: [...SYNCED_KINDS, 'lastImport'],
         // A cursor stored ahead of its rows would skip them for good.
         writtenLast: 'cursor',
         migrations: MIGRATIONS,

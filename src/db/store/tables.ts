@@ -24,7 +24,7 @@ type Identified = { id: string };
 /** Rows made or changed on this device. Rows of several kinds are stored together. */
 export const rowsWritten = createAction<Partial<RowsByKind>>('tables/rowsWritten');
 
-function bucketOf(id: string): number {
+export function bucketOf(id: string): number {
     return fingerprint(id) % BUCKET_COUNT;
 }
 

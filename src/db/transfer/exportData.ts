@@ -1,15 +1,22 @@
+import { Refusal, Unreachable } from '@/src/api/errors';
 import { fetchOwnGroupContent } from '@/src/api/ownGroupContent';
-import { writeLog } from '@/src/domain/transfer';
+import { byKind } from '@/src/domain/sync/kinds';
+import { portableRow, toRecords } from '@/src/domain/transfer/records';
+import type { Work } from '@/src/domain/transfer/work';
+import { writeBackup } from '@/src/domain/transfer/writeBackup';
+import { writeLog } from '@/src/domain/transfer/writeLog';
 import type { TextFile } from '@/src/platform/fileTypes';
 
+import { inSlices, type Watcher } from './pacing';
 import { selectChallenges } from '../challenges/challenges';
-import { type LoggedEntry, newestEntries, selectLog } from '../log/logIndex';
-import { selectAttempts, selectLadders, selectMilestones, selectStreaks } from '../milestones/progress';
+import { recordFault } from '../faults';
+import { newestEntries, selectLog } from '../log/logIndex';
+import { selectLadders, selectMilestones, selectStreaks } from '../milestones/progress';
 import { selectPointsHeld } from '../profile/holdings';
-import { selectProfile } from '../profile/profile';
+import { selectProfile, selectProfileIfAny } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
-import { withoutMarks } from '../store/tables';
+import { liveRows, type Table } from '../store/tables';
 import { catchUpBriefly } from '../sync/catchUp';
 
 /**
@@ -32,73 +39,90 @@ export interface PreparedExport {
     missing: ExportGap[];
 }
 
-function oldestFirst(state: AccountState): LoggedEntry[] {
-    return [...newestEntries(selectLog(state))].reverse();
+/** What is known of an export beyond the account's store. */
+interface Circumstances {
+    now: number;
+    missing?: ExportGap[];
+    groups?: object | null;
 }
 
-function challengesOf(state: AccountState): object[] {
-    return selectChallenges(state).map(({ checkOff, daysMissed, ...challenge }) => withoutMarks(challenge));
-}
-
-/** Entries and drafts name their fields one by one, so that a new field cannot carry a note out unnoticed. */
-function everythingOn(state: AccountState, withNotes: boolean): object {
-    const { stamps, ...profile } = selectProfile(state);
+/** What is worked out from the rows. An account that was signed out may hold rows and no profile. */
+function derivedFrom(state: AccountState): object {
+    const profile = selectProfileIfAny(state);
+    if (!profile) return { profile };
+    const { stamps, ...settings } = profile;
     return {
-        profile,
+        profile: settings,
         streaks: selectStreaks(state),
         points: selectPointsHeld(state),
-        entries: oldestFirst(state).map((entry) => {
-            const { id, date, minutes, exerciseIds, source, createdAt, updatedAt, unsent, note, otherNotes } = entry;
-            return {
-                id,
-                date,
-                minutes,
-                ...(withNotes && { note, otherNotes }),
-                exerciseIds,
-                source,
-                createdAt,
-                updatedAt,
-                unsent,
-            };
-        }),
-        drafts: Object.values(state.drafts.forms).flatMap((draft) => {
-            if (!draft) return [];
-            const { date, minutes, exerciseIds, note } = draft;
-            return { date, minutes, ...(withNotes && { note }), exerciseIds };
-        }),
-        attempts: selectAttempts(state)
-            .map(withoutMarks)
-            .sort((a, b) => a.at - b.at),
         progress: [...selectLadders(state).values()],
         milestones: selectMilestones(state),
-        challenges: challengesOf(state),
     };
 }
 
-/** Syncs if it can, and then writes the file from what the device holds, unsent changes included. */
-export function prepareExport({ format, withNotes, username }: ExportChoice): AccountThunk<Promise<PreparedExport>> {
+function* exportText(
+    state: AccountState,
+    choice: ExportChoice,
+    { now, missing, groups = null }: Circumstances,
+): Work<string> {
+    const { format, withNotes, username } = choice;
+    const rows = {
+        ...byKind((kind) => (kind === 'entries' ? [] : liveRows(state[kind] as Table<{ id: string }>))),
+        entries: [...newestEntries(selectLog(state))].reverse(),
+    };
+    const records = yield* toRecords(rows, withNotes);
+    if (format === 'csv') return yield* writeLog(records, { withNotes });
+
+    records.attempts.sort((a, b) => a.at - b.at);
+    const challenges = selectChallenges(state).map((challenge) => ({
+        ...portableRow('challenges', challenge),
+        status: challenge.status,
+        daysMet: challenge.daysMet,
+    }));
+    // Their fields are named one by one, so that a new one cannot carry a note out unnoticed.
+    const drafts = Object.values(state.drafts.forms).flatMap((draft) => {
+        if (!draft) return [];
+        const { date, minutes, exerciseIds, note } = draft;
+        return { date, minutes, ...(withNotes && { note }), exerciseIds };
+    });
+    const header = { exportedAt: now, username, withNotes, missing };
+    return yield* writeBackup({ ...header, ...derivedFrom(state), ...records, challenges, drafts, groups });
+}
+
+/** Writes the file from a store's state alone, unsent changes included. It needs no connection and no session. */
+export async function exportFile(
+    state: AccountState,
+    choice: ExportChoice,
+    circumstances: Circumstances,
+    watcher?: Watcher,
+): Promise<PreparedExport> {
+    const { format, withNotes } = choice;
+    const whole = state.cursor.caughtUp;
+    const { missing = [whole ? 'latest' : 'history', ...(format === 'json' ? ['groups' as const] : [])] } =
+        circumstances;
+    const name = [
+        format === 'csv' ? 'practice-log' : 'practice-data',
+        selectToday(state),
+        ...(withNotes ? [] : ['without-notes']),
+        ...(whole ? [] : ['incomplete']),
+    ].join('-');
+    const text = await inSlices(exportText(state, choice, { ...circumstances, missing }), watcher);
+    return { file: { name: `${name}.${format}`, format, text }, missing };
+}
+
+/** Syncs and fetches the groups if it can, and then writes the file. */
+export function prepareExport(choice: ExportChoice, watcher?: Watcher): AccountThunk<Promise<PreparedExport>> {
     return async (dispatch, getState, { call, now }) => {
-        const missing: ExportGap[] = [];
         const synced = await dispatch(catchUpBriefly);
+        const missing: ExportGap[] = synced ? [] : [getState().cursor.caughtUp ? 'latest' : 'history'];
         const state = getState();
-        const whole = state.cursor.caughtUp;
-        if (!synced) missing.push(whole ? 'latest' : 'history');
+        if (choice.format === 'csv') return exportFile(state, choice, { now: now(), missing }, watcher);
 
-        const name = [
-            format === 'csv' ? 'practice-log' : 'practice-data',
-            selectToday(state),
-            ...(withNotes ? [] : ['without-notes']),
-            ...(whole ? [] : ['incomplete']),
-        ].join('-');
-        const fileOf = (text: string): PreparedExport => ({
-            file: { name: `${name}.${format}`, format, text },
-            missing,
+        const groups = await fetchOwnGroupContent(call, selectProfile(state).id).catch((error: unknown) => {
+            if (!(error instanceof Unreachable || error instanceof Refusal)) recordFault('export', error);
+            missing.push('groups');
+            return null;
         });
-        if (format === 'csv') return fileOf(writeLog(oldestFirst(state), { withNotes }));
-
-        const groups = await fetchOwnGroupContent(call, selectProfile(state).id).catch(() => null);
-        if (!groups) missing.push('groups');
-        const header = { formatVersion: 1, exportedAt: now(), username, withNotes, missing };
-        return fileOf(JSON.stringify({ ...header, ...everythingOn(state, withNotes), groups }, null, 2));
+        return exportFile(state, choice, { now: now(), missing, groups }, watcher);
     };
 }

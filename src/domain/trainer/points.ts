@@ -7,7 +7,7 @@ import { isYoungDrummer, type Profile } from '../profile/profile';
 /** Drum Points by the year in which they were earned. */
 export type PointsByYear = Readonly<Record<number, number>>;
 
-export type PointsRun = Pick<Attempt, 'at' | 'date' | 'seconds'>;
+export type PointsRun = Pick<Attempt, 'at' | 'date' | 'seconds' | 'restored'>;
 export type PointsProfile = Pick<Profile, 'birthYear' | 'createdAt' | 'pointsSwitches'>;
 
 export const pointsTotalsSchema = z.object({ year: z.int(), points: z.int(), allTimePoints: z.int() });
@@ -22,9 +22,9 @@ function switchedOnAt({ pointsSwitches, createdAt }: PointsProfile, instant: num
     return false;
 }
 
-/** One point per whole minute of a trainer run, rated or not, by the age and the switch when it started. */
+/** One point per whole minute of a trainer run, rated or not, by the age and the switch when it started. A restored run earns none. */
 export function pointsFor(run: PointsRun, profile: PointsProfile): number {
-    const earns = isYoungDrummer(run.date, profile.birthYear) && switchedOnAt(profile, run.at);
+    const earns = !run.restored && isYoungDrummer(run.date, profile.birthYear) && switchedOnAt(profile, run.at);
     return earns ? Math.floor(run.seconds / 60) : 0;
 }
 

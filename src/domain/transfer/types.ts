@@ -1,47 +1,69 @@
 import type { ImportMessage } from './messages';
-import type { Entry, EntryContent } from '../contract/entries';
+import type { EntrySource } from '../contract/entries';
+import type { DateKey } from '../dates/calendar';
 
-export type PortableEntry = EntryContent & Pick<Entry, 'source'>;
+export const DURATION_UNITS = ['minutes', 'hours', 'seconds'] as const;
 
-export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
-export type ClockFormat = 'hoursMinutes' | 'minutesSeconds';
-export type DurationUnit = 'minutes' | 'hours' | 'seconds';
+export type DurationUnit = (typeof DURATION_UNITS)[number];
 
-/** What the user has said about a file so far. Columns count from 0. */
-export interface ImportAnswers {
-    dateColumn?: number;
-    durationColumn?: number;
-    /** Null imports the file without notes. */
-    noteColumn?: number | null;
-    dateOrder?: DateOrder;
-    clockFormat?: ClockFormat;
-    durationUnit?: DurationUnit;
+/** What a column can become. Columns of different duration units add up. */
+export const COLUMN_ROLES = [
+    'date',
+    ...DURATION_UNITS,
+    'start',
+    'end',
+    'piece',
+    'folder',
+    'tempo',
+    'topic',
+    'note',
+    'detail',
+    'leftOut',
+] as const;
+
+/** The last two are found in the app's own CSV. */
+export type Role = (typeof COLUMN_ROLES)[number] | 'source' | 'records';
+
+export type LeftOutReason = 'empty' | 'ids' | 'flags' | 'scores' | 'repeats' | 'timeOfDay' | 'runningCount' | 'generic';
+
+export interface Row {
+    /** As a spreadsheet numbers it: from 1, with a note of several lines counting once. */
+    number: number;
+    cells: string[];
+    problem?: 'brokenQuote' | 'longRow';
+}
+
+export interface Table {
+    /** A sheet's name. */
+    name: string;
+    delimiter: string;
+    /** The rows above the header. */
+    titles: Row[];
+    /** Null where the file starts with its data. */
+    header: string[] | null;
+    rows: Row[];
+    isOwnExport: boolean;
+}
+
+/** A piece or a catalogue exercise, as a file names it. */
+export interface NamedItem {
+    title: string;
+    /** The catalogue exercise that the title stands for. */
+    exerciseId?: string;
+    minutes?: number;
+    bpm?: number;
+    folder?: string;
+}
+
+export interface NamedEntry {
+    date: DateKey;
+    minutes: number;
+    note: string;
+    items: NamedItem[];
+    source: EntrySource;
 }
 
 export interface SkippedRow {
-    /** As a spreadsheet numbers it: from 1, with a note of several lines counting once. */
     row: number;
     reason: ImportMessage;
 }
-
-export interface ImportPreview {
-    kind: 'preview';
-    entries: PortableEntry[];
-    skipped: SkippedRow[];
-    /** Names in the exercises column that are not in the catalogue. Their rows are imported without that link. */
-    unknownExercises: string[];
-}
-
-export interface ImportQuestion {
-    kind: 'question';
-    question: ImportMessage;
-    /** Add the chosen `answer` to the earlier ones, and read the file again. */
-    choices: { label: ImportMessage; answer: ImportAnswers }[];
-}
-
-export interface ImportRefusal {
-    kind: 'refusal';
-    reason: ImportMessage;
-}
-
-export type ImportResult = ImportPreview | ImportQuestion | ImportRefusal;

@@ -1,13 +1,11 @@
-import { inEnglish } from '@/src/domain/transfer';
+import { inEnglish } from '@/src/domain/transfer/messages';
 
-import { brief, lines, read } from './support';
+import { brief, choices, lines, minutes, read } from './support';
 
 const withDates = (cells, answers = {}) => read(lines('Date;Minutes', ...cells.map((cell) => `${cell};5`)), answers);
 const withDurations = (header, cells, answers = {}) =>
     read(lines(`Date;${header}`, ...cells.map((cell) => `2026-05-20;${cell}`)), answers);
-const dates = (result) => result.entries.map(({ date }) => date);
-const minutes = (result) => result.entries.map((entry) => entry.minutes);
-const choices = (result) => result.choices.map(({ label }) => label.code);
+const dates = (result) => result.plan.fresh.map(({ date }) => date);
 
 describe('dates', () => {
     test.each([
@@ -28,35 +26,45 @@ describe('dates', () => {
         'Di., 24. März 2026, 18:00 Uhr',
         'martes, 24 de marzo de 2026',
         '46105',
-    ])('%s', (cell) => expect(dates(withDates([cell]))).toEqual(['2026-03-24']));
+    ])('%s', async (cell) => expect(dates(await withDates([cell]))).toEqual(['2026-03-24']));
 
     test.each(['24 March', 'March 2026', '29/02/2026', '2026-13-01', '1899-12-31', 'Week of 24 March 2026', '24'])(
         '%s is listed',
-        (cell) => expect(brief(withDates(['2026-05-20', cell])).skipped).toEqual(['3 badDate']),
+        async (cell) => expect(brief(await withDates(['2026-05-20', cell])).skipped).toEqual(['3 badDate']),
     );
 
-    test('one telling date settles the order of all', () => {
-        expect(dates(withDates(['01/02/2026', '13/02/2026']))).toEqual(['2026-02-01', '2026-02-13']);
-        expect(dates(withDates(['01/02/2026', '02/13/2026']))).toEqual(['2026-01-02', '2026-02-13']);
-        expect(dates(withDates(['02/02/2026']))).toEqual(['2026-02-02']);
+    test('one telling date settles the order of all', async () => {
+        expect(dates(await withDates(['01/02/2026', '13/02/2026']))).toEqual(['2026-02-01', '2026-02-13']);
+        expect(dates(await withDates(['01/02/2026', '02/13/2026']))).toEqual(['2026-01-02', '2026-02-13']);
+        expect(dates(await withDates(['02/02/2026']))).toEqual(['2026-02-02']);
     });
 
-    test('an order that the file does not tell is asked', () => {
+    test('an order that the file does not tell is asked', async () => {
         const cells = ['2026-05-20', '01/02/2026', '45/02/2026'];
-        const result = withDates(cells);
-        expect(inEnglish(result.question)).toContain('Row 3 has the date “01/02/2026”');
+        const result = await withDates(cells);
+        expect(inEnglish(result.text)).toContain('Row 3 has the date “01/02/2026”');
         expect(choices(result)).toEqual(['dayFirst', 'monthFirst']);
-        expect(dates(withDates(cells, result.choices[1].answer))).toEqual(['2026-05-20', '2026-01-02']);
-        expect(choices(withDates(['13/02/2026', '02/13/2026']))).toEqual(['dayFirst', 'monthFirst']);
-        expect(choices(withDates(['26-03-24']))).toEqual(['dayFirst', 'yearFirst']);
+        expect(dates(await withDates(cells, { dateOrder: 'monthFirst' }))).toEqual(['2026-05-20', '2026-01-02']);
+        expect(choices(await withDates(['13/02/2026', '02/13/2026']))).toEqual(['dayFirst', 'monthFirst']);
+        expect(choices(await withDates(['26-03-24']))).toEqual(['dayFirst', 'yearFirst']);
     });
 });
 
 describe('durations', () => {
-    test.each(['75', '75,0', '75 min.', "75'", '1h 15m', '1h15', '1 hr and 15 mins', '1,25 Std', 'PT1H15M', '1:15:40'])(
-        '%s',
-        (cell) => expect(minutes(withDurations('Duration', [cell]))).toEqual([75]),
-    );
+    test.each([
+        '75',
+        '75,0',
+        '75 min.',
+        "75'",
+        '1h 15m',
+        '1h15',
+        '1 hr and 15 mins',
+        '1,25 Std',
+        'PT1H15M',
+        '1:15:40',
+        '1:15:0',
+        '７５',
+    ])('%s', async (cell) => expect(minutes(await withDurations('Duration', [cell]))).toEqual([75]));
 
     test.each([
         ['Hours', ['0.33', '1,5', '2', '0:45', '20 min'], [20, 90, 120, 45, 20]],
@@ -66,20 +74,61 @@ describe('durations', () => {
         ["Sam's minutes", ['90'], [90]],
         ['Duration', ['1:30', '0:45'], [90, 45]],
         ['Duration', ['1:30', '45:00'], [1, 45]],
-    ])('under %s: %j', (header, cells, expected) => expect(minutes(withDurations(header, cells))).toEqual(expected));
+    ])('under %s: %j', async (header, cells, expected) =>
+        expect(minutes(await withDurations(header, cells))).toEqual(expected),
+    );
 
     test.each(['0', '-5', '12.5', '1,000', '20-30', '15m 1h', '90 bpm', '1:75', '0:00:40', 'NaN'])(
         '%s is listed',
-        (cell) => expect(withDurations('Minutes', ['5', cell]).skipped.map(({ row }) => row)).toEqual([3]),
+        async (cell) =>
+            expect((await withDurations('Minutes', ['5', cell])).skipped.map(({ row }) => row)).toEqual([3]),
     );
 
     test.each([
-        ['Minute(s)', ['1:30', '2:00'], 'hoursMinutes', [90, 120]],
-        ['Duration', ['1:30', '2:00'], 'minutesSeconds', [1, 2]],
-        ['Duration', ['1', '0.5'], 'hours', [60, 30]],
-        ['Duration', ['300', '1500'], 'seconds', [5, 25]],
-    ])('under %s, %j is asked about and read as %s', (header, cells, choice, expected) => {
-        const { answer } = withDurations(header, cells).choices.find(({ label }) => label.code === choice);
-        expect(minutes(withDurations(header, cells, answer))).toEqual(expected);
+        ['Minute(s)', ['1:30', '2:00'], 'clockFormat', 'hoursMinutes', [90, 120]],
+        ['Duration', ['1:30', '2:00'], 'clockFormat', 'minutesSeconds', [1, 2]],
+        ['Duration', ['1', '0.5'], 'durationUnit', 'hours', [60, 30]],
+        ['Duration', ['2', '1', '3'], 'durationUnit', 'hours', [120, 60, 180]],
+        ['Duration', ['300', '1500'], 'durationUnit', 'seconds', [5, 25]],
+        ['Time (h.mm)', ['1.30', '0.5'], 'hourFractions', 'sixtieths', [90, 50]],
+        ['Time (h.mm)', ['1.30', '0.5'], 'hourFractions', 'decimals', [78, 30]],
+        ['Hours', ['1.15', '0.45'], 'hourFractions', 'sixtieths', [75, 45]],
+        ['Minutes', ['20', '45', '55', '90', '130'], 'runningTotal', 'differences', [20, 25, 10, 35, 40]],
+        ['Minutes', ['20', '45', '55', '90', '130'], 'runningTotal', 'ownLength', [20, 45, 55, 90, 130]],
+        ['Minutes left', ['500', '470', '450'], 'runningTotal', 'differences', [30, 20]],
+    ])('under %s, %j raises %s and is read as %s', async (header, cells, topic, answer, expected) => {
+        expect(await withDurations(header, cells)).toMatchObject({ kind: 'question', topic });
+        expect(minutes(await withDurations(header, cells, { [topic]: answer }))).toEqual(expected);
+    });
+
+    test('a running total with the newest day first', async () => {
+        const text = lines('Date,Total minutes', '2026-05-03,75', '2026-05-02,50', '2026-05-01,30');
+        expect(minutes(await read(text, { runningTotal: 'differences' }))).toEqual([25, 20, 30]);
+    });
+});
+
+describe('dates with no year', () => {
+    test.each([
+        [
+            ['28 Dec', '30 Dec', '2 Jan'],
+            ['2024-12-28', '2024-12-30', '2025-01-02'],
+        ],
+        [
+            ['1/2', '12/30', '12/28'],
+            ['2025-01-02', '2024-12-30', '2024-12-28'],
+        ],
+        [
+            ['24.03.', '20.03.', '25.03', '01.04'],
+            ['2024-03-24', '2024-03-20', '2024-03-25', '2024-04-01'],
+        ],
+    ])('%j', async (cells, expected) => {
+        expect(await withDates(cells)).toMatchObject({ kind: 'question', topic: 'year' });
+        expect(dates(await withDates(cells, { year: '2024' }))).toEqual(expected);
+    });
+
+    test('are offered no year that would end in the future', async () => {
+        expect(choices(await withDates(['30 June']))[0]).toBe('2026');
+        expect(choices(await withDates(['1 July']))[0]).toBe('2025');
+        expect(choices(await withDates(['30 Dec', '2 Jan']))[0]).toBe('2025');
     });
 });

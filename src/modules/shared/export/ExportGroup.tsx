@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountDispatch, useDevice, useSession } from '@/src/db/store/hooks';
 import { type ExportChoice, type PreparedExport, prepareExport } from '@/src/db/transfer/exportData';
+import { Cancelled } from '@/src/db/transfer/pacing';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { ListRow } from '@/src/modules/core/components/ListRow';
@@ -12,7 +13,7 @@ import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { shareFile } from '@/src/platform/files';
 
-import { afterPaint } from './afterPaint';
+import { Working } from './Working';
 
 const FORMATS = [
     { format: 'csv', icon: 'table' },
@@ -26,7 +27,7 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
     const { account, username } = useSession();
     const [run, busy] = useTask();
     const [withNotes, setWithNotes] = useState(true);
-    const [working, setWorking] = useState<ExportChoice['format']>();
+    const [working, setWorking] = useState<{ share: number; control: AbortController }>();
     const [partial, setPartial] = useState<PreparedExport>();
     const [made, setMade] = useState<{ message: string; whole: boolean }>();
 
@@ -42,10 +43,16 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
     }
 
     async function start(format: ExportChoice['format']): Promise<void> {
-        setWorking(format);
+        const control = new AbortController();
+        const onProgress = (done: number): void => setWorking({ share: done, control });
+        onProgress(0);
         setMade(undefined);
-        await afterPaint();
-        const prepared = await dispatch(prepareExport({ format, withNotes, username }));
+        const prepared = await dispatch(
+            prepareExport({ format, withNotes, username }, { signal: control.signal, onProgress }),
+        )
+            .catch((error: unknown) => (error instanceof Cancelled ? undefined : Promise.reject(error)))
+            .finally(() => setWorking(undefined));
+        if (!prepared || control.signal.aborted) return;
         if (prepared.missing.includes('history')) setPartial(prepared);
         else await share(prepared);
     }
@@ -66,13 +73,20 @@ export function ExportGroup({ title }: { title: string }): ReactElement {
                         key={format}
                         icon={icon}
                         title={t(`dataExport.${format}.title`)}
-                        detail={t(busy && working === format ? 'dataExport.working' : `dataExport.${format}.detail`)}
+                        detail={t(`dataExport.${format}.detail`)}
                         trailing={<Glyph name="download" tone="accent" />}
                         disabled={busy}
                         onPress={() => run(() => start(format))}
                     />
                 ))}
             </RowGroup>
+            {working && (
+                <Working
+                    message={t('dataExport.working')}
+                    share={working.share}
+                    onCancel={() => working.control.abort()}
+                />
+            )}
             {made && (
                 <Banner
                     icon={made.whole ? 'check-circle' : 'info-circle'}

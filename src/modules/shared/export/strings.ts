@@ -5,6 +5,7 @@ export const dataExport = {
     csv: { title: 'Export my log', detail: 'A CSV file, for a spreadsheet' },
     json: { title: 'Export everything', detail: 'A JSON file with all your data' },
     working: 'Making the file…',
+    percent: '{{percent}}%',
     done: 'Made {{name}}.',
     missing: {
         history: 'It holds only part of your log.',

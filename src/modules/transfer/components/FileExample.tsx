@@ -16,7 +16,7 @@ export function FileExample(): ReactElement {
     const { t } = useTranslation(undefined, { keyPrefix: 'transfer.import.example' });
     const today = useAccountState(selectToday);
     const rows = [
-        [t('date'), t('minutes'), t('note')],
+        [t('date'), t('minutes'), t('played')],
         [addDays(today, -2), '25', t('first')],
         [addDays(today, -1), '1h 15m', t('second')],
     ];

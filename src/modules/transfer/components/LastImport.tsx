@@ -1,27 +1,33 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountState, useDeviceState, useSession } from '@/src/db/store/hooks';
-import { countUndoable, type ImportReceipt } from '@/src/db/transfer/importLog';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectLastImport } from '@/src/db/transfer/undoImport';
 import { ListRow } from '@/src/modules/core/components/ListRow';
+import { Question } from '@/src/modules/core/components/Question';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 
-/** Offers Undo for as long as the last import has entries in the log, also after a restart. */
-export function LastImport({ onUndo }: { onUndo(receipt: ImportReceipt): void }): ReactElement | null {
-    const { t } = useTranslation();
-    const { account } = useSession();
-    const receipt = useDeviceState((state) => state.settings.imports?.[account.userId]);
-    const count = useAccountState((state) => (receipt ? countUndoable(state, receipt) : 0));
-    if (!receipt || count === 0) return null;
+import { undoText } from '../utils/wording';
+
+/** Offers Undo, also after a restart, and asks first. */
+export function LastImport({ onUndo }: { onUndo(): void }): ReactElement | null {
+    const { t } = useTranslation(undefined, { keyPrefix: 'transfer.import.undo' });
+    const tally = useAccountState(selectLastImport);
+    const [asking, setAsking] = useState(false);
+    if (!tally) return null;
     return (
-        <RowGroup title={t('transfer.import.last')} footnote={t('transfer.import.undoHint')}>
-            <ListRow
-                icon="undo"
-                title={t('transfer.import.undo')}
-                detail={t('transfer.import.undoDetail', { count })}
-                trailing={null}
-                onPress={() => onUndo(receipt)}
-            />
-        </RowGroup>
+        <>
+            <RowGroup title={t('last')} footnote={t('hint')}>
+                <ListRow icon="undo" title={t('title')} detail={undoText(tally)} onPress={() => setAsking(true)} />
+            </RowGroup>
+            {asking && (
+                <Question
+                    title={t('question')}
+                    message={`${undoText(tally)} ${t('editedStay')}`}
+                    answers={[{ label: t('confirm'), look: 'danger', onPress: onUndo }]}
+                    onClose={() => setAsking(false)}
+                />
+            )}
+        </>
     );
 }

@@ -1,108 +1,134 @@
 import i18next from 'i18next';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { importMade } from '@/src/db/session/deviceState';
-import { useAccountDispatch, useDevice, useSession } from '@/src/db/store/hooks';
-import { selectToday } from '@/src/db/store/status';
+import { useSession } from '@/src/db/store/hooks';
 import { catchUpBriefly } from '@/src/db/sync/catchUp';
-import { type ImportReceipt, importRows, type ImportRow, planRows, undoImport } from '@/src/db/transfer/importLog';
-import {
-    type ImportAnswers,
-    type ImportPlan,
-    type ImportPreview,
-    type ImportQuestion,
-    type ImportRefusal,
-    MAX_IMPORT_BYTES,
-    readLog,
-    withImportIds,
-} from '@/src/domain/transfer';
+import { accountContent, type ImportOutcome, importPreviewed } from '@/src/db/transfer/importLog';
+import { Cancelled, inSlices, type Watcher, watchPart } from '@/src/db/transfer/pacing';
+import { undoImport } from '@/src/db/transfer/undoImport';
+import { type ImportChoices, NO_CHOICES } from '@/src/domain/transfer/choices';
+import { type OpenedFile, openFile } from '@/src/domain/transfer/file/openFile';
+import type { ImportQuestion, ImportRefusal } from '@/src/domain/transfer/interview';
+import { MAX_IMPORT_BYTES } from '@/src/domain/transfer/limits';
+import { type ImportPreview, previewImport } from '@/src/domain/transfer/previewImport';
 import { useTask } from '@/src/modules/core/hooks/useTask';
-import { toastDone } from '@/src/modules/core/utils/toasts';
-import { afterPaint } from '@/src/modules/shared/export/afterPaint';
+import { toastDone, toastFailure, toastInfo } from '@/src/modules/core/utils/toasts';
 import { pickFile } from '@/src/platform/files';
-import type { PickedFile } from '@/src/platform/fileTypes';
 
-export interface PreviewStep extends Omit<ImportPreview, 'entries'>, ImportPlan<ImportRow> {
+import { undoneText } from '../utils/wording';
+
+/** A file, and what the user has said about it. */
+export interface Reading {
     fileName: string;
-    rows: ImportRow[];
+    file: OpenedFile;
+    choices: ImportChoices;
 }
-
-export type QuestionStep = ImportQuestion & { file: PickedFile; answers: ImportAnswers };
 
 export type ImportStep =
     | { kind: 'start' }
     | (ImportRefusal & { fileName: string })
-    | QuestionStep
-    | PreviewStep
-    | { kind: 'done'; added: number; milestones: number };
+    | ({ kind: 'question'; question: ImportQuestion } & Reading)
+    | (ImportPreview & Reading)
+    | ({ kind: 'done' } & ImportOutcome);
+
+export interface Progress {
+    /** While `updating`, the step stays on the screen. */
+    doing: 'reading' | 'updating' | 'adding' | 'removing';
+    share: number;
+}
 
 export interface ImportFlow {
     step: ImportStep;
-    /** Work that holds the thread, which replaces the step on the screen. */
-    working?: 'reading' | 'adding' | 'removing';
+    progress?: Progress;
     pick(): void;
-    answer(step: QuestionStep, answer: ImportAnswers): void;
-    add(step: PreviewStep): void;
-    undo(receipt: ImportReceipt): void;
+    /** Reads the file again with other choices. */
+    choose(reading: Reading, choices: ImportChoices): void;
+    add(reading: Reading): void;
+    undo(): void;
+    cancel(): void;
 }
 
 export function useImport(): ImportFlow {
-    const device = useDevice();
-    const { account } = useSession();
-    const dispatch = useAccountDispatch();
-    const [run] = useTask();
+    const { store } = useSession().account;
+    const [once] = useTask();
     const [step, setStep] = useState<ImportStep>({ kind: 'start' });
-    const [working, setWorking] = useState<ImportFlow['working']>();
+    const [progress, setProgress] = useState<Progress>();
+    const current = useRef<{ doing: Progress['doing']; control: AbortController }>(undefined);
 
-    async function work(kind: ImportFlow['working'], next: () => Promise<ImportStep>): Promise<void> {
-        setWorking(kind);
-        try {
-            await afterPaint();
-            setStep(await next());
-        } finally {
-            setWorking(undefined);
-        }
+    // Writing goes on when the screen is left. Reading has nobody to show its result to.
+    useEffect(
+        () => () => {
+            if (current.current?.doing !== 'adding') current.current?.control.abort();
+        },
+        [],
+    );
+
+    /** Work that starts later takes over from this. */
+    async function work(doing: Progress['doing'], next: (watcher: Watcher) => Promise<ImportStep>): Promise<void> {
+        current.current?.control.abort();
+        const mine = { doing, control: new AbortController() };
+        current.current = mine;
+        const isCurrent = (): boolean => current.current === mine;
+        const onProgress = (share: number): void => {
+            if (isCurrent())
+                setProgress({ doing: doing === 'adding' && mine.control.signal.aborted ? 'removing' : doing, share });
+        };
+        onProgress(0);
+        await next({ signal: mine.control.signal, onProgress }).then(
+            (result) => isCurrent() && setStep(result),
+            (error: unknown) => {
+                if (!(error instanceof Cancelled)) toastFailure(error);
+                else if (doing === 'adding') toastInfo(i18next.t('transfer.import.cancelled'));
+            },
+        );
+        if (!isCurrent()) return;
+        current.current = undefined;
+        setProgress(undefined);
     }
 
-    async function read(file: PickedFile, answers: ImportAnswers): Promise<ImportStep> {
-        const result = readLog(file.bytes, selectToday(account.store.getState()), answers);
-        if (result.kind === 'refusal') return { ...result, fileName: file.name };
-        if (result.kind === 'question') return { ...result, file, answers };
-        const { entries, ...preview } = result;
-        // Another device may have logged some of these since the last sync.
-        await dispatch(catchUpBriefly);
-        const rows = withImportIds(entries);
-        await afterPaint();
-        return { ...preview, ...planRows(account.store.getState(), rows), rows, fileName: file.name };
+    async function preview({ fileName, file, choices }: Reading, watcher: Watcher): Promise<ImportStep> {
+        const result = await inSlices(previewImport(file, choices, accountContent(store.getState())), watcher);
+        if (result.kind === 'refusal') return { ...result, fileName };
+        return {
+            ...(result.kind === 'question' ? { kind: 'question', question: result } : result),
+            fileName,
+            file,
+            choices,
+        };
     }
 
     async function pick(): Promise<void> {
-        const file = await pickFile(MAX_IMPORT_BYTES);
-        if (file) await work('reading', () => read(file, {}));
+        const picked = await pickFile(MAX_IMPORT_BYTES);
+        if (!picked) return;
+        await work('reading', async (watcher) => {
+            // Another device may have logged some of this since the last sync.
+            const caughtUp = store.dispatch(catchUpBriefly);
+            const file = await openFile(picked.bytes, (part) => inSlices(part, watchPart(watcher, [0, 0.4])));
+            if (file.kind === 'refusal') return { ...file, fileName: picked.name };
+            await caughtUp;
+            return preview({ fileName: picked.name, file, choices: NO_CHOICES }, watchPart(watcher, [0.4, 1]));
+        });
     }
 
-    async function add({ rows }: PreviewStep): Promise<ImportStep> {
-        const keepReceipt = (receipt: ImportReceipt): void => {
-            device.store.dispatch(importMade({ userId: account.userId, receipt }));
-            // If the write fails, the entries are in the log all the same, and this step offers Undo.
-            setStep({ kind: 'start' });
-        };
-        return { kind: 'done', ...(await dispatch(importRows(rows, keepReceipt))) };
+    async function add(reading: Reading, watcher: Watcher): Promise<ImportStep> {
+        // The log may have changed while the preview was open.
+        const fresh = await preview(reading, watchPart(watcher, [0, 0.2]));
+        if (fresh.kind !== 'preview' || fresh.obstacle) return fresh;
+        return { kind: 'done', ...(await store.dispatch(importPreviewed(fresh, watchPart(watcher, [0.2, 1])))) };
     }
 
-    async function undo(receipt: ImportReceipt): Promise<ImportStep> {
-        const count = await dispatch(undoImport(receipt));
-        toastDone(i18next.t('transfer.import.undone', { count }));
+    async function undo(watcher: Watcher): Promise<ImportStep> {
+        toastDone(undoneText(await store.dispatch(undoImport(watcher))));
         return { kind: 'start' };
     }
 
     return {
         step,
-        working,
-        pick: () => void run(pick),
-        answer: ({ file, answers }, answer) =>
-            void run(() => work('reading', () => read(file, { ...answers, ...answer }))),
-        add: (preview) => void run(() => work('adding', () => add(preview))),
-        undo: (receipt) => void run(() => work('removing', () => undo(receipt))),
+        progress,
+        pick: () => void once(pick),
+        choose: (reading, choices) => void work('updating', (watcher) => preview({ ...reading, choices }, watcher)),
+        add: (reading) => void once(() => work('adding', (watcher) => add(reading, watcher))),
+        undo: () => void once(() => work('removing', undo)),
+        cancel: () => current.current?.control.abort(),
     };
 }

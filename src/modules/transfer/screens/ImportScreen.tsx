@@ -2,47 +2,27 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { withAnswer } from '@/src/domain/transfer/choices';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';
-import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
-import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { Waiting } from '@/src/modules/core/components/Waiting';
+import { Working } from '@/src/modules/shared/export/Working';
 
 import { FileExample } from '../components/FileExample';
 import { FileName } from '../components/FileName';
 import { LastImport } from '../components/LastImport';
 import { PreviewPage } from '../components/PreviewPage';
+import { QuestionPage } from '../components/QuestionPage';
 import { type ImportFlow, useImport } from '../hooks/useImport';
 import { importText } from '../utils/importText';
 
-function Step({ step, pick, answer, undo }: ImportFlow): ReactElement {
+function Step({ step, pick, undo }: ImportFlow): ReactElement {
     const { t } = useTranslation();
-    const pickAnother = <ActionButton look="quiet" label={t('transfer.import.chooseAnother')} onPress={pick} />;
     switch (step.kind) {
-        case 'question':
-            return (
-                <>
-                    <Panel>
-                        <FileName name={step.file.name} />
-                        <AppText variant="heading">{importText(step.question)}</AppText>
-                    </Panel>
-                    <RowGroup footnote={t('transfer.import.questionHint')}>
-                        {step.choices.map((choice, index) => (
-                            <ListRow
-                                key={index}
-                                title={importText(choice.label)}
-                                onPress={() => answer(step, choice.answer)}
-                            />
-                        ))}
-                    </RowGroup>
-                    {pickAnother}
-                </>
-            );
         case 'refusal':
             return (
                 <>
@@ -64,13 +44,16 @@ function Step({ step, pick, answer, undo }: ImportFlow): ReactElement {
                                 <AppText variant="heading">{t('transfer.import.added', { count: step.added })}</AppText>
                             </Fill>
                         </Line>
+                        {step.completed > 0 && (
+                            <AppText>{t('transfer.import.completed', { count: step.completed })}</AppText>
+                        )}
                         {step.milestones > 0 && (
                             <AppText>{t('transfer.import.milestones', { count: step.milestones })}</AppText>
                         )}
                         <ActionButton label={t('transfer.import.seeLog')} onPress={() => router.dismissTo('/log')} />
                     </Panel>
                     <LastImport onUndo={undo} />
-                    {pickAnother}
+                    <ActionButton look="quiet" label={t('transfer.import.chooseAnother')} onPress={pick} />
                 </>
             );
         default:
@@ -89,14 +72,30 @@ function Step({ step, pick, answer, undo }: ImportFlow): ReactElement {
 }
 
 export default function ImportScreen(): ReactElement {
-    const { t } = useTranslation();
+    const { t } = useTranslation(undefined, { keyPrefix: 'transfer.import' });
     const flow = useImport();
-    const { step, working } = flow;
-    if (step.kind === 'preview' && !working)
-        return <PreviewPage preview={step} onAdd={() => flow.add(step)} onPick={flow.pick} />;
-    return (
-        <Page title={t('transfer.import.title')}>
-            {working ? <Waiting message={t(`transfer.import.${working}`)} /> : <Step {...flow} />}
-        </Page>
+    const { step, progress } = flow;
+    const working = progress && (
+        <Working
+            message={t(`doing.${progress.doing}`)}
+            share={progress.share}
+            onCancel={progress.doing === 'removing' ? undefined : flow.cancel}
+        />
     );
+    const showsStep = !progress || progress.doing === 'updating';
+    if (showsStep && step.kind === 'preview') return <PreviewPage preview={step} flow={flow} />;
+    if (showsStep && step.kind === 'question') {
+        const answer = (values: string[]): void =>
+            flow.choose(step, withAnswer(step.choices, step.question.topic, values));
+        return (
+            <QuestionPage key={step.question.topic} fileName={step.fileName} question={step.question} onAnswer={answer}>
+                {progress?.share ? (
+                    working
+                ) : (
+                    <ActionButton look="quiet" label={t('chooseAnother')} onPress={flow.pick} />
+                )}
+            </QuestionPage>
+        );
+    }
+    return <Page title={t('title')}>{working ?? <Step {...flow} />}</Page>;
 }

@@ -1,0 +1,71 @@
+import { type ActivityFilter, findActivities } from './activities';
+import { type Column, columnLabel, mostValues, type Sheet, someValue } from './columns';
+import { findDurations } from './durationColumns';
+import type { Moments } from './durationSources';
+import { bestNamed, FIT, fitOf, namesEnd, namesStart } from './headers';
+import { placeOtherColumns } from './textColumns';
+import { hasFullDate, looksLikeDate, readTimeOfDay } from '../cells/dates';
+import { type Interview, refuse } from '../interview';
+import type { DurationUnit, LeftOutReason, Role } from '../types';
+import type { Work } from '../work';
+
+export interface ColumnUse extends Column {
+    role: Role;
+    /** Why it starts as left out. */
+    reason?: LeftOutReason;
+}
+
+export interface Layout {
+    columns: ColumnUse[];
+    topicUnit: DurationUnit;
+    activities?: ActivityFilter;
+}
+
+/** By name and content, else by a sure name, else by content. */
+function findDate({ columns }: Sheet, interview: Interview): Column {
+    const [dates = refuse('noColumns')] = [
+        bestNamed(
+            columns.filter((column) => someValue(column, looksLikeDate)),
+            'date',
+        ),
+        bestNamed(columns, 'date').filter(({ name }) => fitOf(name, 'date') >= FIT.good),
+        columns.filter((column) => mostValues(column, hasFullDate)),
+        columns.filter((column) => mostValues(column, looksLikeDate)),
+    ].filter(({ length }) => length > 0);
+    if (dates.length === 1) return dates[0];
+    const choices = dates.map((column) => ({ value: String(column.index), label: columnLabel(column) }));
+    return columns[Number(interview.one('dateColumn', {}, choices))];
+}
+
+function findMoments({ columns }: Sheet): Moments {
+    const timed = columns.filter((column) => mostValues(column, (cell) => readTimeOfDay(cell) !== undefined));
+    const end = timed.find(({ name }) => namesEnd(name));
+    const start = timed.find(({ name }) => namesStart(name)) ?? timed.find(({ name }) => end && fitOf(name, 'date'));
+    return { start, end };
+}
+
+/** What each column would become if the user changed nothing. */
+export function* guessLayout(sheet: Sheet, interview: Interview): Work<Layout> {
+    const date = findDate(sheet, interview);
+    const moments = findMoments(sheet);
+    const others = sheet.columns.filter((column) => column !== date);
+    yield 0;
+    const { roles, leftOut: reasons, topicUnit } = findDurations(sheet, others, moments, interview);
+    // A start that has the date in it gives that too.
+    if (!roles.has(date)) roles.set(date, 'date');
+    const activities = yield* findActivities(sheet, moments.start !== undefined, interview);
+
+    // The column of activities is judged by the values that were ticked.
+    const kept = (column: Column): Column =>
+        column === activities?.column ? { ...column, values: [...activities.values].filter(Boolean) } : column;
+    const columns = sheet.columns.map(kept);
+    placeOtherColumns(sheet, columns, roles, reasons);
+    return {
+        columns: columns.map((column): ColumnUse => {
+            const [role, reason] = [roles.get(column), reasons.get(column)];
+            return role || !reason ? { ...column, role: role ?? 'detail' } : { ...column, role: 'leftOut', reason };
+        }),
+        topicUnit,
+        activities,
+    };
+}
