@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { Refusal } from '@/src/api/errors';
 import { startTimer } from '@/src/db/timer/timer';
 import { createProfile } from '@/src/domain/profile/profile';
+import { shareText } from '@/src/platform/files';
 
 import { press, type } from '../support/gestures';
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
@@ -81,9 +82,7 @@ test('a new recovery code is shared with its username, and confirmed', async () 
     await type('Password', 'paradiddle');
     await press('Show a new code');
     await press('Share');
-    expect(jest.requireMock('@/src/platform/files').shareText).toHaveBeenCalledWith(
-        expect.stringMatching(/Username: sam\nRecovery code: ABCD-EFGH/),
-    );
+    expect(shareText).toHaveBeenCalledWith(expect.stringMatching(/Username: sam\nRecovery code: ABCD-EFGH/));
     expect(confirm).not.toHaveBeenCalled();
     await press('I have written it down');
     expect(confirm.mock.calls).toMatchObject([[{ body: { recoveryCode: 'ABCD-EFGH' } }]]);

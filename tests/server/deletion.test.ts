@@ -42,7 +42,7 @@ onBothDatabases((newDatabase) => {
         await user.ok('POST', '/groups/join', { code: other.group.inviteCode });
         await user.ok('POST', `/groups/${other.group.id}/cheers`, { presetId: 'respect' });
         await other.ok('POST', `/groups/${other.group.id}/awards`, { userId: user.id, title: 'Well done, Zebedee' });
-        await other.ok('POST', `/groups/${other.group.id}/challenges`, { minutesPerDay: 5, days: 5 });
+        await other.ok('POST', `/groups/${other.group.id}/challenges`, { userId: user.id, minutesPerDay: 5, days: 5 });
         const filled = await dump(server);
         // A new table fails here until fillAccount gives it a row.
         expect(Object.keys(filled).filter((table) => filled[table].length === before[table].length)).toEqual(['meta']);

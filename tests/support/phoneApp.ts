@@ -11,26 +11,6 @@ import { rowsWritten } from '@/src/db/store/tables';
 import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
 import type { RowsByKind } from '@/src/domain/sync/kinds';
 
-// An automatic mock would load expo-audio, which throws and leaves jest with two copies of React.
-jest.mock('@/src/platform/sounds', () => ({ playSound: jest.fn() }));
-jest.mock('@/src/platform/files');
-jest.mock('@/src/platform/metronome', () => ({
-    metronome: {
-        start: jest.fn(async () => {}),
-        stop: jest.fn(() => 0),
-        secondsPlayed: jest.fn(() => 0),
-        beat: jest.fn(() => null),
-    },
-}));
-jest.mock('@/src/platform/notifier', () => ({
-    notifier: {
-        schedule: jest.fn(async () => require('node:crypto').randomUUID()),
-        cancel: jest.fn(async () => {}),
-        cancelAll: jest.fn(async () => {}),
-        permission: jest.fn(async () => 'granted'),
-        requestPermission: jest.fn(async () => 'granted'),
-    },
-}));
 // expo-router's testing library puts this module in Reanimated's place, so what it lacks is added here.
 jest.mock('react-native-reanimated/mock', () => ({
     ...jest.requireActual('react-native-reanimated/mock'),

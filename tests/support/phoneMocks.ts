@@ -34,3 +34,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     }
     return { __esModule: true, default: Modal };
 });
+
+// Set up here, so that they hold whatever the order of a test's imports.
+if (/[\\/]screens[\\/][^\\/]+$/.test(expect.getState().testPath)) require('./screenMocks');
