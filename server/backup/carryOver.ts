@@ -2,8 +2,8 @@ import type { Db, Tables } from '../db/tables';
 import { transact } from '../db/transact';
 import { upsert } from '../db/upsert';
 import { deleteAccount } from '../modules/account/deletion';
+import { changeUser } from '../modules/derived/changeUser';
 import { replaceProfile } from '../modules/profile/changes';
-import { changeUser } from '../modules/users/change';
 import { insertUser, parseProfile } from '../modules/users/queries';
 
 /** What devices cannot send again, and what a restore must not undo. */
@@ -48,7 +48,7 @@ export function carryOver(db: Db, current: Accounts): Promise<number> {
             if (!profiles.has(id)) await insertUser(trx, id);
             const profile = parseProfile(json);
             if (!profile || json === profiles.get(id)) continue;
-            await changeUser({ commit: (work) => work(trx), now: Date.now }, id, (change) =>
+            await changeUser({ commit: (work) => work(trx), now: Date.now }, id, async (change) =>
                 replaceProfile(change, profile),
             );
         }

@@ -3,7 +3,7 @@ import { type Migration, Migrator } from 'kysely';
 import type { Engine } from './database';
 import { initialSchema } from './migrations/0001-initial';
 import { receiptsAndRunTimes } from './migrations/0002-receipts-and-run-times';
-import { records } from './migrations/0003-records';
+import { recordsAndDerivedRows } from './migrations/0003-records-and-derived-rows';
 import { signInTimesAndOfferedCodes } from './migrations/0004-sign-in-times-and-offered-codes';
 import { erasuresAndUsage } from './migrations/0005-erasures-and-usage';
 import { assignments } from './migrations/0006-assignments';
@@ -13,7 +13,7 @@ import type { Db } from './tables';
 const MIGRATIONS: Record<string, (engine: Engine) => Migration> = {
     '0001-initial': initialSchema,
     '0002-receipts-and-run-times': receiptsAndRunTimes,
-    '0003-records': records,
+    '0003-records-and-derived-rows': recordsAndDerivedRows,
     '0004-sign-in-times-and-offered-codes': signInTimesAndOfferedCodes,
     '0005-erasures-and-usage': erasuresAndUsage,
     '0006-assignments': assignments,

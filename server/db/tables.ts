@@ -34,6 +34,8 @@ export interface Tables {
         /** The first practice day after `settled_on`, which counts once it arrives. */
         pending_on: string | null;
         totals: Buffer;
+        /** The rules by which all that is derived was last brought up to date. */
+        derived_by: Generated<number>;
         /** Of changes to the profile. */
         receipts: string | null;
     };
@@ -59,8 +61,12 @@ export interface Tables {
     records: SyncedRow & { kind: string; live: number; receipts: string | null };
     /** What the rows that a user has pushed count for against their storage limit. */
     usage: { user_id: string; bytes: number };
-    progress: SyncedRow;
-    milestones: SyncedRow;
+    /** `rungs` is JSON: what the runs at each rung amount to. */
+    progress: SyncedRow & { rungs: string | null };
+    /** `reached_on` is null once it is withdrawn. */
+    milestones: SyncedRow & { topic: string; reached_on: string | null };
+    /** The practice of a piece or an exercise. `counts_as` is its canonical id, and `targets` and `cells` are JSON. */
+    items: { user_id: string; id: string; counts_as: string; last_day: number | null; targets: string; cells: string };
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };
     groups: { id: string; name: string; teacher_id: string; invite_code: string; created_at: number };
     memberships: {

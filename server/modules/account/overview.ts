@@ -30,7 +30,7 @@ export async function readOverview(db: Db, userId: string): Promise<AccountOverv
         ...(await countKinds(db, userId)),
         notes: await countNotes(db, userId),
         minutes: practiceBetween(totals, -Infinity, Infinity).minutes,
-        milestones: await countRows(milestones.where('body', 'not like', '%"deleted":true%')),
+        milestones: await countRows(milestones.where('reached_on', 'is not', null)),
         points: allTimePoints(points),
         memberships: groups.length,
     };

@@ -4,10 +4,10 @@ import { ageGroupOf, BOARD_NAMES, boardSchema, canViewBoard, NOT_ON_BOARD } from
 import { yearOf } from '@/src/domain/dates/calendar';
 
 import { readBoard } from './ranking';
-import { ALL_TIME_BOARD, moveUpAgeGroups, worldwideBoard, worldYear, yearlyBoard } from './standings';
 import type { Api, Context } from '../../context';
 import { Refusal } from '../../http/refusal';
-import { readSettledUser } from '../users/change';
+import { readSettledUser } from '../derived/changeUser';
+import { ALL_TIME_BOARD, moveUpAgeGroups, worldwideBoard, worldYear, yearlyBoard } from '../derived/standings';
 import { profileOf } from '../users/queries';
 import { localDate } from '../users/zones';
 

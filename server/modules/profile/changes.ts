@@ -13,7 +13,6 @@ import {
 } from '@/src/domain/profile/profile';
 
 import { invalid } from '../../http/refusal';
-import { pointsUnder } from '../trainer/points';
 import type { UserChange } from '../users/change';
 import { profileOf } from '../users/queries';
 import { clampStamp, hasReceipt, receiptFor, withReceipts } from '../users/replays';
@@ -29,8 +28,7 @@ function checkPointsAge(profile: Profile, switchedOnAt: number): void {
     throw invalid('drumPointsEnabled', `Drum Points are for drummers aged ${MAX_POINTS_AGE} and under.`);
 }
 
-export async function replaceProfile(change: UserChange, profile: Profile): Promise<Profile> {
-    change.user.points = await pointsUnder(change, profile);
+export function replaceProfile(change: UserChange, profile: Profile): Profile {
     change.user.profile = profile;
     return profile;
 }

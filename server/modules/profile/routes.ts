@@ -8,7 +8,7 @@ import { pointsTotals, pointsTotalsSchema } from '@/src/domain/trainer/points';
 import { completeOnboarding, editProfile } from './changes';
 import type { Api, Context } from '../../context';
 import { notFound } from '../../http/refusal';
-import { changeUser } from '../users/change';
+import { changeUser } from '../derived/changeUser';
 import { readUserWithTotals } from '../users/queries';
 import { localDate } from '../users/zones';
 

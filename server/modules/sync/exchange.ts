@@ -10,7 +10,7 @@ import type { Identified } from './kinds/handler';
 import { type Page, pull } from './pull';
 import { nothingPushed, push, type PushOutcome } from './push';
 import type { Context } from '../../context';
-import { changeUser, readSettledUser } from '../users/change';
+import { changeUser, readSettledUser } from '../derived/changeUser';
 import type { User } from '../users/queries';
 import { localDate } from '../users/zones';
 

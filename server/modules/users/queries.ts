@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import { type DateKey, EARLIEST_DATE } from '@/src/domain/dates/calendar';
 import { type DayTotals, NO_PRACTICE } from '@/src/domain/log/dayTotals';
@@ -19,6 +19,8 @@ export interface User {
     points: PointsByYear;
     settledOn: DateKey;
     pendingOn: DateKey | null;
+    /** The rules by which all that is derived was last brought up to date. */
+    derivedBy: number;
     receipts: Receipts;
     epoch: string;
 }
@@ -28,7 +30,17 @@ export interface UserWithTotals extends User {
 }
 
 const EPOCH = sql<string>`(select value from meta where name = 'epoch')`.as('epoch');
-const COLUMNS = ['id', 'stamp', 'profile', 'points', 'settled_on', 'pending_on', 'receipts', EPOCH] as const;
+const COLUMNS = [
+    'id',
+    'stamp',
+    'profile',
+    'points',
+    'settled_on',
+    'pending_on',
+    'derived_by',
+    'receipts',
+    EPOCH,
+] as const;
 
 /** A setting that was added since the profile was stored takes its default. */
 export function parseProfile(json: string | null): Profile | null {
@@ -40,7 +52,7 @@ export function profileOf({ profile }: User): Profile {
     return profile;
 }
 
-function toUser(row: Omit<Tables['users'], 'totals'> & { epoch: string }): User {
+function toUser(row: Omit<Selectable<Tables['users']>, 'totals'> & { epoch: string }): User {
     return {
         id: row.id,
         stamp: row.stamp,
@@ -48,6 +60,7 @@ function toUser(row: Omit<Tables['users'], 'totals'> & { epoch: string }): User 
         points: JSON.parse(row.points),
         settledOn: row.settled_on,
         pendingOn: row.pending_on,
+        derivedBy: row.derived_by,
         receipts: row.receipts,
         epoch: row.epoch,
     };
@@ -91,7 +104,7 @@ export async function lockUsers(trx: Db, ids: string[]): Promise<Pick<User, 'id'
 }
 
 export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
-    const { id, stamp, profile, points, settledOn, pendingOn, receipts, totals } = user;
+    const { id, stamp, profile, points, settledOn, pendingOn, derivedBy, receipts, totals } = user;
     await trx
         .updateTable('users')
         .set({
@@ -100,6 +113,7 @@ export async function saveUser(trx: Db, user: UserWithTotals): Promise<void> {
             points: JSON.stringify(points),
             settled_on: settledOn,
             pending_on: pendingOn,
+            derived_by: derivedBy,
             receipts,
             totals: packTotals(totals),
         })

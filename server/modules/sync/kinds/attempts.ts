@@ -1,9 +1,7 @@
 import { type Attempt, attemptSchema } from '@/src/domain/contract/attempts';
-import { creditPoints } from '@/src/domain/trainer/points';
 
 import { checked, correctIfDiffering, type Handler } from './handler';
 import { readStored } from './stored';
-import { updateLadders } from '../../trainer/progress';
 import { clampStamp } from '../../users/replays';
 import { localDate } from '../../users/zones';
 
@@ -29,6 +27,5 @@ export const pushAttempts: Handler = async (change, unchecked, verdicts) => {
         'attempts',
         added.map((row) => ({ id: row.id, row, exercise_id: row.exerciseId })),
     );
-    await updateLadders(change, [...new Set(added.map(({ exerciseId }) => exerciseId))]);
-    if (user.profile) user.points = creditPoints(added, user.profile, user.points);
+    change.facts.attempts = added;
 };

@@ -12,11 +12,13 @@ export function recordStore(kind: RecordKind): RowStore<Versioned> {
             const rows = await own.select(['body', 'receipts']).where('id', 'in', ids).execute();
             return rows.map(({ body, receipts }) => ({ row: JSON.parse(body), receipts }));
         },
-        write: (change, edits) =>
-            change.save(
+        write(change, edits) {
+            change.facts.recordKinds.add(kind);
+            return change.save(
                 'records',
                 edits.map(({ row, receipts }) => ({ kind, id: row.id, row, live: Number(!isDeletion(row)), receipts })),
-            ),
+            );
+        },
         count: ({ trx, user }) => countRows(ownRecords(trx, user.id, kind).where('live', '=', 1)),
     };
 }

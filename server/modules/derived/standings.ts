@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { AGE_GROUPS, ageGroupOf, type AgeGroup } from '@/src/domain/contract/boards';
 import { toDay } from '@/src/domain/dates/calendar';
 import { countBefore } from '@/src/domain/log/dayTotals';
@@ -43,9 +45,11 @@ function standingsOf(user: UserWithTotals, year: number): Tables['standings'][] 
     return rows;
 }
 
-export async function updateStandings({ trx, user, now }: UserChange, before: UserWithTotals): Promise<void> {
+export async function updateStandings({ trx, user, now }: UserChange): Promise<void> {
     const rows = standingsOf(user, worldYear(now));
-    if (JSON.stringify(rows) === JSON.stringify(standingsOf(before, worldYear(now)))) return;
+    const stored = await trx.selectFrom('standings').selectAll().where('user_id', '=', user.id).execute();
+    const isStored = (row: Tables['standings']): boolean => stored.some((held) => isDeepStrictEqual({ ...held }, row));
+    if (stored.length === rows.length && rows.every(isStored)) return;
     await trx.deleteFrom('standings').where('user_id', '=', user.id).execute();
     await upsert(trx, 'standings', ['user_id', 'board'], rows);
 }
