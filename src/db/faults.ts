@@ -14,6 +14,7 @@ export type Fault = z.output<typeof faultSchema>;
 
 let faults: readonly Fault[] = [];
 let storage: Disk | undefined;
+const listeners = new Set<() => void>();
 
 /** A message can quote the data that caused it, so only a TypeError's is kept, without its quotations. */
 function describe(error: unknown): string {
@@ -36,6 +37,13 @@ export function recordFault(where: string, error: unknown): void {
     const others = faults.filter((fault) => fault.where !== where || fault.what !== what);
     faults = [...others, { at: Date.now(), where, what }].slice(-KEPT_FAULTS);
     store();
+    // A fault can be met while a screen is being drawn.
+    void Promise.resolve().then(() => listeners.forEach((listener) => listener()));
+}
+
+export function onFault(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
 }
 
 /** Oldest first. */

@@ -1,3 +1,5 @@
+import { byKind, type RowsByKind } from '@/src/domain/sync/kinds';
+
 import { refusedRowDiscarded } from './events';
 import type { RefusedRow } from './queue';
 import type { AccountThunk } from '../store/accountState';
@@ -14,11 +16,15 @@ export function isRefusedForDate({ row }: RefusedRow): boolean {
     return row.refused?.field === 'date';
 }
 
-/** Sends a refused row again. One that was refused for its date is moved to the true today. */
-export function mendRefused(refused: RefusedRow): AccountThunk<Promise<void>> {
+/** Sends refused rows again. One that was refused for its date is moved to the true today. */
+export function mendRefused(rows: readonly RefusedRow[]): AccountThunk<Promise<void>> {
     return (dispatch, getState) => {
         const date = selectClockError(getState())?.trueToday ?? selectToday(getState());
-        const row = isRefusedForDate(refused) ? { ...refused.row, date } : refused.row;
-        return dispatch(commit(rowsWritten({ [refused.kind]: [row] })));
+        const mended = byKind((kind) =>
+            rows
+                .filter((refused) => refused.kind === kind)
+                .map((refused) => (isRefusedForDate(refused) ? { ...refused.row, date } : refused.row)),
+        );
+        return dispatch(commit(rowsWritten(mended as RowsByKind)));
     };
 }

@@ -24,7 +24,7 @@ export interface EditRules<Row> extends MergeRules<Row> {
 const BOOKKEEPING = ['id', 'updatedAt', 'stamps'];
 
 /** A kind whose rows can be edited, field by field, and deleted. */
-function editable<Row extends Versioned>(
+export function editable<Row extends Versioned>(
     schema: EditRules<Row>['schema'],
     rules: Partial<EditRules<NoInfer<Row>>>,
 ): EditRules<Row> {

@@ -22,6 +22,7 @@ import { sync } from '@/src/modules/shared/sync/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
 import { transfer } from '@/src/modules/transfer/strings';
+import { trouble } from '@/src/modules/trouble/strings';
 
 const english = {
     account,
@@ -45,6 +46,7 @@ const english = {
     timer,
     trainer,
     transfer,
+    trouble,
 };
 
 declare module 'i18next' {

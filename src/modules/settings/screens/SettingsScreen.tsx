@@ -49,6 +49,13 @@ export default function SettingsScreen(): ReactElement {
                     onPress={() => router.navigate('/delete-account')}
                 />
             </RowGroup>
+            <RowGroup>
+                <ListRow
+                    icon="bug"
+                    title={t('trouble.faults.title')}
+                    onPress={() => router.navigate('/settings/problems')}
+                />
+            </RowGroup>
             <AppText variant="caption" centered>
                 {t('settings.version', { version: Constants.expoConfig?.version })}
             </AppText>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +8,13 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { toastFailure } from '@/src/modules/core/utils/toasts';
 
+import { FetchingBanner } from './FetchingBanner';
+
 /** Trouble with storage or sync that the user needs to know about. Usually nothing. */
-export function AccountAlerts({ onShowRefused }: { onShowRefused(): void }): ReactElement {
+export function AccountAlerts(_props: { onShowRefused?(): void }): ReactElement {
     const { t } = useTranslation();
     const { account } = useSession();
     const storageFailing = useAccountState((state) => state.status.storageFailing);
-    const caughtUp = useAccountState((state) => state.cursor.caughtUp);
     const refused = useAccountState(selectRefusedCount);
     return (
         <>
@@ -31,10 +33,14 @@ export function AccountAlerts({ onShowRefused }: { onShowRefused(): void }): Rea
                     tone="danger"
                     message={t('common.sync.refused', { count: refused })}
                 >
-                    <ActionButton look="quietDanger" label={t('common.show')} onPress={onShowRefused} />
+                    <ActionButton
+                        look="quietDanger"
+                        label={t('common.show')}
+                        onPress={() => router.navigate('/refused')}
+                    />
                 </Banner>
             )}
-            {!caughtUp && <Banner icon="cloud-download" message={t('common.sync.fetching')} />}
+            <FetchingBanner />
         </>
     );
 }
