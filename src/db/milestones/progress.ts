@@ -11,12 +11,13 @@ import {
 import { momentsOf } from '@/src/domain/milestones/moments';
 import { nextTargets } from '@/src/domain/milestones/nextUp';
 import { outlookOf } from '@/src/domain/milestones/outlook';
+import { practiceBasis } from '@/src/domain/milestones/tallies';
 import { type LadderProgress, progressOf, recordAttempts, type RungRecords } from '@/src/domain/trainer/ladder';
 
 import { selectItemHistories, selectItemMilestones } from './itemMilestones';
 import { selectTotals } from '../log/logIndex';
 import { selectProfile } from '../profile/profile';
-import { selectWeekBasis } from '../profile/weeks';
+import { selectWeekStreaks } from '../profile/weeks';
 import type { AccountState } from '../store/accountState';
 import { accountSelector, perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
@@ -54,20 +55,23 @@ export const selectLadders = perAccount(() => {
     };
 });
 
-const selectBasis = accountSelector([selectWeekBasis, selectGoals], (weeks, goals) => ({ ...weeks, goals }));
+const selectBasis = accountSelector([selectTotals, selectToday, selectGoals, selectWeekStreaks], practiceBasis);
 
 const selectTallies = accountSelector([selectBasis], talliesOf);
 
 /** Keeps the last list while no milestone differs, so that most saves sort and redraw nothing. */
 function whileUnchanged(select: (state: AccountState) => Milestone[]): (state: AccountState) => Milestone[] {
     return perAccount(() => {
-        let kept: Milestone[] = [];
-        return accountSelector([select], (list) => {
-            const isKept = ({ id, at }: Milestone, index: number): boolean =>
-                id === kept[index].id && at === kept[index].at;
-            if (list.length !== kept.length || !list.every(isKept)) kept = list;
+        let last: Milestone[] = [];
+        let kept = last;
+        const isKept = ({ id, at }: Milestone, index: number): boolean =>
+            id === kept[index].id && at === kept[index].at;
+        return (state) => {
+            const list = select(state);
+            if (list !== last && (list.length !== kept.length || !list.every(isKept))) kept = list;
+            last = list;
             return kept;
-        });
+        };
     });
 }
 
@@ -93,7 +97,7 @@ export const selectOwnMilestones = accountSelector([(state: AccountState) => sta
 export const selectMoments = accountSelector([selectMilestones, selectOwnMilestones], momentsOf);
 
 export const selectOutlook = accountSelector(
-    [selectBasis, selectTallies, selectLadders, selectItemHistories],
+    [selectBasis, selectStreaks, selectTallies, selectLadders, selectItemHistories],
     outlookOf,
 );
 

@@ -1,11 +1,11 @@
 import { CATALOGUE, findExercise, type Level, LEVELS } from '../catalogue';
 import { COUNTED_TYPES, type CountedType, type MilestoneType, SERIES } from './series';
 import { type Steps, stepValue } from './steps';
-import { itemMinutesTally, type PracticeBasis, type Tally } from './tallies';
+import { itemMinutesTally, type PracticeBasis, practiceBasis, type Tally } from './tallies';
 import { type DateKey, type Day, DAY_MS, toDateKey, toDay } from '../dates/calendar';
 import type { DayTotals } from '../log/dayTotals';
 import { firstGoal } from '../log/goals';
-import { firstWeeklyGoal } from '../log/weeks';
+import { firstWeeklyGoal, summarizeWeeks } from '../log/weeks';
 import type { ItemDay } from '../pieces/itemPractice';
 import { DEFAULT_GOAL_MINUTES, firstWeekdayOf, type Profile } from '../profile/profile';
 import type { LadderProgress } from '../trainer/ladder';
@@ -58,13 +58,11 @@ export interface PracticeFacts {
 
 export type Tallies = Record<CountedType, Tally>;
 
-function basisOf({ profile, ...facts }: PracticeFacts): PracticeBasis {
-    return {
-        ...facts,
-        goals: profile?.goals ?? firstGoal(DEFAULT_GOAL_MINUTES),
-        weeklyGoals: profile?.weeklyGoals ?? firstWeeklyGoal(),
-        firstWeekday: firstWeekdayOf(profile ?? { firstWeekday: null }),
-    };
+export function basisOf({ totals, profile, breaks, today }: PracticeFacts): PracticeBasis {
+    const weeklyGoals = profile?.weeklyGoals ?? firstWeeklyGoal();
+    const firstWeekday = firstWeekdayOf(profile ?? { firstWeekday: null });
+    const weeks = summarizeWeeks({ totals, today, firstWeekday, weeklyGoals, breaks });
+    return practiceBasis(totals, today, profile?.goals ?? firstGoal(DEFAULT_GOAL_MINUTES), weeks);
 }
 
 export function talliesOf(basis: PracticeBasis): Tallies {

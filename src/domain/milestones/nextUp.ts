@@ -4,7 +4,7 @@ import { type ItemHistory, type Ladders, levelFinishedOn } from './derive';
 import type { Outlook } from './outlook';
 import { COUNTED_TYPES, SERIES } from './series';
 import { nextStep } from './steps';
-import { itemMinutesTally, totalOf } from './tallies';
+import { totalOf } from './tallies';
 import { bestTempoOf, type Target, targetFor } from './targets';
 
 /** Those that the drummer's rhythm does not lead to come last, the furthest along first. */
@@ -20,12 +20,15 @@ function countedBadges({ tallies, takesRestDays }: Outlook): Badge[] {
 
 /** The next time and the target tempo of each item that was played recently. */
 function itemBadges({ items, recent, today }: Outlook): Badge[] {
-    const isRecent = ({ days }: ItemHistory): boolean => (days.at(-1)?.day ?? -Infinity) >= recent.first;
-    return [...items.values()].filter(isRecent).flatMap(({ id, days, targets }) => {
-        const minutes = nextStep(SERIES.pieceMinutes.steps, totalOf(itemMinutesTally(days, today)));
-        const ahead = targets.filter((bpm) => bpm > bestTempoOf(days, -Infinity, today));
-        return [badgeOf('pieceMinutes', minutes, id), ...ahead.map((bpm) => badgeOf('pieceTempo', bpm, id))];
-    });
+    const isRecent = ({ days }: ItemHistory): boolean => days.length > 0 && days[days.length - 1].day >= recent.first;
+    return Array.from(items.values())
+        .filter(isRecent)
+        .flatMap(({ id, days, targets }) => {
+            const played = days.reduce((sum, { day, minutes }) => (day <= today ? sum + minutes : sum), 0);
+            const minutes = nextStep(SERIES.pieceMinutes.steps, played);
+            const ahead = targets.filter((bpm) => bpm > bestTempoOf(days, today));
+            return [badgeOf('pieceMinutes', minutes, id), ...ahead.map((bpm) => badgeOf('pieceTempo', bpm, id))];
+        });
 }
 
 /** The next rung of the unfinished exercise that moved last; failing that, of one that was tried, or the first. */

@@ -1,9 +1,9 @@
 import type { ItemHistory, Ladders, Tallies } from './derive';
 import { gainSince, type PracticeBasis } from './tallies';
-import { type Day, toDay } from '../dates/calendar';
+import type { Day } from '../dates/calendar';
 import { goalLookup } from '../log/goals';
-import { type StreakSummary, summarizeStreaks } from '../log/streaks';
-import { summarizeWeeks, type WeekStreaks } from '../log/weeks';
+import type { StreakSummary } from '../log/streaks';
+import type { WeekStreaks } from '../log/weeks';
 
 const RECENT_DAYS = 28;
 /** A day off this recently shows that rest days are part of the drummer's rhythm. */
@@ -23,9 +23,13 @@ export interface Outlook {
     items: ReadonlyMap<string, ItemHistory>;
 }
 
-export function outlookOf(basis: PracticeBasis, tallies: Tallies, ladders: Ladders, items: Outlook['items']): Outlook {
-    const today = toDay(basis.today);
-    const { days } = tallies.practiceDays;
+export function outlookOf(
+    { today, days, goals, weeks }: PracticeBasis,
+    streaks: StreakSummary,
+    tallies: Tallies,
+    ladders: Ladders,
+    items: Outlook['items'],
+): Outlook {
     const last = days.length === 0 || days.at(-1) === today ? today : today - 1;
     const lastDays = (count: number): Outlook['recent'] => {
         const first = Math.max(days[0] ?? today, last - count + 1);
@@ -36,9 +40,9 @@ export function outlookOf(basis: PracticeBasis, tallies: Tallies, ladders: Ladde
         today,
         recent: lastDays(RECENT_DAYS),
         takesRestDays: days.length > 0 && gainSince(tallies.practiceDays, fortnight.first).days < fortnight.length,
-        dailyGoal: goalLookup(basis.goals)(today),
-        streaks: summarizeStreaks(basis.totals, basis.today),
-        weeks: summarizeWeeks(basis),
+        dailyGoal: goalLookup(goals)(today),
+        streaks,
+        weeks,
         tallies,
         ladders,
         items,

@@ -4,7 +4,7 @@ import type { ItemHistory } from './derive';
 import type { Outlook } from './outlook';
 import { SERIES } from './series';
 import { gainSince, itemMinutesTally, type Tally, totalOf } from './tallies';
-import { type DateKey, toDateKey, toDay } from '../dates/calendar';
+import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
 
 /** With fewer recent days of progress than this, a pace would be a guess. */
 const DAYS_FOR_A_PACE = 3;
@@ -71,8 +71,9 @@ function weekStreakTarget(badge: Badge, outlook: Outlook): Target {
 
 function unlockTally(exercises: readonly Exercise[], { ladders }: Outlook): Tally {
     const dates = exercises.flatMap(({ id }) => ladders.get(id)?.unlockDates ?? []).sort();
-    const days = [...new Set(dates)];
-    return { days: days.map(toDay), gains: days.map((date) => dates.lastIndexOf(date) - dates.indexOf(date) + 1) };
+    const gains = new Map<DateKey, number>();
+    for (const date of dates) gains.set(date, (gains.get(date) ?? 0) + 1);
+    return { days: [...gains.keys()].map(toDay), gains: [...gains.values()] };
 }
 
 /** One tempo is too small a step to date. It takes its place by how often the drummer unlocks any. */
@@ -92,14 +93,14 @@ function levelTarget(badge: Badge, outlook: Outlook): Target {
     return paced(badge, unlockTally(exercises, outlook), need, outlook);
 }
 
-export function bestTempoOf(days: ItemHistory['days'], first = -Infinity, last = Infinity): number {
-    return days.reduce((best, { day, bpm = 0 }) => (day >= first && day <= last && bpm > best ? bpm : best), 0);
+export function bestTempoOf(days: ItemHistory['days'], last: Day): number {
+    return days.reduce((best, { day, bpm = 0 }) => (day <= last && bpm > best ? bpm : best), 0);
 }
 
 /** Tempo does not rise evenly, so its recent gain gives a place in the order, but no date. */
 function pieceTempoTarget(badge: Badge, days: ItemHistory['days'], { today, recent }: Outlook): Target {
-    const have = bestTempoOf(days, -Infinity, today);
-    const before = bestTempoOf(days, -Infinity, recent.first - 1) || (days.find(({ bpm }) => bpm)?.bpm ?? 0);
+    const have = bestTempoOf(days, today);
+    const before = bestTempoOf(days, recent.first - 1) || (days.find(({ bpm }) => bpm)?.bpm ?? 0);
     const daysAway = have > before ? Math.ceil(((badge.value - have) * recent.length) / (have - before)) : Infinity;
     return { badge, have, need: badge.value, daysAway };
 }

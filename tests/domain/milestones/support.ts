@@ -2,8 +2,10 @@ import { addDays, toDay } from '@/src/domain/dates/calendar';
 import { totalsOf } from '@/src/domain/log/dayTotals';
 import { firstGoal } from '@/src/domain/log/goals';
 import { sharesOf } from '@/src/domain/log/shares';
+import { summarizeStreaks } from '@/src/domain/log/streaks';
 import { firstWeeklyGoal } from '@/src/domain/log/weeks';
 import {
+    basisOf,
     byDateReached,
     itemMilestones,
     ladderMilestones,
@@ -48,11 +50,17 @@ export function drummer(entries, attempts = [], settings = {}) {
     const ladders = deriveProgress(attempts);
     const items = itemsOf(entries, targets);
     const profile = { goals, weeklyGoals: firstWeeklyGoal(weeklyGoal), firstWeekday };
-    const basis = { totals, ...profile, breaks, today: TODAY };
+    const basis = basisOf({ totals, profile, breaks, today: TODAY });
     const milestones = [
         ...practiceMilestones({ totals, profile, breaks, today: TODAY }),
         ...ladderMilestones(ladders),
         ...[...items.values()].flatMap((item) => itemMilestones(item, TODAY)),
     ].sort(byDateReached);
-    return { totals, ladders, items, milestones, outlook: outlookOf(basis, talliesOf(basis), ladders, items) };
+    return {
+        totals,
+        ladders,
+        items,
+        milestones,
+        outlook: outlookOf(basis, summarizeStreaks(totals, TODAY), talliesOf(basis), ladders, items),
+    };
 }
