@@ -22,5 +22,10 @@ export function accountSelector<const Inputs extends unknown[], Result>(
     inputs: { [Index in keyof Inputs]: Selector<Inputs[Index]> },
     combine: (...values: NoInfer<Inputs>) => Result,
 ): Selector<Result> {
-    return perAccount(() => createSelector(inputs as Selector<unknown>[], combine as (...values: unknown[]) => Result));
+    return perAccount(() =>
+        createSelector(inputs as Selector<unknown>[], combine as (...values: unknown[]) => Result, {
+            // Handing an input on is how a selector keeps its identity while another part of the state changes.
+            devModeChecks: { identityFunctionCheck: 'never' },
+        }),
+    );
 }
