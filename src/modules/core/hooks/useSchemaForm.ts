@@ -1,6 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { type DefaultValues, type FieldPath, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+    type DefaultValues,
+    type FieldPath,
+    type FieldValues,
+    useForm,
+    useFormState,
+    type UseFormReturn,
+} from 'react-hook-form';
 import type * as z from 'zod';
 
 import { Refusal } from '@/src/api/errors';
@@ -26,6 +33,8 @@ export function useSchemaForm<Values extends FieldValues, Output>(
     onValid: (values: Output) => Promise<unknown>,
 ): SchemaForm<Values, Output> {
     const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+    // `form` is changed in place, which compiled components would not notice.
+    const formState = useFormState({ control: form.control });
     const running = useRef(false);
     const revealError = useErrorReveal();
 
@@ -50,5 +59,5 @@ export function useSchemaForm<Values extends FieldValues, Output>(
         revealError();
     }
 
-    return { ...form, submit, busy: form.formState.isSubmitting, failure: form.formState.errors.root?.message };
+    return { ...form, formState, submit, busy: formState.isSubmitting, failure: formState.errors.root?.message };
 }
