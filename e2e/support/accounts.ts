@@ -45,6 +45,9 @@ interface AccountShape {
     entries?: Entry[];
 }
 
+const CONFIRM_CODE = '/auth/recovery-code/confirm';
+const describedApi = async (origin = ''): Promise<{ paths: object }> => (await fetch(`${origin}/openapi.json`)).json();
+
 /** Makes an onboarded account through the API. */
 export async function createAccount({
     origin = process.env.E2E_ORIGIN,
@@ -79,7 +82,9 @@ export async function createAccount({
     });
     token = session.token;
     const { recoveryCode } = session;
-    await call('POST', '/auth/recovery-code/confirm', { recoveryCode });
+    // The benchmark also makes accounts on other versions of the server.
+    const { paths } = await describedApi(origin);
+    if (CONFIRM_CODE in paths) await call('POST', CONFIRM_CODE, { recoveryCode });
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     await call('PUT', '/profile', {
         firstName: 'Sam',
