@@ -3,6 +3,7 @@ import { type Badge, placeOf } from './badges';
 import type { ItemHistory } from './derive';
 import type { Outlook } from './outlook';
 import { SERIES } from './series';
+import { stepsReached, stepValue } from './steps';
 import { gainSince, itemMinutesTally, type Tally, totalOf } from './tallies';
 import { type DateKey, type Day, toDateKey, toDay } from '../dates/calendar';
 
@@ -126,4 +127,15 @@ export function targetFor(badge: Badge, outlook: Outlook): Target {
             return paced(badge, outlook.tallies[type], value, outlook, planned);
         }
     }
+}
+
+/**
+ * How much of the way has been gone, from 0 to 1. A count that never falls is measured from the step before, or after
+ * some years every target would look all but reached.
+ */
+export function shareOf({ badge, have, need }: Target): number {
+    const { steps, group } = SERIES[badge.type];
+    const passed = steps && group !== 'streaks' ? stepsReached(steps, have) : 0;
+    const from = steps && passed > 0 ? stepValue(steps, passed - 1) : 0;
+    return (have - from) / (need - from);
 }

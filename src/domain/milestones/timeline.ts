@@ -48,7 +48,7 @@ export function timelineRows(moments: readonly Moment[], toggled: readonly strin
     [...groupBy([...moments].reverse(), yearOf)].forEach(([year, ofYear], age) => {
         const key = String(year);
         const open = age < OPEN_YEARS !== toggled.includes(key);
-        const highlights = open ? [] : highlightsOf(ofYear, YEAR_HIGHLIGHTS);
+        const highlights = open ? [] : highlightsOf(ofYear.filter(hasBadge), YEAR_HIGHLIGHTS);
         rows.push({ key, kind: 'year', year, count: ofYear.length, open, highlights });
         if (!open) return;
         for (const [month, ofMonth] of groupBy(ofYear, (date) => date.slice(0, 7))) {

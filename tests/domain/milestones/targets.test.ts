@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { CATALOGUE } from '@/src/domain/catalogue';
 import { nextTargets } from '@/src/domain/milestones/nextUp';
+import { shareOf } from '@/src/domain/milestones/targets';
 
 import { ago, daily, drummer, on, sixDaysAWeek, TODAY } from './support';
 import { climbs, passAt } from '../../support/climbs';
@@ -124,4 +125,13 @@ test('a target is never one that is earned, and its estimate is never in the pas
         }),
         { seed: 4, numRuns: 60 },
     );
+});
+
+test('after years, progress is measured from the step before, and a streak from its start', () => {
+    const shares = nextTargets(drummer(daily(60, 1009)).outlook).map((target) => [target.badge.id, shareOf(target)]);
+    expect(Object.fromEntries(shares)).toMatchObject({
+        'practiceDays:1025': 10 / 25,
+        'totalMinutes:63000': 10 / 50,
+        'streak:1250': 1010 / 1250,
+    });
 });

@@ -39,10 +39,10 @@ function LookBackView(): ReactElement {
                     <Entrance order={1}>
                         <ShareLookBack lookBack={lookBack} />
                     </Entrance>
+                    <Comparison lookBack={lookBack} />
                     <Highlights lookBack={lookBack} />
                     <MostPlayed lookBack={lookBack} />
                     <TempoGains lookBack={lookBack} />
-                    <Comparison lookBack={lookBack} />
                 </>
             ) : (
                 <EmptyBox

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import type { Target } from '@/src/domain/milestones/targets';
+import { shareOf, type Target } from '@/src/domain/milestones/targets';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
@@ -16,7 +16,7 @@ import { leftText } from './targetWording';
 export function TargetMeter({ target }: { target: Target }): ReactElement {
     const { t } = useTranslation();
     const itemName = useItemName();
-    const share = target.have / target.need;
+    const share = shareOf(target);
     return (
         <View style={styles.meter}>
             <ProgressBar share={share} label={badgeText(target.badge, itemName)} />
@@ -24,7 +24,7 @@ export function TargetMeter({ target }: { target: Target }): ReactElement {
                 <Fill>
                     <AppText variant="label">{leftText(target)}</AppText>
                 </Fill>
-                {target.have > 0 && (
+                {share > 0 && (
                     <AppText variant="detail">{t('milestones.percent', { percent: Math.floor(share * 100) })}</AppText>
                 )}
             </Line>

@@ -79,7 +79,7 @@ export function TimeLineChart(props: TimeLineChartProps): ReactElement {
                 {goal !== undefined && <GoalLine goals={[goal]} axis={axis} width={width} />}
                 {start !== end && (
                     <>
-                        <FootLabel x={axis.width} anchor="left" textScale={textScale}>
+                        <FootLabel x={textScale > 1 ? 0 : axis.width} anchor="left" textScale={textScale}>
                             {start}
                         </FootLabel>
                         <FootLabel x={width} anchor="right" textScale={textScale}>
