@@ -4,7 +4,8 @@ import fc from 'fast-check';
 
 import { syncCalls } from '@/src/api/syncCalls';
 import { commitPractice } from '@/src/db/milestones/celebrations';
-import { selectAttempts, selectGoals, selectMilestones } from '@/src/db/milestones/progress';
+import { selectAttempts, selectGoals, selectMilestones, selectNextTargets } from '@/src/db/milestones/progress';
+import { addPiece, editPiece } from '@/src/db/pieces/editPieces';
 import { changeSettings } from '@/src/db/profile/profile';
 import { rowsWritten } from '@/src/db/store/tables';
 import { addDays, toDay } from '@/src/domain/dates/calendar';
@@ -112,4 +113,22 @@ test('one account never sees the tempos of the account before it', async () => {
     expect(selectMilestones(first.state)).toHaveLength(1);
     expect(selectMilestones(second.state)).toEqual([]);
     expect(selectMilestones(first.state)).toHaveLength(1);
+});
+
+test('an archived piece keeps its milestones, on the server too, and leaves Next up', async () => {
+    const [phone] = await signedInDevices(1);
+    const exerciseId = await phone.dispatch(addPiece({ title: 'Rosanna', targetBpm: 90 }));
+    await phone.log({ minutes: 300, exerciseIds: [exerciseId], parts: [{ exerciseId, bpm: 95 }] });
+    await phone.dispatch(editPiece(exerciseId, { targetBpm: 120 }));
+    const offered = () => selectNextTargets(phone.state).filter(({ badge }) => badge.exerciseId === exerciseId);
+    expect(offered()).toHaveLength(2);
+
+    await phone.dispatch(editPiece(exerciseId, { archived: true }));
+    await phone.account.sync();
+    expect(offered()).toEqual([]);
+    const held = datesById(selectMilestones(phone.state));
+    expect(Object.keys(held)).toEqual(
+        expect.arrayContaining([`pieceMinutes:${exerciseId}:300`, `pieceTempo:${exerciseId}:90`]),
+    );
+    expect(await serversList(phone)).toEqual(held);
 });

@@ -1,13 +1,13 @@
+import { findExercise } from '@/src/domain/catalogue';
 import type { DateKey } from '@/src/domain/dates/calendar';
 import { type ItemHistory, itemMilestones, type Milestone } from '@/src/domain/milestones/derive';
-import { sameValue } from '@/src/domain/sync/stamps';
 
 import { selectItemIndex } from '../pieces/itemIndex';
 import { selectPieces } from '../pieces/pieces';
 import { accountSelector, perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
 
-/** Every item that has been played, by canonical id. One keeps its identity until its practice or targets change. */
+/** Every item that has been played, by canonical id. One keeps its identity until its practice or any piece changes. */
 export const selectItemHistories = perAccount(() => {
     let histories: ReadonlyMap<string, ItemHistory> = new Map();
     let lastPieces: unknown;
@@ -15,8 +15,11 @@ export const selectItemHistories = perAccount(() => {
         const next = new Map<string, ItemHistory>();
         index.forEach(({ days }, id) => {
             const old = histories.get(id);
-            const targets = old && pieces === lastPieces ? old.targets : pieces.targetsOf(id);
-            next.set(id, old?.days === days && sameValue(old.targets, targets) ? old : { id, days, targets });
+            if (old?.days === days && pieces === lastPieces) next.set(id, old);
+            else {
+                const retired = pieces.byId.get(id)?.archived ?? !findExercise(id);
+                next.set(id, { id, days, targets: pieces.targetsOf(id), retired });
+            }
         });
         lastPieces = pieces;
         histories = next;

@@ -113,6 +113,8 @@ export interface ItemHistory {
     days: readonly ItemDay[];
     /** Its target tempos, present and earlier. */
     targets: readonly number[];
+    /** An archived or deleted piece keeps its milestones, and is offered no more. */
+    retired?: boolean;
 }
 
 /** Time on one item, and each of its target tempos on the day that it or a faster one was first logged. */

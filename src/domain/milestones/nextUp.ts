@@ -4,8 +4,11 @@ import { type ItemHistory, type Ladders, levelFinishedOn } from './derive';
 import type { Outlook } from './outlook';
 import { COUNTED_TYPES, SERIES } from './series';
 import { nextStep } from './steps';
-import { totalOf } from './tallies';
+import { itemMinutesTally, totalOf } from './tallies';
 import { bestTempoOf, type Target, targetFor } from './targets';
+
+/** Beyond so many, an item gets too little time for its pace to mean much. */
+const ITEMS_IN_PLAY = 20;
 
 /** Those that the drummer's rhythm does not lead to come last, the furthest along first. */
 function bySoonest(a: Target, b: Target): number {
@@ -18,17 +21,21 @@ function countedBadges({ tallies, takesRestDays }: Outlook): Badge[] {
     );
 }
 
-/** The next time and the target tempo of each item that was played recently. */
+/** The next time and the target tempo of each of the items that were played most lately. */
 function itemBadges({ items, recent, today }: Outlook): Badge[] {
-    const isRecent = ({ days }: ItemHistory): boolean => days.length > 0 && days[days.length - 1].day >= recent.first;
-    return Array.from(items.values())
-        .filter(isRecent)
-        .flatMap(({ id, days, targets }) => {
-            const played = days.reduce((sum, { day, minutes }) => (day <= today ? sum + minutes : sum), 0);
-            const minutes = nextStep(SERIES.pieceMinutes.steps, played);
-            const ahead = targets.filter((bpm) => bpm > bestTempoOf(days, today));
-            return [badgeOf('pieceMinutes', minutes, id), ...ahead.map((bpm) => badgeOf('pieceTempo', bpm, id))];
-        });
+    const played: { item: ItemHistory; lately: number }[] = [];
+    items.forEach((item) => {
+        const { days, retired } = item;
+        let lately = 0;
+        for (let i = days.length - 1; i >= 0 && days[i].day >= recent.first; i--) lately += days[i].minutes;
+        if (lately > 0 && !retired) played.push({ item, lately });
+    });
+    played.sort((a, b) => b.lately - a.lately || (a.item.id < b.item.id ? -1 : 1));
+    return played.slice(0, ITEMS_IN_PLAY).flatMap(({ item: { id, days, targets } }) => {
+        const minutes = nextStep(SERIES.pieceMinutes.steps, totalOf(itemMinutesTally(days, today)));
+        const ahead = targets.filter((bpm) => bpm > bestTempoOf(days, today));
+        return [badgeOf('pieceMinutes', minutes, id), ...ahead.map((bpm) => badgeOf('pieceTempo', bpm, id))];
+    });
 }
 
 /** The next rung of the unfinished exercise that moved last; failing that, of one that was tried, or the first. */

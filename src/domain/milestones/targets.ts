@@ -64,9 +64,10 @@ function weekStreakTarget(badge: Badge, outlook: Outlook): Target {
     const toPlay = thisWeek.goal - thisWeek.days;
     const thisWeekMetOn = today + toPlay - (tallies.practiceDays.days.at(-1) === today ? 0 : 1);
     const thisWeekCounts = thisWeek.state === 'open' && thisWeekMetOn <= thisWeek.last;
-    const laterWeeks = badge.value - current - (thisWeekCounts ? 1 : 0);
+    const afterThisWeek = thisWeekCounts ? current + 1 : thisWeek.state === 'open' ? 0 : current;
+    const laterWeeks = badge.value - afterThisWeek;
     const reachedOn = laterWeeks > 0 ? thisWeek.first + 7 * laterWeeks + thisWeek.goal - 1 : thisWeekMetOn;
-    const when = keepsUp ? forecast(outlook, reachedOn - today, current > 0) : OUT_OF_REACH;
+    const when = keepsUp ? forecast(outlook, reachedOn - today, current > 0 && afterThisWeek > 0) : OUT_OF_REACH;
     return { badge, have: current, need: badge.value, ...when };
 }
 

@@ -135,3 +135,8 @@ test('after years, progress is measured from the step before, and a streak from 
         'streak:1250': 1010 / 1250,
     });
 });
+
+test('a week streak has no date once this week can no longer meet its goal', () => {
+    const target = targets(daily(20, 23, 3), [], { weeklyGoal: 6 }).find(({ id }) => id.startsWith('weekStreak'));
+    expect(target).toEqual({ id: 'weekStreak:4', have: 3, need: 4 });
+});
