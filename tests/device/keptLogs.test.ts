@@ -35,7 +35,7 @@ async function loseTheAccount() {
 
 test('it is listed by its initial alone, and can be erased, offline too', async () => {
     await loseTheAccount();
-    expect(await tablet.device.keptLogs.list()).toEqual([{ userId: oldId, initial: 'm', canBeOpened: true }]);
+    expect(await tablet.device.keptLogs.list()).toEqual([{ userId: oldId, initial: 'm', opensWith: 'password' }]);
     tablet.online = false;
     await tablet.device.keptLogs.erase(oldId);
     expect(await tablet.device.keptLogs.list()).toEqual([]);
@@ -123,4 +123,46 @@ test('a kill after any write of the move loses nothing', async () => {
         await restarted.signIn(mia);
         expect([restarted.entries.length, restarted.state.timer.current.id]).toEqual([1, 'timer']);
     }
+});
+
+describe('from a sign-in made with version 0.1.0', () => {
+    const open = (details = {}) => tablet.device.keptLogs.openByDetails(oldId, { username: mia, birthYear: 1990, ...details });
+    const WRONG = { code: 'wrong_details' };
+
+    function forgetVerifier() {
+        const { token, username } = tablet.session;
+        tablet.rows.set(`secret/account.${oldId}`, JSON.stringify({ token, username }));
+    }
+
+    test('it opens for the username and birth year once the server has lost the account', async () => {
+        forgetVerifier();
+        await loseTheAccount();
+        await expect(open({ birthYear: 1991 })).rejects.toMatchObject(WRONG);
+        await expect(open({ username: 'mia' })).rejects.toMatchObject(WRONG);
+        expect(await tablet.device.keptLogs.find(mia, OTHER_PASSWORD)).toBeUndefined();
+        await tablet.device.signIn({ username: mia, password: PASSWORD, create: true }, await open());
+        await tablet.account.sync();
+        expect(await entriesOf(mia)).toMatchObject([{ note: 'private words' }]);
+    });
+
+    test('it stays shut when it was signed out from another device', async () => {
+        forgetVerifier();
+        await (await new TestDevice(first.url).signIn(mia)).account.call(authCalls.signOutOthers());
+        await tablet.device.wakeUp();
+        await expect(open()).rejects.toMatchObject({ code: 'still_known' });
+    });
+
+    test('it stays shut when its owner signed out', async () => {
+        forgetVerifier();
+        tablet.online = false;
+        await tablet.device.signOut('keep');
+        tablet.online = true;
+        await loseTheAccount();
+        await expect(open()).rejects.toMatchObject(WRONG);
+    });
+
+    test('details never open a log that has a password', async () => {
+        await loseTheAccount();
+        await expect(open()).rejects.toMatchObject(WRONG);
+    });
 });

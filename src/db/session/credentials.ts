@@ -13,7 +13,8 @@ const credentialsSchema = z.object({
     afterReset: z.boolean().optional(),
     /** Opens a kept log without the server. A sign-in made with version 0.1.0 has none. */
     verifier: verifierSchema.optional(),
-    /** When the latest wrong passwords were tried against the verifier. */
+    signedOutByOwner: z.boolean().optional(),
+    /** When the latest wrong tries to open the kept log were made. */
     wrongTries: z.array(z.number()).optional(),
 });
 

@@ -15,7 +15,9 @@ import {
     type KeptLog,
     listKeptLogs,
     type OpenedLog,
+    openByDetails,
     openKeptLog,
+    type OwnerDetails,
     readKeptLog,
 } from './keptLogs';
 import { openSession } from './openSession';
@@ -45,6 +47,7 @@ export interface Device {
         list(): Promise<KeptLog[]>;
         find(username: string, password: string): Promise<OpenedLog | undefined>;
         open(userId: string, password: string): Promise<OpenedLog>;
+        openByDetails(userId: string, details: OwnerDetails): Promise<OpenedLog>;
         read(log: OpenedLog): Promise<AccountState>;
         erase(userId: string): Promise<void>;
     };
@@ -104,6 +107,7 @@ export async function openDevice(host: Host): Promise<Device> {
             list: () => listKeptLogs(runtime),
             find: (username, password) => findKeptLog(runtime, username, password),
             open: (userId, password) => openKeptLog(runtime, userId, password),
+            openByDetails: (userId, details) => openByDetails(runtime, userId, details),
             read: (log) => readKeptLog(runtime, log),
             erase: (userId) => runtime.inTurn(() => giveUpKeptLog(runtime, userId)),
         },

@@ -5,7 +5,8 @@ import type { Recovery, Session, SignIn } from '@/src/domain/contract/credential
 import { closeUnsaved, revokeToken } from './cleanUp';
 import { type Credentials, readCredentials, writeCredentials } from './credentials';
 import { accountMoved, sessionChanged } from './deviceState';
-import { copyKeptLog, findKeptLog, giveUpKeptLog, type OpenedLog } from './keptLogs';
+import { findKeptLog, giveUpKeptLog, type OpenedLog } from './keptLogs';
+import { copyKeptLog } from './moveKeptLog';
 import { openSession } from './openSession';
 import { parkEndedSession } from './revocation';
 import { laterAgain, presenceOf, record, type Runtime } from './runtime';

@@ -1,4 +1,5 @@
 import { eraseAllButToken, settleSignedOut } from './cleanUp';
+import { updateCredentials } from './credentials';
 import { accountMoved, sessionChanged } from './deviceState';
 import type { Account } from './openAccount';
 import { isOpen, laterAgain, record, type Runtime } from './runtime';
@@ -34,6 +35,7 @@ async function leave(runtime: Runtime, { userId, close }: Account): Promise<void
 async function park(runtime: Runtime, account: Account, synced: boolean): Promise<void> {
     const { userId } = account;
     try {
+        await updateCredentials(runtime.host, userId, { signedOutByOwner: true });
         await record(runtime, userId, 'signedOutKeepingLog');
         await account.flush();
     } catch (error) {

@@ -1,15 +1,18 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { localDate } from '@/src/utils/localDate';
+
 import type { Host } from './host';
 import { accountLayout, accountReducer, type AccountState } from '../store/accountState';
 import { StorageWriteError } from '../store/persistence/persist';
 import { openRows } from '../store/persistence/rows';
+import { statusChanged } from '../store/statusSlice';
 
 // Work on the stored data of an account that is not open.
 
-export async function readStoredAccount({ disk }: Host, userId: string): Promise<AccountState> {
+export async function readStoredAccount({ disk, now }: Host, userId: string): Promise<AccountState> {
     const { state } = await openRows(disk, accountLayout(userId));
-    return accountReducer(state as Partial<AccountState>, { type: 'account/read' });
+    return accountReducer(state as Partial<AccountState>, statusChanged({ today: localDate(now()) }));
 }
 
 /** Stores `state` after `action`, with no cursor, so that the next sync fetches whatever it then lacks. */

@@ -17,6 +17,7 @@ import { useTask } from '@/src/modules/core/hooks/useTask';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { toastDone } from '@/src/modules/core/utils/toasts';
 
+import { DetailsGate } from '../components/DetailsGate';
 import { NewAccountForm } from '../components/NewAccountForm';
 import { PasswordGate } from '../components/PasswordGate';
 import { useKeptLogs } from '../hooks/useKeptLogs';
@@ -41,7 +42,7 @@ function OpenedView({ log, state }: Opened): ReactElement {
     );
 }
 
-/** A log that waits on this device. Anyone can erase it, and only its password opens it. */
+/** A log that waits on this device. Anyone can erase it, and only its owner can open it. */
 export default function KeptLogScreen(): ReactElement {
     const { t } = useTranslation();
     const { keptLogs } = useDevice();
@@ -52,8 +53,7 @@ export default function KeptLogScreen(): ReactElement {
     const [asking, setAsking] = useState(false);
     const [run, busy] = useTask();
 
-    async function open(password: string): Promise<void> {
-        const log = await keptLogs.open(id, password);
+    async function show(log: OpenedLog): Promise<void> {
         setOpened({ log, state: await keptLogs.read(log) });
     }
 
@@ -67,15 +67,16 @@ export default function KeptLogScreen(): ReactElement {
         <Page title={kept ? t('auth.kept.name', { initial: kept.initial }) : t('auth.kept.title')}>
             {logs && !kept && <Banner icon="info-circle" message={t('auth.kept.gone')} />}
             {kept && opened && <OpenedView {...opened} />}
-            {kept?.canBeOpened && !opened && (
+            {kept?.opensWith === 'password' && !opened && (
                 <PasswordGate
                     intro={t('auth.kept.intro')}
                     hint={t('auth.kept.passwordHint')}
                     action={t('auth.kept.open')}
-                    onSubmit={open}
+                    onSubmit={(password) => keptLogs.open(id, password).then(show)}
                 />
             )}
-            {kept?.canBeOpened === false && <Banner icon="lock" message={t('auth.kept.cannotOpen')} />}
+            {kept?.opensWith === 'details' && !opened && <DetailsGate onSubmit={(details) => keptLogs.openByDetails(id, details).then(show)} />}
+{kept && !kept.opensWith && <Banner icon="lock" message={t('auth.kept.cannotOpen')} />}
             {kept && (
                 <ActionButton
                     look="quietDanger"
