@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
 import { anEntry, createAccount, newUsername, PASSWORD } from './support/accounts';
@@ -57,6 +59,13 @@ test('a kept draft opens only with its password, and anyone can erase it', async
     await button(page, 'Open it').click();
     await expect(page.getByRole('alert')).toHaveText('That password is not right.');
     await inspectScreen(page, 'kept-log');
+    await field(page, 'Password').fill(PASSWORD);
+    await button(page, 'Open it').click();
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Export everything/).click()]);
+    expect(readFileSync(await download.path(), 'utf8')).toContain(NOTE);
+    await button(page, 'Back').click();
+    await button(page, /^Log of d•••/).click();
+    await expect(button(page, 'Open it')).toBeVisible();
     await button(page, 'Erase from this device').click();
     await button(page, 'Erase it').click();
     await expect(button(page, 'Sign in')).toBeVisible();
@@ -88,13 +97,18 @@ test.describe('when the server has lost the account', () => {
         await expectLogBack(page);
     });
 
-    test('its owner can open the log and move it to another name', async ({ page, otherServer }) => {
+    test('its owner can open the log, export it and move it to another name', async ({ page, otherServer }) => {
         await loseAccount(page, otherServer);
         await button(page, /^Log of d•••/).click();
         await field(page, 'Password').fill(PASSWORD);
         await button(page, 'Open it').click();
         await expect(text(page, 'This device holds 1 entry of it.')).toBeVisible();
         await inspectScreen(page, 'kept-log-open');
+        const [download] = await Promise.all([
+            page.waitForEvent('download'),
+            button(page, /^Export everything/).click(),
+        ]);
+        expect(readFileSync(await download.path(), 'utf8')).toContain(NOTE);
         await field(page, 'Username').fill(newUsername());
         await field(page, 'Password').fill('otter violin puddle');
         await button(page, 'Move my log').click();

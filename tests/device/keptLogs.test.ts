@@ -126,7 +126,8 @@ test('a kill after any write of the move loses nothing', async () => {
 });
 
 describe('from a sign-in made with version 0.1.0', () => {
-    const open = (details = {}) => tablet.device.keptLogs.openByDetails(oldId, { username: mia, birthYear: 1990, ...details });
+    const open = (details = {}) =>
+        tablet.device.keptLogs.openByDetails(oldId, { username: mia, birthYear: 1990, ...details });
     const WRONG = { code: 'wrong_details' };
 
     function forgetVerifier() {

@@ -78,7 +78,8 @@ function tryToOpen(
 }
 
 export function openKeptLog(runtime: Runtime, userId: string, password: string): Promise<OpenedLog> {
-    const isRight = async ({ verifier }: Credentials): Promise<boolean> => verifier !== undefined && verifies(verifier, userId, password);
+    const isRight = async ({ verifier }: Credentials): Promise<boolean> =>
+        verifier !== undefined && verifies(verifier, userId, password);
     return tryToOpen(runtime, userId, isRight, new Refusal(401, NOT_THE_PASSWORD));
 }
 
@@ -127,4 +128,3 @@ export async function giveUpKeptLog(runtime: Runtime, userId: string): Promise<v
     await eraseAllButToken(runtime, userId);
     void settleSignedOut(runtime);
 }
-

@@ -68,7 +68,8 @@ export const auth = {
         intro: 'Sign in as usual, and this log comes back. If the server no longer knows your account, or cannot be reached, open it here.',
         cannotOpen:
             'This device has no password to check for this log. It comes back when its owner signs in, and cannot be opened here.',
-        detailsIntro: 'Sign in as usual, and this log comes back. If the server no longer knows your account, show here that the log is yours.',
+        detailsIntro:
+            'Sign in as usual, and this log comes back. If the server no longer knows your account, show here that the log is yours.',
         birthYear: 'Year you were born',
         passwordHint: 'The one that you last used on this device.',
         open: 'Open it',

@@ -14,7 +14,10 @@ import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { FormPanel } from './FormPanel';
 import { UsernameField } from './UsernameField';
 
-const schema = z.object({ username: usernameField, birthYear: typedNumber(z.int('Enter the year you were born, such as 2012.')) });
+const schema = z.object({
+    username: usernameField,
+    birthYear: typedNumber(z.int('Enter the year you were born, such as 2012.')),
+});
 
 /** Opens a kept log whose password the device has never seen. */
 export function DetailsGate({ onSubmit }: { onSubmit(details: OwnerDetails): Promise<unknown> }): ReactElement {
@@ -24,7 +27,13 @@ export function DetailsGate({ onSubmit }: { onSubmit(details: OwnerDetails): Pro
         <FormPanel>
             <AppText>{t('auth.kept.detailsIntro')}</AppText>
             <UsernameField control={control} name="username" />
-            <FormField control={control} name="birthYear" label={t('auth.kept.birthYear')} inputMode="numeric" onSubmitEditing={submit} />
+            <FormField
+                control={control}
+                name="birthYear"
+                label={t('auth.kept.birthYear')}
+                inputMode="numeric"
+                onSubmitEditing={submit}
+            />
             <FailureBanner message={failure} />
             <ActionButton label={t('auth.kept.open')} busy={busy} onPress={submit} />
         </FormPanel>

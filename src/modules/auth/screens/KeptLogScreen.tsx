@@ -3,44 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpenedLog } from '@/src/db/session/keptLogs';
-import type { AccountState } from '@/src/db/store/accountState';
 import { useDevice } from '@/src/db/store/hooks';
-import { liveRows } from '@/src/db/store/tables';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
-import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { Page } from '@/src/modules/core/components/Page';
-import { Panel } from '@/src/modules/core/components/Panel';
 import { Question } from '@/src/modules/core/components/Question';
-import { SectionLabel } from '@/src/modules/core/components/RowGroup';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { toastDone } from '@/src/modules/core/utils/toasts';
 
 import { DetailsGate } from '../components/DetailsGate';
-import { NewAccountForm } from '../components/NewAccountForm';
+import { OpenedLogView, type OpenedLogViewProps } from '../components/OpenedLogView';
 import { PasswordGate } from '../components/PasswordGate';
 import { useKeptLogs } from '../hooks/useKeptLogs';
-
-interface Opened {
-    log: OpenedLog;
-    state: AccountState;
-}
-
-function OpenedView({ log, state }: Opened): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <>
-            <Panel edged>
-                <AppText variant="heading">{t('auth.kept.opened', { username: log.username })}</AppText>
-                <AppText>{t('auth.kept.holds', { count: liveRows(state.entries).length })}</AppText>
-            </Panel>
-            <SectionLabel>{t('auth.kept.moveTitle')}</SectionLabel>
-            <AppText variant="detail">{t('auth.kept.moveHelp')}</AppText>
-            <NewAccountForm keptLog={log} />
-        </>
-    );
-}
 
 /** A log that waits on this device. Anyone can erase it, and only its owner can open it. */
 export default function KeptLogScreen(): ReactElement {
@@ -49,7 +24,7 @@ export default function KeptLogScreen(): ReactElement {
     const { id } = useLocalSearchParams<{ id: string }>();
     const logs = useKeptLogs();
     const kept = logs?.find(({ userId }) => userId === id);
-    const [opened, setOpened] = useState<Opened>();
+    const [opened, setOpened] = useState<OpenedLogViewProps>();
     const [asking, setAsking] = useState(false);
     const [run, busy] = useTask();
 
@@ -66,7 +41,7 @@ export default function KeptLogScreen(): ReactElement {
     return (
         <Page title={kept ? t('auth.kept.name', { initial: kept.initial }) : t('auth.kept.title')}>
             {logs && !kept && <Banner icon="info-circle" message={t('auth.kept.gone')} />}
-            {kept && opened && <OpenedView {...opened} />}
+            {kept && opened && <OpenedLogView {...opened} />}
             {kept?.opensWith === 'password' && !opened && (
                 <PasswordGate
                     intro={t('auth.kept.intro')}
@@ -75,8 +50,10 @@ export default function KeptLogScreen(): ReactElement {
                     onSubmit={(password) => keptLogs.open(id, password).then(show)}
                 />
             )}
-            {kept?.opensWith === 'details' && !opened && <DetailsGate onSubmit={(details) => keptLogs.openByDetails(id, details).then(show)} />}
-{kept && !kept.opensWith && <Banner icon="lock" message={t('auth.kept.cannotOpen')} />}
+            {kept?.opensWith === 'details' && !opened && (
+                <DetailsGate onSubmit={(details) => keptLogs.openByDetails(id, details).then(show)} />
+            )}
+            {kept && !kept.opensWith && <Banner icon="lock" message={t('auth.kept.cannotOpen')} />}
             {kept && (
                 <ActionButton
                     look="quietDanger"
