@@ -38,8 +38,8 @@ test('a new account is led from Home to its first targets and its locked badges'
     fireEvent.press(screen.getByTestId('milestones-panel'));
     expect(await screen.findByText('60 minutes to your first hour')).toBeOnTheScreen();
     await press('Collection', 'tab');
-    await press('7-day streak, Not earned yet');
-    expect(await screen.findByText('Practise on 7 days in a row. Even one minute counts.')).toBeOnTheScreen();
+    await press('10 practice days, Not earned yet');
+    expect(await screen.findByText(/^Practise on 10 days. Even one minute counts/)).toBeOnTheScreen();
 });
 
 test('after days off, no day streak is pushed, and its own page shows the way back', async () => {
