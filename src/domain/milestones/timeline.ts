@@ -4,7 +4,7 @@ import { type DateKey, yearOf } from '../dates/calendar';
 
 /** The latest years start unfolded. */
 const OPEN_YEARS = 2;
-const YEAR_HIGHLIGHTS = 4;
+const YEAR_HIGHLIGHTS = 3;
 
 export type TimelineRow = { key: string } & (
     | { kind: 'year'; year: number; count: number; open: boolean; highlights: Moment[] }

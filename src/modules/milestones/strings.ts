@@ -93,7 +93,6 @@ export const milestones = {
         pieceTempo: '{{count}} BPM to go',
         pieceTempo_fresh: 'No tempo logged yet',
     },
-    percent: '{{percent}}%',
     minutes_one: '1 minute',
     minutes_other: '{{count}} minutes',
     outOf: '{{have, number}} of {{need, number}}',
@@ -124,7 +123,7 @@ export const milestones = {
     timeline: {
         chart: 'Hours of practice',
         chartText: '{{time}} of practice since {{date}}',
-        chartHint: 'The dots are milestones, in the colours of their badges.',
+        chartHint: 'The dots are badges, each in its own colour.',
         monthOfYear: '{{month}} {{year}}',
         filter: 'Show milestones of one kind',
         all: 'All',

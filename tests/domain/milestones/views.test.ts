@@ -77,7 +77,7 @@ describe('the timeline', () => {
         const years = (toggled) => timelineRows(veteran.milestones, toggled).filter(({ kind }) => kind === 'year');
         const rows = timelineRows(veteran.milestones);
         expect(rows.slice(-8).map(({ kind, open, highlights }) => [kind, open, highlights.length])).toEqual(
-            Array(8).fill(['year', false, 4]),
+            Array(8).fill(['year', false, 3]),
         );
         expect(years(['2020']).find(({ year }) => year === 2020).open).toBe(true);
         expect(years([]).reduce((sum, { count }) => sum + count, 0)).toBe(veteran.milestones.length);

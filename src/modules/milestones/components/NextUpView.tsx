@@ -90,7 +90,7 @@ export function NextUpView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    figures: { padding: gap.medium },
+    figures: { paddingVertical: gap.medium, paddingHorizontal: gap.tiny },
     target: { gap: gap.snug },
     words: { gap: gap.small },
 });
