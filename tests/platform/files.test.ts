@@ -104,6 +104,15 @@ describe('sharing', () => {
         expect([...mockDisk.get(uri)]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
     });
 
+    test('hands a picture to the share sheet byte for byte', async () => {
+        await shareFile('ann', { name: 'badge.png', format: 'png', bytes: Uint8Array.of(0x89, 0x50, 0) });
+        expect(shareAsync).toHaveBeenLastCalledWith('cache/exports/ann/badge.png', {
+            mimeType: 'image/png',
+            UTI: 'public.png',
+        });
+        expect([...mockDisk.get('cache/exports/ann/badge.png')]).toEqual([0x89, 0x50, 0]);
+    });
+
     test("clears one account's exports and no other's, also when there are none", async () => {
         await shareFile('ann', file);
         await shareFile('anna', file);
