@@ -1,5 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
 import { anEntry, createAccount, daysAgo } from './support/accounts';
-import { button, byId, expect, field, openTab, pickDay, saveForm, signIn, test, text } from './support/app';
+import {
+    button,
+    byId,
+    expect,
+    field,
+    inspectScreen,
+    openTab,
+    pickDay,
+    saveForm,
+    signIn,
+    test,
+    text,
+} from './support/app';
+import { accountWithSongs } from './support/songs';
 import { generateHistory } from '../tests/support/history';
 
 const entries = () => [
@@ -30,8 +45,8 @@ test('filters narrow the log by source, exercise and dates', async ({ page }) =>
     await button(page, 'Filters').click();
     await page.getByRole('radio', { name: 'By hand' }).click();
     await expect(byId(page, 'match-total')).toHaveText('3 entries · 55 min');
-    await button(page, /^Exercise:/).click();
-    await page.getByRole('radio', { name: 'Flam Tap', exact: true }).click();
+    await button(page, /^Exercise or piece:/).click();
+    await page.getByRole('radio', { name: /^Flam Tap/ }).click();
     await expect(byId(page, 'match-total')).toHaveText('2 entries · 50 min');
     await button(page, /^To:/).click();
     await pickDay(page, daysAgo(40));
@@ -39,6 +54,51 @@ test('filters narrow the log by source, exercise and dates', async ({ page }) =>
     await button(page, /^From:/).click();
     await pickDay(page, daysAgo(2));
     await expect(page.getByRole('alert')).toHaveText('This is before the first date.');
+});
+
+test('filters and the search outlast a change of view, and each filter clears alone', async ({ page }) => {
+    await signIn(page, await accountWithSongs());
+    await openTab(page, 'Log');
+    await expect(text(page, /The end\.$/)).toBeInViewport({ ratio: 1 });
+    await inspectScreen(page, 'log-pieces');
+    await button(page, 'Filters').click();
+    await page.getByRole('radio', { name: 'By hand' }).click();
+    await button(page, /^Exercise or piece:/).click();
+    await page.getByRole('radio', { name: /^Rosanna/ }).click();
+    await expect(byId(page, 'match-total')).toHaveText('2 entries · 32 min');
+    await field(page, 'Search your log').fill('hihat stick-control');
+    await expect(byId(page, 'found')).toHaveText(['Stick Control', 'hi hat']);
+
+    await openTab(page, 'Calendar');
+    await openTab(page, 'Entries');
+    await expect(byId(page, 'day')).toHaveText(['Yesterday20 min']);
+    await inspectScreen(page, 'log-filtered');
+    await button(page, 'Clear the filter Rosanna').click();
+    await expect(byId(page, 'day')).toHaveText(['Yesterday45 min']);
+    await expect(button(page, 'Clear the filter By hand')).toBeVisible();
+});
+
+test('a day’s trainer runs on one exercise fold into one card with their tempos', async ({ page }) => {
+    const exerciseId = 'single-stroke-roll';
+    const run = (bpm?: number) =>
+        anEntry({
+            minutes: 2,
+            source: 'trainer',
+            exerciseIds: [exerciseId],
+            parts: bpm ? [{ exerciseId, bpm }] : undefined,
+        });
+    const withoutParts = run();
+    const account = await createAccount({ entries: [run(80), run(100), run(80), withoutParts] });
+    const { createdAt: at, date } = withoutParts;
+    const attempt = { id: randomUUID(), exerciseId, bpm: 60, rating: 'ok', seconds: 120, at, date, updatedAt: at };
+    await account.upload([attempt], 'attempts');
+    await signIn(page, account);
+    await openTab(page, 'Log');
+    await expect(byId(page, 'runs')).toHaveText([/^Single Stroke Roll60 · 80 · 100 BPM8 min.*4 trainer runs/]);
+    await expect(byId(page, 'entry')).toHaveCount(0);
+    await byId(page, 'runs').click();
+    await expect(byId(page, 'entry')).toHaveCount(4);
+    await inspectScreen(page, 'log-runs');
 });
 
 test('tapping a day in the calendar shows its entries, or fills it in', async ({ page }) => {

@@ -49,7 +49,7 @@ test('the screens of a full log are accessible', async ({ page }) => {
     await openTab(page, 'Entries');
     await byId(page, 'entry').first().click();
     await inspectScreen(page, 'entry');
-    await button(page, 'Link an exercise').click();
+    await button(page, /^Link an exercise/).click();
     await inspectScreen(page, 'exercise-picker');
     await button(page, 'Done').click();
     await button(page, /^Date:/).click();

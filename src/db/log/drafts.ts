@@ -1,22 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isDeletion } from '@/src/domain/contract/rows';
-import type { DateKey } from '@/src/domain/dates/calendar';
+import type { EntryDraft } from '@/src/domain/log/entryDraft';
 
 import { rowsWritten } from '../store/tables';
 
-/** An entry form as it was left, with the minutes as typed. */
-export interface EntryDraft {
-    id: string;
-    date: DateKey;
-    minutes: string;
-    note: string;
-    exerciseIds: string[];
-    startingNote: string;
-    dismissedNotes: string[];
-}
-
-interface Drafts {
+export interface Drafts {
     /** By form. The form that edits an entry goes by that entry's id. */
     forms: Partial<Record<string, EntryDraft>>;
     /** What the next new entry starts with. */
@@ -32,8 +21,12 @@ const slice = createSlice({
         draftKept(drafts, { payload }: PayloadAction<{ form: string; draft: EntryDraft }>) {
             drafts.forms[payload.form] = payload.draft;
         },
-        draftDropped: (drafts, { payload: form }: PayloadAction<string>) => void delete drafts.forms[form],
-        minutesUsed: (drafts, { payload }: PayloadAction<number>) => void (drafts.lastMinutes = payload),
+        draftDropped(drafts, { payload: form }: PayloadAction<string>) {
+            delete drafts.forms[form];
+        },
+        minutesUsed(drafts, { payload }: PayloadAction<number>) {
+            drafts.lastMinutes = payload;
+        },
     },
     extraReducers: (builder) =>
         builder.addCase(rowsWritten, (drafts, { payload }) => {

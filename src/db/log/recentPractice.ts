@@ -1,12 +1,19 @@
 import { findExercise } from '@/src/domain/catalogue';
+import { type DateKey, toDateKey, toDay } from '@/src/domain/dates/calendar';
+import { countBefore, minutesOn } from '@/src/domain/log/dayTotals';
+import type { Practice } from '@/src/domain/log/entryValues';
+import { foldRuns } from '@/src/domain/log/foldRuns';
+import { combinePractice } from '@/src/domain/log/repeatPractice';
+import { clockTimeOf } from '@/src/utils/clockTime';
 
-import { type LoggedEntry, type LogIndex, newestEntries, selectLog } from './logIndex';
+import { type LoggedEntry, type LogIndex, newestDays, newestEntries, selectLog, selectTotals } from './logIndex';
 import { selectProfile } from '../profile/profile';
-import type { AccountState } from '../store/accountState';
+import type { AccountState, AccountThunk } from '../store/accountState';
 import { accountSelector } from '../store/selectors';
+import { selectToday } from '../store/status';
 
-const RECENT_EXERCISES = 6;
-const RECENT_ENTRIES = 200;
+const RECENT_DAYS = 14;
+const SMALL_HOURS_END = '04:00';
 
 /** The latest entries that pass a test, without reading the rest of the log. */
 export function latestEntries(
@@ -22,8 +29,8 @@ export function latestEntries(
 }
 
 export const selectRecentExerciseIds = accountSelector([selectLog], (log) => {
-    const ids = new Set(latestEntries(log, RECENT_ENTRIES).flatMap(({ exerciseIds }) => exerciseIds));
-    return [...ids].filter(findExercise).slice(0, RECENT_EXERCISES);
+    const ids = new Set(latestEntries(log, 200).flatMap(({ exerciseIds }) => exerciseIds));
+    return [...ids].filter(findExercise).slice(0, 6);
 });
 
 /** The minutes last typed here, or else last logged by hand on any device, or else the goal. */
@@ -34,3 +41,35 @@ export function selectUsualMinutes(state: AccountState): number {
         selectProfile(state).dailyGoalMin
     );
 }
+
+/** The latest entries as the log shows them, with trainer runs folded. */
+export function latestCards(log: LogIndex, count: number): LoggedEntry[][] {
+    const cards: LoggedEntry[][] = [];
+    for (const { entries } of newestDays(log)) {
+        if (cards.push(...foldRuns(entries).slice(0, count - cards.length)) === count) break;
+    }
+    return cards;
+}
+
+/** What was linked on the last recent practice day before `date` that has any. The trainer logs its own runs. */
+export function lastLinkedPractice(
+    { byDay, totals }: LogIndex,
+    date: DateKey,
+): (Practice & { date: DateKey }) | undefined {
+    const end = countBefore(totals, toDay(date));
+    for (let position = end - 1; position >= Math.max(0, end - RECENT_DAYS); position--) {
+        const day = totals.days[position];
+        const linked = byDay
+            .get(day)
+            ?.filter(({ source, exerciseIds }) => source !== 'trainer' && exerciseIds.length > 0);
+        if (linked?.length) return { ...combinePractice(linked), date: toDateKey(day) };
+    }
+    return undefined;
+}
+
+/** Whether it is between midnight and 4 with yesterday empty, so that a practice may well be yesterday's. */
+export const missedYesterday: AccountThunk<boolean> = (_dispatch, getState, { now }) => {
+    const state = getState();
+    const isEmpty = minutesOn(selectTotals(state), toDay(selectToday(state)) - 1) === 0;
+    return isEmpty && clockTimeOf(new Date(now())) < SMALL_HOURS_END;
+};

@@ -5,6 +5,7 @@ import type { StoredState, StoreLayout } from './persistence/rows';
 /** A released step never changes. Add a new one at the end. */
 export const MIGRATIONS: StoreLayout['migrations'] = [
     // Format 2 has more tables, and its cursor names the kinds that it covers.
+    // Its drafts hold only what was touched.
     // It remembers withdrawn milestones instead of held ones, and has yet to count those of the new types.
     ({ cursor, ...state }: StoredState): StoredState => ({
         ...state,

@@ -15,8 +15,10 @@ import { milestones } from '@/src/modules/milestones/strings';
 import { onboarding } from '@/src/modules/onboarding/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
+import { clock } from '@/src/modules/shared/clock/strings';
 import { dataExport } from '@/src/modules/shared/export/strings';
 import { operator } from '@/src/modules/shared/operator/strings';
+import { played } from '@/src/modules/shared/played/strings';
 import { signOut } from '@/src/modules/shared/session/strings';
 import { sync } from '@/src/modules/shared/sync/strings';
 import { timer } from '@/src/modules/timer/strings';
@@ -30,6 +32,7 @@ const english = {
     boards,
     celebrations,
     challenges,
+    clock,
     common,
     dataExport,
     groups,
@@ -38,6 +41,7 @@ const english = {
     milestones,
     onboarding,
     operator,
+    played,
     reminder,
     settings,
     signOut,

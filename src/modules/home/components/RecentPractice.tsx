@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectLog } from '@/src/db/log/logIndex';
-import { latestEntries } from '@/src/db/log/recentPractice';
+import { latestCards } from '@/src/db/log/recentPractice';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
+import { combinePractice } from '@/src/domain/log/repeatPractice';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { dayName, minutesText } from '@/src/modules/core/utils/formatting';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
+import { usePlayedText } from '@/src/modules/shared/played/usePlayedText';
 
 const SHOWN = 3;
 
@@ -17,19 +18,25 @@ const SHOWN = 3;
 export function RecentPractice(): ReactElement | null {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
-    const entries = latestEntries(useAccountState(selectLog), SHOWN);
-    if (entries.length === 0) return null;
+    const playedText = usePlayedText();
+    const cards = latestCards(useAccountState(selectLog), SHOWN);
+    if (cards.length === 0) return null;
     return (
         <RowGroup title={t('home.recent')}>
-            {entries.map(({ id, date, minutes, exerciseIds }) => (
-                <ListRow
-                    key={id}
-                    title={dayName(date, today)}
-                    detail={exerciseIds.map(exerciseName).join(', ') || undefined}
-                    value={minutesText(minutes)}
-                    onPress={() => router.navigate(`/entry/${id}`)}
-                />
-            ))}
+            {cards.map((entries) => {
+                const [{ id, date }] = entries;
+                const day = { pathname: '/log', params: { view: 'calendar', day: date } } as const;
+                return (
+                    <ListRow
+                        key={id}
+                        testID="recent"
+                        title={playedText(combinePractice(entries)) || t('played.practice')}
+                        detail={dayName(date, today)}
+                        value={minutesText(entries.reduce((sum, { minutes }) => sum + minutes, 0))}
+                        onPress={() => router.navigate(entries.length > 1 ? day : `/entry/${id}`)}
+                    />
+                );
+            })}
         </RowGroup>
     );
 }

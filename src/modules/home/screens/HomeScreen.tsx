@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectActiveChallenges } from '@/src/db/challenges/challenges';
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
@@ -14,27 +14,31 @@ import { PracticePanel } from '../components/PracticePanel';
 import { RecentPractice } from '../components/RecentPractice';
 import { TodayPanel } from '../components/TodayPanel';
 
-const PANELS = [TodayPanel, PracticePanel, MilestonesPanel, ChallengesPanel];
-
+/** What to do now comes first. What looks back is drawn after the first paint. */
 export default function HomeScreen(): ReactElement {
     const { t } = useTranslation();
     const { account } = useSession();
     // Figures from half a history would be wrong, but logging can start at once.
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
+    const challenged = useAccountState((state) => selectActiveChallenges(state).length > 0);
+    const painted = useDeferredValue(true, false);
     return (
         <Page title={t('common.tabs.home')} headerRight={syncStatusHeader} onRefresh={account.sync}>
-            <AccountAlerts
-                onShowRefused={() => router.navigate({ pathname: '/log', params: { view: 'entries', refused: 'yes' } })}
-            />
-            {PANELS.map(
-                (HomePanel, order) =>
-                    (caughtUp || HomePanel === PracticePanel) && (
-                        <Entrance key={order} order={order}>
-                            <HomePanel />
-                        </Entrance>
-                    ),
+            <AccountAlerts />
+            {caughtUp && <TodayPanel />}
+            <PracticePanel />
+            {caughtUp && challenged && <ChallengesPanel />}
+            {painted && caughtUp && (
+                <Entrance>
+                    <MilestonesPanel />
+                </Entrance>
             )}
-            <RecentPractice />
+            {painted && caughtUp && !challenged && (
+                <Entrance order={1}>
+                    <ChallengesPanel />
+                </Entrance>
+            )}
+            {painted && <RecentPractice />}
         </Page>
     );
 }

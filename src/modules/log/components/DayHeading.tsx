@@ -4,33 +4,32 @@ import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import { selectTotals } from '@/src/db/log/logIndex';
-import { selectGoals } from '@/src/db/milestones/progress';
+import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type Day, toDateKey } from '@/src/domain/dates/calendar';
-import { minutesOn } from '@/src/domain/log/dayTotals';
-import { goalLookup } from '@/src/domain/log/goals';
+import { dayGoal } from '@/src/domain/log/goals';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { dayName, minutesText } from '@/src/modules/core/utils/formatting';
 
 import { Mark } from './Mark';
 
-/** A day with its total, and a mark if its goal was met. */
-export const DayHeading = memo(function DayHeading({ day }: { day: Day }): ReactElement {
+/** A day with its total, and a mark if its goal was met. Among results it gives the time of its matches instead. */
+export const DayHeading = memo(function DayHeading({ day, matched }: { day: Day; matched?: number }): ReactElement {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
-    const minutes = useAccountState((state) => minutesOn(selectTotals(state), day));
-    const goal = goalLookup(useAccountState(selectGoals))(day);
+    const goals = useAccountState((state) => selectProfile(state).goals);
+    const { minutes, met } = dayGoal(useAccountState(selectTotals), goals, day);
     return (
         <Line wrap testID="day" style={styles.heading}>
             <AppText role="heading" variant="strong" style={styles.name}>
                 {dayName(toDateKey(day), today)}
             </AppText>
-            {minutes >= goal && <Mark icon="check-circle" tone="accent" label={t('common.goalMet')} />}
+            {met && matched === undefined && <Mark icon="check-circle" tone="accent" label={t('common.goalMet')} />}
             {minutes > 0 && (
                 <AppText variant="label" tone="softInk">
-                    {minutesText(minutes)}
+                    {minutesText(matched ?? minutes)}
                 </AppText>
             )}
         </Line>

@@ -5,32 +5,38 @@ import { gap } from '@/src/constants/metrics';
 import type { LoggedDay, LoggedEntry } from '@/src/db/log/logIndex';
 import { useSession } from '@/src/db/store/hooks';
 import type { Day } from '@/src/domain/dates/calendar';
+import { foldRuns } from '@/src/domain/log/foldRuns';
 import { ADD_BUTTON_CLEARANCE } from '@/src/modules/core/components/AddButton';
 import { pageColumn, usePullToRefresh } from '@/src/modules/core/components/Page';
 
 import { DayHeading } from './DayHeading';
 import { EntryCard } from './EntryCard';
+import { RunsCard } from './RunsCard';
 
-const FIRST_ROWS = 12;
+const FIRST_ROWS = 8;
 const MORE_ROWS = 60;
 const NO_TERMS: string[] = [];
 
-type ListItem = Day | LoggedEntry;
+/** `minutes` is the time of a day's matches. */
+type ListedDay = LoggedDay & { minutes?: number };
 
-function firstItems(days: Iterable<LoggedDay>, count: number): ListItem[] {
+/** A day's heading, or the entries of one card. */
+type ListItem = { day: Day; matched?: number } | LoggedEntry[];
+
+function firstItems(days: Iterable<ListedDay>, count: number): ListItem[] {
     const items: ListItem[] = [];
-    for (const { day, entries } of days) {
-        items.push(day, ...entries.slice(0, count - items.length));
+    for (const { day, entries, minutes } of days) {
+        items.push({ day, matched: minutes }, ...foldRuns(entries).slice(0, count - items.length));
         if (items.length >= count) break;
     }
     return items;
 }
 
-const keyOf = (item: ListItem): string => (typeof item === 'number' ? String(item) : item.id);
+const keyOf = (item: ListItem): string => (Array.isArray(item) ? item[item.length - 1].id : String(item.day));
 
 interface DayListProps {
     /** Read only as far as the user has scrolled. */
-    days(): Iterable<LoggedDay>;
+    days(): Iterable<ListedDay>;
     terms?: readonly string[];
     header: ReactElement;
     footer?: ReactElement;
@@ -43,8 +49,14 @@ export function DayList({ days, terms = NO_TERMS, header, footer }: DayListProps
     const count = reach.terms === terms ? reach.count : FIRST_ROWS;
     const items = useMemo(() => firstItems(days(), count), [days, count]);
     const renderItem = useCallback(
-        ({ item }: { item: ListItem }) =>
-            typeof item === 'number' ? <DayHeading day={item} /> : <EntryCard entry={item} terms={terms} />,
+        ({ item }: { item: ListItem }) => {
+            if (!Array.isArray(item)) return <DayHeading {...item} />;
+            return item.length > 1 ? (
+                <RunsCard runs={item} terms={terms} />
+            ) : (
+                <EntryCard entry={item[0]} terms={terms} />
+            );
+        },
         [terms],
     );
     return (

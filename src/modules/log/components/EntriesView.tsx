@@ -1,11 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import { newestDays, selectLog } from '@/src/db/log/logIndex';
-import type { LogFilter } from '@/src/db/log/logSearch';
 import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
@@ -16,8 +15,10 @@ import { SearchField } from '@/src/modules/core/components/SearchField';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 
+import { ActiveFilters } from './ActiveFilters';
 import { DayList } from './DayList';
 import { FilterPanel } from './FilterPanel';
+import { useLogFilter, useLogQuery } from '../hooks/useLogFilter';
 import { isFiltering, useLogSearch } from '../hooks/useLogSearch';
 
 /** The whole log by day, with search and filters. */
@@ -25,23 +26,20 @@ export function EntriesView(): ReactElement {
     const { t } = useTranslation();
     const log = useAccountState(selectLog);
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
-    const refusedOnly = Boolean(useLocalSearchParams().refused);
-    const [query, setQuery] = useState('');
-    const [chosenFilter, setFilter] = useState<LogFilter>({});
+    const [query, setQuery] = useLogQuery();
+    const [filter, changeFilter] = useLogFilter();
     const [filtersOpen, setFiltersOpen] = useState(false);
-    const filter = useMemo(() => ({ ...chosenFilter, refusedOnly }), [chosenFilter, refusedOnly]);
     const { terms, matches } = useLogSearch(log, query, filter);
     const days = useCallback(() => matches?.days ?? newestDays(log), [matches, log]);
 
     function clear(): void {
         setQuery('');
-        setFilter({});
-        router.setParams({ refused: undefined });
+        changeFilter({ item: undefined, source: undefined, from: undefined, to: undefined });
     }
 
     const header = (
         <View style={styles.header}>
-            <AccountAlerts onShowRefused={() => router.setParams({ refused: 'yes' })} />
+            <AccountAlerts />
             {log.entryCount > 0 && (
                 <Line>
                     <Fill>
@@ -56,11 +54,11 @@ export function EntriesView(): ReactElement {
                     />
                 </Line>
             )}
-            {filtersOpen && <FilterPanel filter={chosenFilter} onChange={setFilter} />}
+            {filtersOpen && <FilterPanel filter={filter} onChange={changeFilter} />}
+            {isFiltering(filter) && <ActiveFilters filter={filter} onChange={changeFilter} />}
             {matches && (
                 <Line>
                     <Fill role="status" aria-live="polite" style={styles.total}>
-                        {refusedOnly && <AppText variant="detail">{t('log.search.foundRefused')}</AppText>}
                         <AppText variant="label" testID="match-total">
                             {t('log.search.found', { count: matches.entryCount, time: minutesText(matches.minutes) })}
                         </AppText>

@@ -2,33 +2,28 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { LogFilter } from '@/src/db/log/logSearch';
 import { ENTRY_SOURCES } from '@/src/domain/contract/entries';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { PickerField } from '@/src/modules/core/components/PickerField';
+import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { DateField } from '@/src/modules/shared/calendar/DateField';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 
-export function FilterPanel({
-    filter,
-    onChange,
-}: {
-    filter: LogFilter;
-    onChange(filter: LogFilter): void;
-}): ReactElement {
+import type { FilterProps } from './ActiveFilters';
+
+export function FilterPanel({ filter, onChange }: FilterProps): ReactElement {
     const { t } = useTranslation();
     const [picking, setPicking] = useState(false);
-    const { exerciseId, from, to } = filter;
-    const change = (part: LogFilter): void => onChange({ ...filter, ...part });
+    const { item, from, to } = filter;
+    const itemName = useItemName();
     return (
         <Panel>
             <PickerField
-                label={t('log.search.exercise')}
-                value={exerciseId ? exerciseName(exerciseId) : t('log.search.anyExercise')}
+                label={t('log.search.item')}
+                value={item ? itemName(item) : t('log.search.any')}
                 icon="music"
                 onPress={() => setPicking(true)}
             />
@@ -37,29 +32,33 @@ export function FilterPanel({
                 {[undefined, ...ENTRY_SOURCES].map((source) => (
                     <Chip
                         key={source ?? 'any'}
-                        label={source ? t(`common.sources.${source}`) : t('log.search.anySource')}
+                        label={source ? t(`common.sources.${source}`) : t('log.search.any')}
                         chosen={source === filter.source}
-                        onPress={() => change({ source })}
+                        onPress={() => onChange({ source })}
                     />
                 ))}
             </Line>
             <Line style={styles.dates}>
                 <Fill>
-                    <DateField label={t('log.search.from')} value={from} onChange={(date) => change({ from: date })} />
+                    <DateField
+                        label={t('log.search.from')}
+                        value={from}
+                        onChange={(date) => onChange({ from: date })}
+                    />
                 </Fill>
                 <Fill>
                     <DateField
                         label={t('log.search.to')}
                         value={to}
-                        onChange={(date) => change({ to: date })}
+                        onChange={(date) => onChange({ to: date })}
                         error={from && to && to < from ? t('log.search.backwards') : undefined}
                     />
                 </Fill>
             </Line>
             {picking && (
                 <ExercisePicker
-                    chosen={exerciseId ? [exerciseId] : []}
-                    onChange={([id]) => change({ exerciseId: id === exerciseId ? undefined : id })}
+                    chosen={item ? [item] : []}
+                    onChange={([id]) => onChange({ item: id === item ? undefined : id })}
                     onClose={() => setPicking(false)}
                 />
             )}

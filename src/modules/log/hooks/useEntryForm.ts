@@ -1,106 +1,100 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 
-import { draftDropped, draftKept, type EntryDraft, minutesUsed } from '@/src/db/log/drafts';
-import { saveEntry, selectEntry } from '@/src/db/log/entries';
-import { useSession } from '@/src/db/store/hooks';
-import { selectToday } from '@/src/db/store/status';
-import { type EntryContent, type EntrySource, minutesField, noteField } from '@/src/domain/contract/entries';
-import { dateUpTo, typedNumber } from '@/src/domain/contract/fields';
-import type { DateKey } from '@/src/domain/dates/calendar';
-import { type SchemaForm, useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
+import {
+    changeForm,
+    discardDraft,
+    type EntryForm,
+    saveForm,
+    selectDraft,
+    selectFormBase,
+    selectLatestDate,
+} from '@/src/db/log/entryForm';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { applyDraft, type FormChange, otherVersions } from '@/src/domain/log/entryDraft';
+import { type EntryProblems, type EntryValues, problemsOf } from '@/src/domain/log/entryValues';
+import { useErrorReveal } from '@/src/modules/core/hooks/useFieldReveal';
 import { goBack } from '@/src/modules/core/utils/navigation';
+import { describeFailure } from '@/src/modules/core/utils/problems';
 import { toastDone } from '@/src/modules/core/utils/toasts';
-import { newId } from '@/src/platform/ids';
 
-export interface EntryFormOptions {
-    /** Names the draft, which outlives the screen and a restart. */
-    draftName: string;
-    /** What the form opens with when there is no draft. An `id` makes it an edit. */
-    start: EntryContent & { id?: string };
-    source: EntrySource;
-    /** Stored in the same write as the entry. */
-    alongside?: UnknownAction[];
-}
+const NO_PROBLEMS: EntryProblems = {};
 
-function entryFormSchema(latestDate: () => DateKey): z.ZodType<Omit<EntryDraft, 'minutes'> & EntryContent, EntryDraft> {
-    return z.object({
-        id: z.string(),
-        date: dateUpTo(latestDate),
-        minutes: typedNumber(minutesField),
-        note: noteField,
-        exerciseIds: z.array(z.string()),
-        startingNote: z.string(),
-        dismissedNotes: z.array(z.string()),
-    });
-}
-
-export type EntryFormState = SchemaForm<EntryDraft, z.output<ReturnType<typeof entryFormSchema>>> & {
+export interface EntryFormState {
+    form: EntryForm;
+    values: EntryValues;
+    /** Other versions of the note, still to be settled. */
+    otherNotes: string[];
+    /** Empty until Save is tried, or a date to come is chosen. */
+    problems: EntryProblems;
     /** Whether the form opened with a draft. */
     resumed: boolean;
+    /** Whether the minutes are still the ones that it opened with. */
+    minutesUntouched: boolean;
+    busy: boolean;
+    /** Why the last save failed, if no field is to blame. */
+    failure?: string;
+    change(change: FormChange): void;
+    /** Shows the banner of a draft, for one that was taken over after the form opened. */
+    markResumed(): void;
     startOver(): void;
-};
+    submit(): Promise<void>;
+}
 
-export function useEntryForm({ draftName, start, source, alongside = [] }: EntryFormOptions): EntryFormState {
+/** `alongside` is stored in the same write as the entry. */
+export function useEntryForm(form: EntryForm, alongside?: UnknownAction[]): EntryFormState {
     const { t } = useTranslation();
-    const { store } = useSession().account;
-    const [draft] = useState(store.getState().drafts.forms[draftName]);
-    const [blank] = useState((): EntryDraft => {
-        const { id = newId(), date, minutes, note, exerciseIds } = start;
-        return { id, date, minutes: String(minutes), note, exerciseIds, startingNote: note, dismissedNotes: [] };
-    });
+    const dispatch = useAccountDispatch();
+    const base = useAccountState((state) => selectFormBase(state, form));
+    const draft = useAccountState((state) => selectDraft(state, form));
+    const latestDate = useAccountState((state) => selectLatestDate(state, form));
     const [resumed, setResumed] = useState(draft !== undefined);
-    const saved = useRef(false);
+    const [attempt, setAttempt] = useState<{ busy?: boolean; blocked?: boolean; failure?: string }>({});
+    const saving = useRef(false);
+    const revealError = useErrorReveal();
+    const values = applyDraft(base, draft);
 
-    // After westward travel an entry can be dated tomorrow. It may keep that date.
-    function latestDate(): DateKey {
-        const today = selectToday(store.getState());
-        const own = selectEntry(store.getState(), blank.id);
-        return own && !own.refused && own.date > today ? own.date : today;
-    }
-
-    const form = useSchemaForm(entryFormSchema(latestDate), draft ?? blank, async (values) => {
-        if (saved.current) return;
-        const remembered = start.id === undefined && source === 'manual' ? [minutesUsed(values.minutes)] : [];
-        const { id, startingNote, dismissedNotes } = values;
-        const shown = start.id === undefined ? undefined : { ...start, parts: undefined, note: startingNote };
-        await store.dispatch(
-            saveEntry({ id, source, values, shown, dismissedNotes }, [
-                draftDropped(draftName),
-                ...remembered,
-                ...alongside,
-            ]),
+    async function submit(): Promise<void> {
+        if (saving.current) return;
+        saving.current = true;
+        setAttempt({ busy: true });
+        const trouble = await dispatch(saveForm(form, alongside)).then(
+            (problems) => problems && { blocked: true },
+            (error) => ({ failure: describeFailure(error) }),
         );
-        saved.current = true;
+        if (trouble) {
+            saving.current = false;
+            setAttempt(trouble);
+            revealError();
+            return;
+        }
         toastDone(t('common.saved'));
         goBack();
-    });
-
-    const { subscribe, reset } = form;
-    useEffect(
-        () =>
-            subscribe({
-                formState: { values: true },
-                callback({ values }) {
-                    if (saved.current) return;
-                    const text = JSON.stringify(values);
-                    const untouched = text === JSON.stringify({ ...blank, id: values.id });
-                    // The store freezes what it is given, so it gets a copy.
-                    store.dispatch(
-                        untouched ? draftDropped(draftName) : draftKept({ form: draftName, draft: JSON.parse(text) }),
-                    );
-                },
-            }),
-        [subscribe, store, draftName, blank],
-    );
-
-    function startOver(): void {
-        reset(blank);
-        store.dispatch(draftDropped(draftName));
-        setResumed(false);
     }
 
-    return { ...form, resumed, startOver };
+    const checked = attempt.blocked || values.date > latestDate;
+    return {
+        form,
+        values,
+        otherNotes: otherVersions(base, draft),
+        problems: checked ? problemsOf(values, latestDate) : NO_PROBLEMS,
+        resumed,
+        minutesUntouched: draft?.minutes === undefined,
+        busy: attempt.busy ?? false,
+        failure: attempt.failure,
+        change: (change) => dispatch(changeForm(form, change)),
+        markResumed: () => setResumed(true),
+        startOver() {
+            dispatch(discardDraft(form));
+            setResumed(false);
+            setAttempt({});
+        },
+        submit,
+    };
+}
+
+/** What a field of the form takes beside its value. */
+export interface FieldProps extends Pick<EntryFormState, 'change'> {
+    problem?: string;
 }

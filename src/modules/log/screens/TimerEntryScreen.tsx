@@ -1,12 +1,13 @@
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { EntryForm } from '@/src/db/log/entryForm';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { selectTimer, selectTrainerMinutesDuring, timerCleared, timerDraftName } from '@/src/db/timer/timer';
 import { MAX_ENTRY_MINUTES } from '@/src/domain/contract/entries';
+import { readWholeNumber } from '@/src/domain/contract/fields';
 import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
@@ -14,26 +15,29 @@ import { minutesText } from '@/src/modules/core/utils/formatting';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 
-import { EntryForm } from '../components/form/EntryForm';
+import { DateNotice } from '../components/form/DateNotice';
+import { EntryFormPage } from '../components/form/EntryFormPage';
 import { useEntryForm } from '../hooks/useEntryForm';
 
 function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }): ReactElement {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
-    const logged = useAccountState((state) => selectTrainerMinutesDuring(state, timer));
+    const logged = useAccountState((account) => selectTrainerMinutesDuring(account, timer));
     const [discarding, setDiscarding] = useState(false);
-    const form = useEntryForm({
-        draftName: timerDraftName(timer),
+    const form: EntryForm = {
+        name: timerDraftName(timer),
+        id: timer.id,
         source: 'timer',
         // After westward travel, the day on which it started can still be to come.
-        start: { id: timer.id, date: timer.date > today ? today : timer.date, minutes, note: '', exerciseIds: [] },
-        alongside: [timerCleared(timer.id)],
-    });
-    const typed = Number(useWatch({ control: form.control, name: 'minutes' }));
+        start: { date: timer.date > today ? today : timer.date, minutes, note: '', exerciseIds: [] },
+    };
+    const state = useEntryForm(form, [timerCleared(timer.id)]);
+    const typed = readWholeNumber(state.values.minutes);
     const rest = minutes - logged;
 
     const notice = (
         <>
+            <DateNotice date={state.values.date} change={state.change} />
             {minutes > MAX_ENTRY_MINUTES && typed > MAX_ENTRY_MINUTES && (
                 <Banner
                     icon="clock-o"
@@ -45,7 +49,7 @@ function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }
                     <ActionButton
                         look="quiet"
                         label={t('timer.form.subtract')}
-                        onPress={() => form.setValue('minutes', String(rest), { shouldValidate: true })}
+                        onPress={() => state.change({ minutes: String(rest) })}
                     />
                 </Banner>
             )}
@@ -57,7 +61,7 @@ function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }
         </>
     );
     return (
-        <EntryForm title={t('common.logPractice')} form={form} notice={notice}>
+        <EntryFormPage title={t('common.logPractice')} state={state} notice={notice}>
             {discarding && (
                 <DiscardTimerQuestion
                     timer={timer}
@@ -66,7 +70,7 @@ function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }
                     onClose={() => setDiscarding(false)}
                 />
             )}
-        </EntryForm>
+        </EntryFormPage>
     );
 }
 

@@ -11,7 +11,7 @@ import { toastFailure } from '@/src/modules/core/utils/toasts';
 import { FetchingBanner } from './FetchingBanner';
 
 /** Trouble with storage or sync that the user needs to know about. Usually nothing. */
-export function AccountAlerts(_props: { onShowRefused?(): void }): ReactElement {
+export function AccountAlerts(): ReactElement {
     const { t } = useTranslation();
     const { account } = useSession();
     const storageFailing = useAccountState((state) => state.status.storageFailing);

@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
+import { readWholeNumber } from '@/src/domain/contract/fields';
 import { Chip } from '@/src/modules/core/components/Chip';
-import { FormField } from '@/src/modules/core/components/FormField';
 import { Line } from '@/src/modules/core/components/Line';
+import { TextField } from '@/src/modules/core/components/TextField';
 import { minutesText } from '@/src/modules/core/utils/formatting';
+import { translateProblem } from '@/src/modules/core/utils/problems';
 
-import type { EntryFormState } from '../../hooks/useEntryForm';
+import type { FieldProps } from '../../hooks/useEntryForm';
 
 const QUICK_MINUTES = [10, 20, 30, 45, 60];
 
-export function MinutesField({ form: { control, setValue } }: { form: EntryFormState }): ReactElement {
+export function MinutesField({ minutes, problem, change }: FieldProps & { minutes: string }): ReactElement {
     const { t } = useTranslation();
-    const typed = useWatch({ control, name: 'minutes' });
     return (
         <View style={styles.field}>
-            <FormField
-                control={control}
-                name="minutes"
+            <TextField
                 label={t('log.form.minutes')}
+                value={minutes}
+                onChangeText={(typed) => change({ minutes: typed })}
+                error={translateProblem(problem)}
                 inputMode="numeric"
                 selectTextOnFocus
             />
-            <Line>
-                {QUICK_MINUTES.map((minutes) => (
+            <Line wrap>
+                {QUICK_MINUTES.map((quick) => (
                     <Chip
-                        key={minutes}
-                        label={String(minutes)}
-                        aria-label={minutesText(minutes)}
-                        chosen={typed === String(minutes)}
-                        onPress={() => setValue('minutes', String(minutes), { shouldValidate: true })}
+                        key={quick}
+                        label={String(quick)}
+                        aria-label={minutesText(quick)}
+                        chosen={readWholeNumber(minutes) === quick}
+                        onPress={() => change({ minutes: String(quick) })}
                         style={styles.chip}
                     />
                 ))}
@@ -41,4 +42,4 @@ export function MinutesField({ form: { control, setValue } }: { form: EntryFormS
     );
 }
 
-const styles = StyleSheet.create({ field: { gap: gap.small }, chip: { flex: 1, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ field: { gap: gap.small }, chip: { flexGrow: 1 } });

@@ -7,42 +7,45 @@ import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
 import { Page } from '@/src/modules/core/components/Page';
 
 import { EntryDateField } from './EntryDateField';
-import { ExercisesField } from './ExercisesField';
+import { ItemsField } from './ItemsField';
 import { MinutesField } from './MinutesField';
 import { NoteField } from './NoteField';
-import { OtherNotes } from './OtherNotes';
+import { OtherNote } from './OtherNote';
 import type { EntryFormState } from '../../hooks/useEntryForm';
 
-interface EntryFormProps {
+interface EntryFormPageProps {
     title: string;
-    form: EntryFormState;
+    state: EntryFormState;
     /** Above the fields. */
     notice?: ReactNode;
     /** Below the fields. */
     children?: ReactNode;
 }
 
-export function EntryForm({ title, form, notice, children }: EntryFormProps): ReactElement {
+export function EntryFormPage({ title, state, notice, children }: EntryFormPageProps): ReactElement {
     const { t } = useTranslation();
+    const { values, problems, change } = state;
     const footer = (
         <>
-            <FailureBanner message={form.failure} />
-            <ActionButton label={t('common.save')} busy={form.busy} onPress={form.submit} />
+            <FailureBanner message={state.failure} />
+            <ActionButton label={t('common.save')} busy={state.busy} onPress={state.submit} />
         </>
     );
     return (
         <Page title={title} footer={footer}>
             {notice}
-            {form.resumed && (
+            {state.resumed && (
                 <Banner icon="pencil" tone="good" message={t('log.form.draftKept')}>
-                    <ActionButton look="quiet" label={t('log.form.dropDraft')} onPress={form.startOver} />
+                    <ActionButton look="quiet" label={t('log.form.dropDraft')} onPress={state.startOver} />
                 </Banner>
             )}
-            <EntryDateField form={form} />
-            <MinutesField form={form} />
-            <ExercisesField form={form} />
-            <NoteField form={form} />
-            <OtherNotes form={form} />
+            <EntryDateField date={values.date} problem={problems.date} change={change} />
+            <MinutesField minutes={values.minutes} problem={problems.minutes} change={change} />
+            <ItemsField state={state} />
+            <NoteField note={values.note} problem={problems.note} change={change} />
+            {state.otherNotes.map((text) => (
+                <OtherNote key={text} text={text} note={values.note} change={change} />
+            ))}
             {children}
         </Page>
     );

@@ -1,0 +1,5 @@
+export const played = {
+    tempo: '{{bpm}} BPM',
+    atTempo: '{{name}} at {{bpm}}',
+    practice: 'Practice',
+};
