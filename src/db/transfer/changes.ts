@@ -3,11 +3,13 @@ import { fingerprint } from '@/src/domain/text/fingerprint';
 import { type GoalChange } from '@/src/domain/transfer/goalHistory';
 import { portableRow } from '@/src/domain/transfer/records';
 
+import { selectMilestones } from '../milestones/progress';
 import { selectProfile } from '../profile/profile';
 import { changeMade } from '../profile/profileSlice';
 import type { AccountThunk } from '../store/accountState';
 import { commit, stampAfter } from '../store/commit';
 import { perAccount } from '../store/selectors';
+import type { RowsWritten } from '../sync/edits';
 
 // What an import and its Undo have in common.
 
@@ -21,6 +23,19 @@ export function markOf(kind: EditableKind, row: { id: string }): number {
 }
 
 export const markOfGoals = (changes: GoalChange[]): number => fingerprint(JSON.stringify(changes));
+
+/**
+ * Writes one batch, and brings the log's indexes up to date, which would otherwise take the whole import in one go
+ * at the end. An import is not practice just done, so it celebrates nothing, and its Undo withdraws nothing.
+ */
+export function saveBatch(write: AccountThunk<RowsWritten>, breathe: () => Promise<void>): AccountThunk<Promise<void>> {
+    return async (dispatch, getState, { flush }) => {
+        dispatch(dispatch(write));
+        await flush();
+        await breathe();
+        selectMilestones(getState());
+    };
+}
 
 export function setGoals(changes: GoalChange[]): AccountThunk<Promise<void>> {
     return (dispatch, getState) => {

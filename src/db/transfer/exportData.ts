@@ -70,15 +70,17 @@ function* exportText(
         ...byKind((kind) => (kind === 'entries' ? [] : liveRows(state[kind] as Table<{ id: string }>))),
         entries: [...newestEntries(selectLog(state))].reverse(),
     };
-    const records = yield* toRecords(rows, withNotes);
-    if (format === 'csv') return yield* writeLog(records, { withNotes });
+    if (format === 'csv') return yield* writeLog(yield* toRecords(rows, withNotes), { withNotes });
 
-    records.attempts.sort((a, b) => a.at - b.at);
+    // The selectors are asked before the first pause, while the state is still the store's latest.
+    const derived = derivedFrom(state);
     const challenges = selectChallenges(state).map((challenge) => ({
         ...portableRow('challenges', challenge),
         status: challenge.status,
         daysMet: challenge.daysMet,
     }));
+    const records = yield* toRecords(rows, withNotes);
+    records.attempts.sort((a, b) => a.at - b.at);
     // Their fields are named one by one, so that a new one cannot carry a note out unnoticed.
     const drafts = Object.values(state.drafts.forms).flatMap((draft) => {
         if (!draft) return [];
@@ -86,7 +88,7 @@ function* exportText(
         return { date, minutes, ...(withNotes && { note }), exerciseIds };
     });
     const header = { exportedAt: now, username, withNotes, missing };
-    return yield* writeBackup({ ...header, ...derivedFrom(state), ...records, challenges, drafts, groups });
+    return yield* writeBackup({ ...header, ...derived, ...records, challenges, drafts, groups });
 }
 
 /** Writes the file from a store's state alone, unsent changes included. It needs no connection and no session. */

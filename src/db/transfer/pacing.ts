@@ -18,15 +18,17 @@ export function watchPart({ signal, onProgress }: Watcher, [from, to]: readonly 
 
 export interface Pacer {
     isDue(): boolean;
-    /** Lets the screen draw and take taps. Rejects with Cancelled if the work has been cancelled. */
-    pause(share: number): Promise<void>;
+    /** Lets the screen draw and take taps, if that is due. Rejects with Cancelled if the work has been cancelled. */
+    breathe(share: number): Promise<void>;
 }
 
 export function createPacer({ signal, onProgress }: Watcher): Pacer {
     let resumedAt = performance.now();
+    const isDue = (): boolean => Boolean(signal?.aborted) || performance.now() - resumedAt >= SLICE_MS;
     return {
-        isDue: () => Boolean(signal?.aborted) || performance.now() - resumedAt >= SLICE_MS,
-        async pause(share) {
+        isDue,
+        async breathe(share) {
+            if (!isDue()) return;
             if (!signal?.aborted) onProgress?.(share);
             await new Promise((resolve) => setTimeout(resolve));
             if (signal?.aborted) throw new Cancelled();
@@ -38,6 +40,6 @@ export function createPacer({ signal, onProgress }: Watcher): Pacer {
 export async function inSlices<Result>(work: Work<Result>, watcher: Watcher = {}): Promise<Result> {
     const pacer = createPacer(watcher);
     let step = work.next();
-    for (; !step.done; step = work.next()) if (pacer.isDue()) await pacer.pause(step.value);
+    for (; !step.done; step = work.next()) if (pacer.isDue()) await pacer.breathe(step.value);
     return step.value;
 }

@@ -5,11 +5,10 @@ import type { EditableKind } from '@/src/domain/sync/kinds';
 import { goalChanges } from '@/src/domain/transfer/goalHistory';
 import { visitAll, type Work } from '@/src/domain/transfer/work';
 
-import { inTurn, markOf, markOfGoals, setGoals } from './changes';
+import { inTurn, markOf, markOfGoals, saveBatch, setGoals } from './changes';
 import { importBatchNoted, type ImportedChange, lastImportDropped } from './lastImportSlice';
 import { createPacer, inSlices, type Watcher } from './pacing';
 import { entryChanges, selectEntry } from '../log/entries';
-import { commitPractice } from '../milestones/celebrations';
 import { selectProfile } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit } from '../store/commit';
@@ -57,7 +56,11 @@ function retraction(
 }
 
 /** Takes back changes of one kind, but for rows that have been edited since. */
-function retract(changes: RowChange[], outcome: UndoOutcome): AccountThunk<Promise<unknown>> {
+function retract(
+    changes: RowChange[],
+    outcome: UndoOutcome,
+    breathe: () => Promise<void>,
+): AccountThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const unedited = changes.filter(({ kind, id, mark }) => {
             const row = findLiveRow(tableOf(getState(), kind), id);
@@ -68,7 +71,7 @@ function retract(changes: RowChange[], outcome: UndoOutcome): AccountThunk<Promi
         if (unedited.length === 0) return;
         tally(unedited, outcome);
         const edits = unedited.map((change) => retraction(getState(), change));
-        await dispatch(commitPractice([dispatch(retractedRows(unedited[0].kind, edits))], { quiet: true }));
+        await dispatch(saveBatch(retractedRows(unedited[0].kind, edits), breathe));
     };
 }
 
@@ -95,8 +98,9 @@ export function takeBackImport({ onProgress }: Watcher): AccountThunk<Promise<Un
         for (const [index, [number, changes]] of batches.entries()) {
             const [first] = changes;
             if (isNewPiece(first)) continue;
-            if (pacer.isDue()) await pacer.pause(index / batches.length);
-            if (first.kind !== 'goals') await dispatch(retract(changes as RowChange[], outcome));
+            const breathe = (): Promise<void> => pacer.breathe(index / batches.length);
+            await breathe();
+            if (first.kind !== 'goals') await dispatch(retract(changes as RowChange[], outcome, breathe));
             else if (first.mark === markOfGoals(goalChanges(selectProfile(getState()))))
                 await dispatch(setGoals(first.before));
             dispatch(importBatchNoted({ number: Number(number), changes: [] }));
@@ -109,7 +113,9 @@ export function takeBackImport({ onProgress }: Watcher): AccountThunk<Promise<Un
         const used = await inSlices(usedPieces(getState(), new Set(pieces.map(({ id }) => id))));
         const unused = pieces.filter(({ id }) => !used.has(id) && findLiveRow(getState().pieces, id));
         const waiting = isKnown ? [] : unused.filter(isShared);
-        await dispatch(retract(isKnown ? unused : unused.filter((piece) => !isShared(piece)), outcome));
+        await dispatch(
+            retract(isKnown ? unused : unused.filter((piece) => !isShared(piece)), outcome, () => pacer.breathe(1)),
+        );
         await dispatch(commit(lastImportDropped(), importBatchNoted({ number: 0, changes: waiting })));
         return outcome;
     };
