@@ -1,6 +1,7 @@
 import { profileSchema } from '@/src/domain/profile/profile';
 
 import type { StoredState, StoreLayout } from './persistence/rows';
+import { keepOnlyTouchedFields } from '../log/draftsFormat1';
 
 /** A released step never changes. Add a new one at the end. */
 export const MIGRATIONS: StoreLayout['migrations'] = [
@@ -8,7 +9,7 @@ export const MIGRATIONS: StoreLayout['migrations'] = [
     // Its drafts hold only what was touched.
     // It remembers withdrawn milestones instead of held ones, and has yet to count those of the new types.
     ({ cursor, ...state }: StoredState): StoredState => ({
-        ...state,
+        ...keepOnlyTouchedFields(state),
         celebrated: { withdrawn: {}, gainedByUpdate: cursor ? null : 0, lookBackSeen: '' },
         ...(cursor ? { cursor: { ...cursor, kinds: ['attempts', 'challenges', 'entries'], backfill: {} } } : {}),
     }),
