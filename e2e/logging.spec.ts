@@ -9,6 +9,7 @@ import {
     expectSynced,
     field,
     inspectScreen,
+    logPractice,
     openTab,
     pickDay,
     saveForm,
@@ -214,4 +215,22 @@ test('a wrong clock is named before the save, with the true date one tap away', 
     await saveForm(page);
     await expectSynced(page);
     expect(await account.call('POST', '/sync', { since: 0 })).toMatchObject({ entries: [{ date: daysAgo(0) }] });
+});
+
+test('an entry that the server refuses can be found, opened and fixed', async ({ page }) => {
+    await page.clock.install({ time: Date.now() + 5 * 86_400_000 });
+    await signIn(page, await createAccount());
+    await logPractice(page, 8);
+    await page.clock.setSystemTime(Date.now());
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await openTab(page, 'Log');
+    await expect(byId(page, 'entry')).toHaveText([/8 min.*Needs a fix/]);
+    await button(page, 'Show').click();
+    await inspectScreen(page, 'refused');
+    await button(page, 'Open').click();
+    await expect(text(page, /^This entry could not be sent. Choose today/)).toBeVisible();
+    await choose(page, 'Today');
+    await saveForm(page);
+    await button(page, 'Back').click();
+    await expectSynced(page);
 });

@@ -48,7 +48,7 @@ test('search and filters find what a plain filter finds', () => {
     const filters = fc.record(
         {
             source: fc.constantFrom('manual', 'timer'),
-            exerciseId: fc.constantFrom(...pool.flatMap((entry) => entry.exerciseIds)),
+            item: fc.constantFrom(...pool.flatMap((entry) => entry.exerciseIds)),
             from: date,
             to: date,
         },
@@ -56,11 +56,11 @@ test('search and filters find what a plain filter finds', () => {
     );
     fc.assert(
         fc.property(filters, fc.subarray(['ghost', 'click', 'bossa']), (filter, terms) => {
-            const { source, exerciseId, from = '0', to = '9' } = filter;
+            const { source, item, from = '0', to = '9' } = filter;
             const expected = [...newestEntries(log)].filter(
                 (entry) =>
                     (!source || entry.source === source) &&
-                    (!exerciseId || entry.exerciseIds.includes(exerciseId)) &&
+                    (!item || entry.exerciseIds.includes(item)) &&
                     entry.date >= from &&
                     entry.date <= to &&
                     terms.every((term) => entry.note.toLowerCase().includes(term)),
