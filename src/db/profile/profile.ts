@@ -58,5 +58,3 @@ export function completeOnboarding(answers: Omit<Onboarding, 'timeZone'>): Accou
         await dispatch(commit(onboarded(profile)));
     };
 }
-
-export { profileReducer } from './profileSlice';

@@ -14,7 +14,7 @@ import { statusReducer } from './statusSlice';
 import { draftsReducer } from '../log/drafts';
 import { celebratedReducer, celebrationQueueReducer, earlySavesReducer } from '../milestones/celebrationsSlice';
 import type { StoreLayout } from './persistence/rows';
-import { profileReducer } from '../profile/profile';
+import { profileReducer } from '../profile/profileSlice';
 import { remindersReducer } from '../profile/reminders';
 import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache';
 import { cursorReducer } from '../sync/cursor';

@@ -13,14 +13,17 @@ import { stats } from '@/src/modules/log/components/stats/strings';
 import { log } from '@/src/modules/log/strings';
 import { milestones } from '@/src/modules/milestones/strings';
 import { onboarding } from '@/src/modules/onboarding/strings';
+import { pieces } from '@/src/modules/pieces/strings';
 import { reminder } from '@/src/modules/reminder/strings';
 import { settings } from '@/src/modules/settings/strings';
 import { clock } from '@/src/modules/shared/clock/strings';
+import { items } from '@/src/modules/shared/exercises/strings';
 import { dataExport } from '@/src/modules/shared/export/strings';
 import { operator } from '@/src/modules/shared/operator/strings';
 import { played } from '@/src/modules/shared/played/strings';
 import { signOut } from '@/src/modules/shared/session/strings';
 import { sync } from '@/src/modules/shared/sync/strings';
+import { week } from '@/src/modules/shared/week/strings';
 import { timer } from '@/src/modules/timer/strings';
 import { trainer } from '@/src/modules/trainer/strings';
 import { transfer } from '@/src/modules/transfer/strings';
@@ -37,11 +40,13 @@ const english = {
     dataExport,
     groups,
     home,
+    items,
     log,
     milestones,
     onboarding,
     operator,
     played,
+    pieces,
     reminder,
     settings,
     signOut,
@@ -51,6 +56,7 @@ const english = {
     trainer,
     transfer,
     trouble,
+    week,
 };
 
 declare module 'i18next' {

@@ -1,1 +1,10 @@
-export { default } from '@/src/modules/log/screens/LogScreen';
+import type { ReactElement } from 'react';
+
+import LogScreen from '@/src/modules/log/screens/LogScreen';
+import { PiecesView } from '@/src/modules/pieces/components/PiecesView';
+
+const piecesView = (): ReactElement => <PiecesView />;
+
+export default function LogRoute(): ReactElement {
+    return <LogScreen piecesView={piecesView} />;
+}

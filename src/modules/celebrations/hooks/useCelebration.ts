@@ -5,7 +5,7 @@ import { celebrationEnded } from '@/src/db/milestones/celebrationsSlice';
 import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import type { Celebration, Feat } from '@/src/domain/milestones/celebrations';
-import { selectItemName } from '@/src/modules/shared/badges/itemLinks';
+import { selectItemName } from '@/src/modules/shared/exercises/useItemName';
 import { playSound } from '@/src/platform/sounds';
 
 import { FANFARES } from '../utils/choreography';

@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import type { Celebration, Feat } from '@/src/domain/milestones/celebrations';
 import { milestoneName } from '@/src/modules/shared/badges/badgeWording';
-import type { ItemName } from '@/src/modules/shared/badges/itemLinks';
+import type { ItemName } from '@/src/modules/shared/exercises/useItemName';
 
 const NAMED_BESIDES = 2;
 

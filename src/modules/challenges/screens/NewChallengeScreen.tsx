@@ -28,7 +28,7 @@ export default function NewChallengeScreen(): ReactElement {
             submitLabel={t('challenges.start')}
             onSent={() => goBack('/challenges')}
         >
-            <ChallengeFields control={form.control} />
+            <ChallengeFields withPieces control={form.control} />
             <AppText variant="detail">{t('challenges.form.startsToday')}</AppText>
         </FormPage>
     );

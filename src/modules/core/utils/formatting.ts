@@ -19,8 +19,10 @@ const DATE_STYLES = {
     weekdayAndYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
     monthAndYear: { month: 'long', year: 'numeric' },
     month: { month: 'long' },
+    shortMonthAndYear: { month: 'short', year: 'numeric' },
     shortMonth: { month: 'short' },
     monthLetter: { month: 'narrow' },
+    longWeekday: { weekday: 'long' },
     weekday: { weekday: 'short' },
     weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -16,8 +16,8 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { dayName } from '@/src/modules/core/utils/formatting';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { badgeText, milestoneName } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { LookBackOffer, UpdateGains } from './MilestoneNews';
 

@@ -5,7 +5,7 @@ import type { LogFilter } from '@/src/db/log/logSearch';
 import { Chip } from '@/src/modules/core/components/Chip';
 import { Line } from '@/src/modules/core/components/Line';
 import { dateText } from '@/src/modules/core/utils/formatting';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 export interface FilterProps {
     filter: LogFilter;

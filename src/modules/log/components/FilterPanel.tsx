@@ -8,9 +8,9 @@ import { Chip } from '@/src/modules/core/components/Chip';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { PickerField } from '@/src/modules/core/components/PickerField';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import type { FilterProps } from './ActiveFilters';
 

@@ -12,7 +12,7 @@ import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { minutesText } from '@/src/modules/core/utils/formatting';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { cardStyle, EntryCard, UnsentMark } from './EntryCard';
 import { Mark } from './Mark';

@@ -16,10 +16,10 @@ import { CalendarView } from '../components/CalendarView';
 import { EntriesView } from '../components/EntriesView';
 import { StatsView } from '../components/stats/StatsView';
 
-const VIEWS = ['entries', 'calendar', 'stats'] as const;
+const VIEWS = ['entries', 'calendar', 'pieces', 'stats'] as const;
 
 /** The address holds the view and the calendar's day, so that other screens can link to a day. */
-export default function LogScreen(): ReactElement {
+export default function LogScreen({ piecesView }: { piecesView(): ReactElement }): ReactElement {
     const { t } = useTranslation();
     const params = useLocalSearchParams();
     const today = useAccountState(selectToday);
@@ -31,16 +31,19 @@ export default function LogScreen(): ReactElement {
         <PageFrame title={t('common.tabs.log')} headerRight={syncStatusHeader}>
             <View style={[pageColumn, styles.switcher]}>
                 <Segments
-                    options={VIEWS.map((value) => ({ value, label: t(`log.views.${value}`) }))}
+                    options={VIEWS.map((value) => ({
+                        value,
+                        label: t(value === 'pieces' ? 'pieces.tab' : `log.views.${value}`),
+                    }))}
                     value={view}
                     onChange={(next) => router.setParams({ view: next })}
                 />
             </View>
             {view === 'entries' && <EntriesView />}
             {view === 'calendar' && <CalendarView date={date} />}
-            {view === 'stats' ? (
-                <StatsView />
-            ) : (
+            {view === 'pieces' && piecesView()}
+            {view === 'stats' && <StatsView />}
+            {(view === 'entries' || view === 'calendar') && (
                 <AddButton
                     label={t('common.logPractice')}
                     onPress={() => router.navigate({ pathname: '/entry/new', params: newEntry })}

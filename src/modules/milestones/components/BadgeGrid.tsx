@@ -12,7 +12,7 @@ import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { milestoneName, tierText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 const BADGE_SIZE = 72;
 const TILE_WIDTH = 104;

@@ -13,7 +13,7 @@ import { ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { badgeNumber, badgeText, tierText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { BadgeGrid } from './BadgeGrid';
 import { LockedDetails } from './LockedDetails';

@@ -8,9 +8,9 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { estimateText, wayBackText } from '@/src/modules/shared/badges/targetWording';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 export function LockedDetails({ target, outlook }: { target: Target; outlook: Outlook }): ReactElement {
     const { t } = useTranslation();

@@ -6,7 +6,8 @@ import type { Moment } from '@/src/domain/milestones/moments';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { dateText } from '@/src/modules/core/utils/formatting';
-import { openItem, useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { openItem } from '@/src/modules/shared/exercises/openItem';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 /** The day of a milestone and its piece, each leading to its own page. `children` are further rows. */
 export function MomentRows({ moment, children }: { moment: Moment; children?: ReactNode }): ReactElement {

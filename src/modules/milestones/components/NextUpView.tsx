@@ -20,9 +20,9 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { numberText } from '@/src/modules/core/utils/formatting';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
 import { estimateText, wayBackText } from '@/src/modules/shared/badges/targetWording';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { RisingBadge } from './RisingBadge';
 import { hoursText } from '../utils/hoursText';

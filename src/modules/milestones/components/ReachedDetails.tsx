@@ -9,7 +9,7 @@ import { previousMilestone } from '@/src/domain/milestones/collection';
 import type { Milestone } from '@/src/domain/milestones/derive';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { MomentRows } from './MomentRows';
 import { ShareMilestone } from './sharing/MilestonePicture';

@@ -14,7 +14,7 @@ import { Tappable } from '@/src/modules/core/components/Tappable';
 import { dateText } from '@/src/modules/core/utils/formatting';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { milestoneName, tierText } from '@/src/modules/shared/badges/badgeWording';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { openMilestone } from '../utils/routes';
 

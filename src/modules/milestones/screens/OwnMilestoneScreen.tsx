@@ -17,9 +17,9 @@ import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 import { toastDone } from '@/src/modules/core/utils/toasts';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 import { FormPage } from '@/src/modules/shared/remote/FormPage';
 import { newId } from '@/src/platform/ids';
 

@@ -12,6 +12,7 @@ import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { ReminderRow } from './ReminderRow';
 import { SettingEditor } from './SettingEditor';
+import { FirstWeekdayRow, WeeklyGoalRow } from './WeekRows';
 import { useSettingChange } from '../hooks/useSettingChange';
 
 export function PracticeSettings(): ReactElement {
@@ -35,6 +36,8 @@ export function PracticeSettings(): ReactElement {
                     value={minutesText(dailyGoalMin)}
                     onPress={() => setEditing('goal')}
                 />
+                <WeeklyGoalRow />
+                <FirstWeekdayRow />
                 <ReminderRow />
                 <SwitchRow
                     icon="volume-up"

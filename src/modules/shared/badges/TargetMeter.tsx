@@ -7,8 +7,8 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
 
 import { badgeText } from './badgeWording';
-import { useItemName } from './itemLinks';
 import { leftText } from './targetWording';
+import { useItemName } from '../exercises/useItemName';
 
 /** How far along a target is, and what is left. */
 export function TargetMeter({ target }: { target: Target }): ReactElement {

@@ -5,7 +5,7 @@ import type { OwnMilestone } from '@/src/domain/contract/ownMilestones';
 import { type Badge, isLandmark, placeOf, rankOf, TIERS, TOP_RANK } from '@/src/domain/milestones/badges';
 import { SERIES } from '@/src/domain/milestones/series';
 
-import type { ItemName } from './itemLinks';
+import type { ItemName } from '../exercises/useItemName';
 
 /** The number that a badge is known by. */
 export function badgeNumber({ type, value }: Badge): number {

@@ -6,6 +6,7 @@ import type { DateData } from 'react-native-calendars/src/types';
 
 import { gap, radius } from '@/src/constants/metrics';
 import type { Palette } from '@/src/constants/palette';
+import { selectFirstWeekday } from '@/src/db/profile/goals';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { type DateKey, monthStart, startOfWeek, toDateKey } from '@/src/domain/dates/calendar';
@@ -15,7 +16,6 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText } from '@/src/modules/core/utils/formatting';
-import { firstWeekday } from '@/src/platform/locale';
 
 export interface DayMark {
     ground?: keyof Palette;
@@ -70,7 +70,7 @@ function DayCell({ date }: { date?: DateData }): ReactElement | null {
 function MonthHeader({ month, onMonthChange }: MonthCalendarProps): ReactElement {
     const { t } = useTranslation();
     const step = (months: number) => () => onMonthChange(toDateKey(monthStart(month, months)));
-    const weekStart = startOfWeek(0, firstWeekday());
+    const weekStart = startOfWeek(0, useAccountState(selectFirstWeekday));
     return (
         <>
             <Line style={styles.tight}>
@@ -100,9 +100,10 @@ function MonthHeader({ month, onMonthChange }: MonthCalendarProps): ReactElement
 const NoHeader = (): null => null;
 const LIBRARY_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-/** A month of days to choose from. Weeks start on the device's first weekday. */
+/** A month of days to choose from. Weeks start on the account's first weekday. */
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
     const month = toDateKey(monthStart(props.month));
+    const firstWeekday = useAccountState(selectFirstWeekday);
     return (
         <CalendarContext value={props}>
             <View>
@@ -110,7 +111,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
                 <Calendar
                     key={month}
                     current={month}
-                    firstDay={firstWeekday()}
+                    firstDay={firstWeekday}
                     hideExtraDays
                     customHeader={NoHeader}
                     dayComponent={DayCell}

@@ -7,16 +7,19 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { PickerField } from '@/src/modules/core/components/PickerField';
-import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 export const STARTING_TERMS: TypedTerms = { exerciseId: null, minutesPerDay: '10', days: '7' };
 
 /** The terms of a challenge, in any form that has them among its values. */
 export function ChallengeFields<Values extends TypedTerms, Output>(props: {
     control: Control<Values, unknown, Output>;
+    /** A user's own challenge can be on a piece. A teacher's takes only the catalogue. */
+    withPieces?: boolean;
 }): ReactElement {
     const { t } = useTranslation();
+    const nameOf = useItemName();
     const control = props.control as unknown as Control<TypedTerms>;
     const { value: exerciseId, onChange } = useController({ control, name: 'exerciseId' }).field;
     const [picking, setPicking] = useState(false);
@@ -27,7 +30,7 @@ export function ChallengeFields<Values extends TypedTerms, Output>(props: {
             <FormField {...numeric} name="days" label={t('challenges.form.days')} />
             <PickerField
                 label={t('challenges.form.exercise')}
-                value={exerciseId ? exerciseName(exerciseId) : t('challenges.anyPractice')}
+                value={exerciseId ? nameOf(exerciseId) : t('challenges.anyPractice')}
                 icon="music"
                 onPress={() => setPicking(true)}
             />
@@ -39,6 +42,7 @@ export function ChallengeFields<Values extends TypedTerms, Output>(props: {
             </AppText>
             {picking && (
                 <ExercisePicker
+                    scope={props.withPieces ? 'all' : 'catalogue'}
                     chosen={exerciseId ? [exerciseId] : []}
                     onChange={([id]) => onChange(id)}
                     onClose={() => setPicking(false)}

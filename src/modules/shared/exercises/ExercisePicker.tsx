@@ -1,74 +1,168 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectRecentExerciseIds } from '@/src/db/log/recentPractice';
-import { useAccountState } from '@/src/db/store/hooks';
-import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
-import { foldText, hasTerms, searchTerms } from '@/src/domain/text/search';
+import { addPiece } from '@/src/db/pieces/editPieces';
+import { selectRecentItemIds } from '@/src/db/pieces/itemIndex';
+import { selectPieces } from '@/src/db/pieces/pieces';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { itemWithTitle, titleProblem } from '@/src/domain/pieces/items';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
-import { ChoiceRow } from '@/src/modules/core/components/ListRow';
+import { Glyph } from '@/src/modules/core/components/Glyph';
+import { ChoiceRow, ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SearchField } from '@/src/modules/core/components/SearchField';
 import { Sheet } from '@/src/modules/core/components/Sheet';
+import { useTask } from '@/src/modules/core/hooks/useTask';
+import { translateProblem } from '@/src/modules/core/utils/problems';
 
-import { exerciseName } from './exerciseName';
+import { type PickerSection, pickerSections, selectPickerItems } from './pickerSections';
+
+const FIRST_PIECES = 6;
+const MORE_PIECES = 50;
+const SEARCH_LABELS = {
+    all: 'items.picker.searchOrAdd',
+    existing: 'items.picker.search',
+    catalogue: 'common.searchExercises',
+} as const;
+
+interface SectionRowsProps {
+    section: PickerSection;
+    /** Canonical ids. */
+    chosen: readonly string[];
+    multiple?: boolean;
+    onToggle(id: string): void;
+}
+
+/** Pieces are drawn a few at a time, so that a keystroke costs the same however many there are. */
+function SectionRows({ section: { key, title, items }, chosen, multiple, onToggle }: SectionRowsProps): ReactElement {
+    const { t } = useTranslation();
+    const [reach, setReach] = useState(key === 'pieces' ? FIRST_PIECES : Infinity);
+    const shown = items.length > reach + 1 ? items.slice(0, reach) : items;
+    return (
+        <RowGroup title={title}>
+            {shown.map((item) => (
+                <ChoiceRow
+                    key={item.id}
+                    title={item.title}
+                    value={item.archived ? t('items.archived') : item.folder}
+                    multiple={multiple}
+                    chosen={chosen.includes(item.id)}
+                    onPress={() => onToggle(item.id)}
+                />
+            ))}
+            {shown !== items && (
+                <ActionButton
+                    look="quiet"
+                    label={t('items.picker.more', { count: Math.min(MORE_PIECES, items.length - reach) })}
+                    onPress={() => setReach(reach + MORE_PIECES)}
+                />
+            )}
+        </RowGroup>
+    );
+}
 
 interface ExercisePickerProps {
     chosen: readonly string[];
     /** With `multiple` the picker stays open, and a second tap unchooses. */
     multiple?: boolean;
+    /** 'all' can also add a piece, 'existing' cannot, and 'catalogue' leaves pieces out. */
+    scope?: 'all' | 'existing' | 'catalogue';
+    title?: string;
+    /** An item not to offer. */
+    except?: string;
     onChange(ids: string[]): void;
     onClose(): void;
 }
 
-/** The catalogue to search and choose from, recent exercises first. */
-export function ExercisePicker({ chosen, multiple, onChange, onClose }: ExercisePickerProps): ReactElement {
+/** The user's pieces and the catalogue, recent ones first. A name that is not there is added with one tap. */
+export function ExercisePicker(props: ExercisePickerProps): ReactElement {
+    const { chosen, multiple, scope = 'all', except, onChange, onClose } = props;
     const { t } = useTranslation();
-    const recent = useAccountState(selectRecentExerciseIds);
+    const dispatch = useAccountDispatch();
+    const pieces = useAccountState(selectPieces);
+    const recent = useAccountState(selectRecentItemIds);
+    const allItems = useAccountState(selectPickerItems);
     const [query, setQuery] = useState('');
-    const terms = searchTerms(query);
+    // What was chosen on opening, or by typing, stays at the top. Tapping a row never moves it.
+    const [onTop, setOnTop] = useState(chosen);
+    const [run] = useTask();
 
-    const sections = [
-        { title: t('common.recent'), ids: recent },
-        ...LEVELS.map((level) => ({
-            title: t(`common.levels.${level}`),
-            ids: CATALOGUE.filter((exercise) => exercise.level === level && !recent.includes(exercise.id)).map(
-                ({ id }) => id,
-            ),
-        })),
-    ]
-        .map(({ title, ids }) => ({ title, ids: ids.filter((id) => hasTerms(foldText(exerciseName(id)), terms)) }))
-        .filter(({ ids }) => ids.length > 0);
+    const items = allItems.filter(({ id, level }) => id !== except && (scope !== 'catalogue' || level));
+    const chosenIds = chosen.map(pieces.canonicalId);
+    const title = query.trim();
+    const namedId = itemWithTitle(pieces, title);
+    const sections = pickerSections(items, [...onTop.map(pieces.canonicalId), ...recent], query, namedId);
+    const isNew = scope === 'all' && title !== '' && namedId === undefined;
+    const problem = isNew ? titleProblem(pieces, title) : undefined;
 
     function toggle(id: string): void {
-        if (multiple) return onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
-        onChange([id]);
-        onClose();
+        if (multiple && chosenIds.includes(id)) onChange(chosen.filter((other) => pieces.canonicalId(other) !== id));
+        else onChange(multiple ? [...chosen, id] : [id]);
+        if (!multiple) onClose();
     }
 
+    function chooseTyped(id: string): void {
+        setQuery((current) => (current === query ? '' : current));
+        setOnTop([id, ...onTop]);
+        if (!multiple || !chosenIds.includes(id)) toggle(id);
+    }
+
+    const add = (): Promise<void> => run(async () => chooseTyped(await dispatch(addPiece({ title }))));
+
+    /** Enter takes the only match, and adds the name where there is none. */
+    function submit(): void {
+        const matches = sections.flatMap((section) => section.items);
+        const match = matches.find(({ id }) => id === namedId) ?? (matches.length === 1 ? matches[0] : undefined);
+        if (match) chooseTyped(match.id);
+        else if (isNew && !problem && matches.length === 0) void add();
+    }
+
+    const search = (
+        <SearchField
+            label={t(SEARCH_LABELS[scope])}
+            hint={scope === 'all' && pieces.byId.size === 0 ? t('items.picker.firstPiece') : undefined}
+            error={translateProblem(problem)}
+            autoCapitalize={scope === 'all' ? 'sentences' : 'none'}
+            value={query}
+            onChange={setQuery}
+            onSubmitEditing={submit}
+        />
+    );
     return (
         <Sheet
             tall
-            title={t('common.exercises')}
+            title={props.title ?? t(scope === 'catalogue' ? 'common.exercises' : 'items.picker.title')}
             onClose={onClose}
-            header={<SearchField label={t('common.searchExercises')} value={query} onChange={setQuery} />}
+            header={search}
             footer={multiple && <ActionButton label={t('common.done')} onPress={onClose} />}
         >
-            {sections.map(({ title, ids }) => (
-                <RowGroup key={title} title={title}>
-                    {ids.map((id) => (
-                        <ChoiceRow
-                            key={id}
-                            title={exerciseName(id)}
-                            multiple={multiple}
-                            chosen={chosen.includes(id)}
-                            onPress={() => toggle(id)}
-                        />
-                    ))}
+            {isNew && !problem && (
+                <RowGroup>
+                    <ListRow
+                        leading={<Glyph name="plus-circle" size={22} tone="accent" />}
+                        title={t('items.picker.add', { title })}
+                        detail={t('items.picker.addDetail')}
+                        trailing={null}
+                        onPress={add}
+                    />
                 </RowGroup>
+            )}
+            {sections.map((section) => (
+                <SectionRows
+                    key={section.key}
+                    section={section}
+                    chosen={chosenIds}
+                    multiple={multiple}
+                    onToggle={toggle}
+                />
             ))}
-            {sections.length === 0 && <EmptyBox icon="search" message={t('common.noSuchExercise')} />}
+            {sections.length === 0 && !isNew && (
+                <EmptyBox
+                    icon="search"
+                    message={t(scope === 'catalogue' ? 'common.noSuchExercise' : 'items.picker.nothing')}
+                />
+            )}
         </Sheet>
     );
 }

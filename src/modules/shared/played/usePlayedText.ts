@@ -4,7 +4,7 @@ import { selectPieces } from '@/src/db/pieces/pieces';
 import { useAccountState } from '@/src/db/store/hooks';
 import { itemSharesOf, type LinkedPractice } from '@/src/domain/log/shares';
 
-import { useItemName } from '../badges/itemLinks';
+import { useItemName } from '../exercises/useItemName';
 
 /** "Rosanna at 84 · Flam Tap", or '' where nothing is linked. */
 export function usePlayedText(): (practice: LinkedPractice) => string {

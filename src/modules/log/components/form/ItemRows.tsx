@@ -16,7 +16,7 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { FieldError, TextField, type TextFieldProps } from '@/src/modules/core/components/TextField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import type { EntryFormState } from '../../hooks/useEntryForm';
 

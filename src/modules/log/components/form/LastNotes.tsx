@@ -12,7 +12,7 @@ import type { TypedItem } from '@/src/domain/log/entryValues';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dayName } from '@/src/modules/core/utils/formatting';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 /** The last note about each item, so that practice resumes where it stopped. One that several share shows once. */
 export function LastNotes({ items, entryId, date }: FormPlace & { items: readonly TypedItem[] }): ReactElement {

@@ -2,28 +2,25 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectTotals } from '@/src/db/log/logIndex';
+import { selectWeekBasis } from '@/src/db/profile/weeks';
 import { useAccountState } from '@/src/db/store/hooks';
-import { selectToday } from '@/src/db/store/status';
 import { personalBests } from '@/src/domain/stats/bests';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { ScrollBody } from '@/src/modules/core/components/Page';
-import { firstWeekday } from '@/src/platform/locale';
 
 import { BestsList } from './BestsList';
 import { ExercisePanel } from './ExercisePanel';
 import { PeriodPanel } from './PeriodPanel';
+import { WeeksPanel } from './WeeksPanel';
 import { YearPanel } from './YearPanel';
 
 export function StatsView(): ReactElement {
     const { t } = useTranslation();
-    const totals = useAccountState(selectTotals);
-    const today = useAccountState(selectToday);
+    const basis = useAccountState(selectWeekBasis);
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
-    const basis = useMemo(() => ({ totals, today, firstWeekday: firstWeekday() }), [totals, today]);
     const bests = useMemo(() => personalBests(basis), [basis]);
 
     return (
@@ -35,9 +32,10 @@ export function StatsView(): ReactElement {
                         <PeriodPanel basis={basis} />
                     </Entrance>
                     <Entrance order={1}>
-                        <YearPanel basis={basis} />
+                        <WeeksPanel />
                     </Entrance>
-                    <ExercisePanel today={today} />
+                    <ExercisePanel today={basis.today} />
+                    <YearPanel basis={basis} />
                     <BestsList bests={bests} firstWeekday={basis.firstWeekday} />
                 </>
             ) : (

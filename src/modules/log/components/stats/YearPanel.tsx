@@ -8,10 +8,10 @@ import { practiceIn, type StatsBasis } from '@/src/domain/stats/periods';
 import { monthsOfYear } from '@/src/domain/stats/year';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
+import { Section } from '@/src/modules/core/components/Section';
 import { ShadeLegend } from '@/src/modules/shared/calendar/ShadeLegend';
 
 import { MonthTile } from './MonthTile';
-import { Section } from './Section';
 import { practiceText } from './statsText';
 import { Stepper } from './Stepper';
 

@@ -11,8 +11,9 @@ import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { dateText, minutesText, numberText } from '@/src/modules/core/utils/formatting';
 import { BadgeArt } from '@/src/modules/shared/badges/BadgeArt';
 import { milestoneName } from '@/src/modules/shared/badges/badgeWording';
-import { openItem, useItemName } from '@/src/modules/shared/badges/itemLinks';
 import { periodText } from '@/src/modules/shared/badges/periodText';
+import { openItem } from '@/src/modules/shared/exercises/openItem';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import { openMilestone } from '../../utils/routes';
 

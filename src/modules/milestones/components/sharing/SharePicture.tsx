@@ -14,7 +14,7 @@ import { Sheet } from '@/src/modules/core/components/Sheet';
 import { SwitchRow } from '@/src/modules/core/components/SwitchRow';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { useTask } from '@/src/modules/core/hooks/useTask';
-import { useItemName } from '@/src/modules/shared/badges/itemLinks';
+import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 import { shareFile } from '@/src/platform/files';
 import { PICTURES_ARE_DOWNLOADED, pngOf } from '@/src/platform/pictures';
 

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
-import { Panel } from '@/src/modules/core/components/Panel';
-import { SectionLabel } from '@/src/modules/core/components/RowGroup';
+
+import { Panel } from './Panel';
+import { SectionLabel } from './RowGroup';
 
 /** A card under a green capital label. */
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {

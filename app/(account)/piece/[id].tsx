@@ -1,0 +1,1 @@
+export { default } from '@/src/modules/pieces/screens/ItemScreen';

@@ -1,0 +1,26 @@
+export const items = {
+    picker: {
+        title: 'Pieces and exercises',
+        searchOrAdd: 'Search or add a piece',
+        search: 'Search pieces and exercises',
+        add: 'Add “{{title}}”',
+        addDetail: 'As a piece of your own',
+        firstPiece: 'Type the name of a song, a book page or a groove to add it.',
+        yourPieces: 'Your pieces',
+        more: 'Show {{count, number}} more',
+        nothing: 'Nothing has that name',
+    },
+    archived: 'Archived',
+    deleted: 'Deleted piece',
+    notArrived: 'Piece not synced yet',
+    pin: {
+        label: 'Next time',
+        labelled: 'Next time on {{name}}: {{text}}',
+        add: 'Pin a line for next time',
+        edit: 'Edits the line',
+        placeholder: 'Start at bar 17, slowly',
+        hint: 'You see it whenever you log this. It is as private as your notes.',
+        remove: 'Remove the line',
+    },
+    unsaved: { message: 'Your changes are not saved.', discard: 'Discard changes' },
+};
