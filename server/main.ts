@@ -5,7 +5,7 @@ import { version } from '@/package.json';
 import { backUp, renewEpoch, restore } from './backup/commands';
 import { listLargest, newRecoveryCode, removeAccount } from './commands/accounts';
 import type { Database } from './db/database';
-import { errorCode } from './db/faults';
+import { errorCode, isDiskFull } from './db/faults';
 import { requireExisting, withDatabase } from './db/open';
 import { DEFAULT_ACCOUNT_MEGABYTES } from './limits/storage';
 import { serve } from './serve';
@@ -80,8 +80,12 @@ async function main(): Promise<void> {
     if (text) console.log(text);
 }
 
+function hintFor(error: Error): string {
+    if (errorCode(error) === 'EADDRINUSE') return '. Set PORT to another port.';
+    return isDiskFull(error) ? '. The disk is full: free some space, and try again.' : '';
+}
+
 main().catch((error: Error) => {
-    const hint = errorCode(error) === 'EADDRINUSE' ? '. Set PORT to another port.' : '';
-    console.error(`drum-practice-log: ${error.message || errorCode(error)}${hint}`);
+    console.error(`drum-practice-log: ${error.message || errorCode(error)}${hintFor(error)}`);
     process.exitCode = 1;
 });

@@ -23,6 +23,7 @@ function stopRequested(): Promise<void> {
 /** Renews the disk's reserve, and takes up any erasure that a crash or a full disk left pending. */
 async function keepUp(database: Database): Promise<void> {
     const reportAs = (job: string) => (error: unknown) => console.error(`${job}: ${describeFault(error)}`);
+    if (!database.hasRoomFor(0)) console.error('The disk is nearly full, so new data is being refused');
     await database.keepReserve().catch(reportAs('Reserving disk space'));
     await database.eraseFully().catch(reportAs('Erasing deleted accounts, which stays pending'));
 }

@@ -25,8 +25,6 @@ export function toRefusal(error: FastifyError): Refusal {
 
 /** The kind of fault and where it arose. Its message is left out, as it may hold a name or a note. */
 export function describeFault(error: unknown): string {
-    // A refusal's message is our own, and says more than its stack.
-    if (error instanceof Refusal) return error.message;
     const { name, message = '', stack = '' } = Object(error) as Partial<Error>;
     const frames = stack.slice(stack.indexOf(message) + message.length).match(/^ +at .*$/gm) ?? [];
     return [`${name} ${errorCode(error)}`.trim(), ...frames].join('\n');
@@ -37,7 +35,7 @@ export function answerErrors(app: Api, { report }: Context): void {
         const { status, body, headers } = toRefusal(error);
         // A client that hangs up cuts short the stream of its reply, which is no fault of the server's.
         const hungUp = errorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
-        if (status >= 500 && !hungUp) report(`${request.method} ${request.routeOptions.url}`, error);
+        if (status >= 500 && !hungUp && !(error instanceof Refusal)) report(`${request.method} ${request.routeOptions.url}`, error);
         return reply.code(status).headers(headers).send(body);
     });
     app.setNotFoundHandler((_request, reply) =>

@@ -11,7 +11,8 @@ const MIB = 2 ** 20;
 
 // Deleting an account writes each of its pages to the WAL, so it needs as much room as the account takes.
 const LARGEST_ACCOUNT_BYTES = 512 * MIB;
-const LARGEST_RESERVE_BYTES = 32 * MIB;
+/** Held in a file of zeros, so that nothing else on the disk can take it. */
+const RESERVE_BYTES = 32 * MIB;
 const SIGN_IN_BYTES = MIB;
 // A row is written to the WAL and then to the file, with its indexes.
 const WRITTEN_PER_BYTE = 4;
@@ -55,23 +56,25 @@ export function watchDisk(sqlite: Sqlite.Database): Disk {
         return blocks > 0 ? bavail * bsize : Infinity;
     }
 
+    const roomBytes = (): number => freeBytes() + reservedBytes(file);
+
     function hasRoomFor(bytes: number): boolean {
         const [used, needed] = [usedBytes(), bytes * WRITTEN_PER_BYTE + SIGN_IN_BYTES];
-        return used + needed <= LARGEST_FILE_BYTES && Math.min(used, LARGEST_ACCOUNT_BYTES) + needed <= freeBytes();
+        const forDeletion = Math.max(0, Math.min(used, LARGEST_ACCOUNT_BYTES) - reservedBytes(file));
+        return used + needed <= LARGEST_FILE_BYTES && forDeletion + needed <= freeBytes();
     }
 
     return {
         usedBytes,
         hasRoomFor,
         claim(bytes) {
-            const lacking = bytes + SIGN_IN_BYTES - freeBytes();
-            return lacking <= 0 || (lacking <= reservedBytes(file) && releaseReserve(file));
+            const needed = bytes + SIGN_IN_BYTES;
+            return needed <= freeBytes() || (needed <= roomBytes() && releaseReserve(file));
         },
         async keepReserve() {
-            const wanted = Math.min(2 * usedBytes() + SIGN_IN_BYTES, LARGEST_RESERVE_BYTES);
+            const wanted = Math.floor(Math.min(RESERVE_BYTES, roomBytes() / 2, LARGEST_FILE_BYTES));
             const lacking = wanted - reservedBytes(file);
-            if (lacking <= 0 || !hasRoomFor(lacking)) return;
-            await writeFile(reserveOf(file), Buffer.alloc(lacking), { flag: 'a', mode: 0o600 });
+            if (lacking > 0) await writeFile(reserveOf(file), Buffer.alloc(lacking), { flag: 'a', mode: 0o600 });
         },
         makeRoom() {
             releaseReserve(file);
