@@ -21,12 +21,13 @@ const { Glyphs } = VexFlow;
 
 // Lengths are in VexFlow's units, in which a staff space is 10.
 const NARROWEST = 340;
-const HEADING_WIDTH = 88;
+const HEADING_WIDTH = 100;
 const NOTE_WIDTH = 21;
 const GRACE_WIDTH = 13;
 const FLAM_NUDGE = 8;
 const DRAG_NUDGE = 3;
-const BAR_MARGINS = 15;
+/** Keeps the last note of a dense bar clear of the repeat sign. */
+const BAR_MARGINS = 27;
 const STEM_LENGTH = 40;
 const ACCENT_ROW = 14;
 const TUPLET_ROW = 16;

@@ -35,7 +35,8 @@ export function answerErrors(app: Api, { report }: Context): void {
         const { status, body, headers } = toRefusal(error);
         // A client that hangs up cuts short the stream of its reply, which is no fault of the server's.
         const hungUp = errorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE' && request.socket.destroyed;
-        if (status >= 500 && !hungUp && !(error instanceof Refusal)) report(`${request.method} ${request.routeOptions.url}`, error);
+        if (status >= 500 && !hungUp && !(error instanceof Refusal))
+            report(`${request.method} ${request.routeOptions.url}`, error);
         return reply.code(status).headers(headers).send(body);
     });
     app.setNotFoundHandler((_request, reply) =>

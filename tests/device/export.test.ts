@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import { startChallenge } from '@/src/db/challenges/challenges';
 import { draftKept } from '@/src/db/log/drafts';
-import { selectLadders, selectMilestones, selectStreaks } from '@/src/db/milestones/progress';
+import { selectMilestones, selectStreaks } from '@/src/db/milestones/progress';
 import { addPiece, setPin } from '@/src/db/pieces/editPieces';
 import { markBreak } from '@/src/db/profile/breaks';
 import { selectPointsHeld } from '@/src/db/profile/holdings';
@@ -17,6 +17,7 @@ import { liveRows, rowsWritten } from '@/src/db/store/tables';
 import { newRows } from '@/src/db/sync/edits';
 import { signedOutKeepingUnsent } from '@/src/db/sync/events';
 import { selectUnsentCount } from '@/src/db/sync/queue';
+import { selectLadders } from '@/src/db/trainer/ladders';
 import { exportFile, prepareExport } from '@/src/db/transfer/exportData';
 import { undoImport } from '@/src/db/transfer/undoImport';
 import { CATALOGUE } from '@/src/domain/catalogue';

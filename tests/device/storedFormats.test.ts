@@ -1,6 +1,6 @@
 import { groupCalls } from '@/src/api/groupCalls';
 import { selectChallenges } from '@/src/db/challenges/challenges';
-import { selectLadders, selectStreaks } from '@/src/db/milestones/progress';
+import { selectStreaks } from '@/src/db/milestones/progress';
 import { selectProfile } from '@/src/db/profile/profile';
 import { selectReminders } from '@/src/db/profile/reminders';
 import { selectReply } from '@/src/db/remote/serverCache';
@@ -8,6 +8,7 @@ import { DEVICE_LAYOUT } from '@/src/db/session/deviceState';
 import { accountLayout } from '@/src/db/store/accountState';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { selectTimer } from '@/src/db/timer/timer';
+import { selectLadders } from '@/src/db/trainer/ladders';
 import { recoverRuns } from '@/src/db/trainer/trainerRun';
 
 import { TestDevice } from '../support/testDevice';

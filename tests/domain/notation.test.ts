@@ -26,3 +26,15 @@ test.each(CATALOGUE)('the image of $id is small, indexed with its shape, and rea
     expect(data.includes(15)).toBe(true);
     expect(Math.max(...data.slice(0, width), ...data.slice(-width))).toBe(0);
 });
+
+test.each(CATALOGUE)('the last note of $id stands clear of the repeat sign', ({ id }) => {
+    const { width, height, data } = decode(readFileSync(path.join(FOLDER, `${id}.png`)));
+    const inked = (x, y) => data[y * width + x] > 3;
+    let staffLine = height - 1;
+    while (!inked(2, staffLine)) staffLine--;
+    // The band just above the line holds note heads, stems and the sign's upper dot.
+    const band = Array.from({ length: 14 }, (_, row) => staffLine - 6 - row);
+    const columns = Array.from({ length: width }, (_, x) => (band.some((y) => inked(x, y)) ? '#' : ' ')).join('');
+    const [, gap] = /( +)#+ +#+ +#+ *$/.exec(columns);
+    expect(gap.length).toBeGreaterThan(20);
+});

@@ -38,15 +38,16 @@ async function startCountdown(minutes) {
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 5, 8), advanceTimers: true }));
 
 describe('the trainer', () => {
-    test('a rated run logs its minutes and moves up a tempo', async () => {
+    test('a rated run logs its minutes and unlocks a tempo to move up to', async () => {
         await storeAccount();
         await startApp('Tempo ladder', EXERCISE);
         await press('Start');
         expect(metronome.start).toHaveBeenCalledWith(expect.objectContaining({ bpm: 60, beatsPerBar: 4 }));
         jest.mocked(metronome.stop).mockReturnValueOnce(90.4);
         await press('Stop');
-        await press('OK');
         expect(await screen.findByText('1 min added to your log')).toBeOnTheScreen();
+        await press('OK');
+        await press('Try 80 BPM');
         expect(screen.getByTestId('tempo')).toHaveTextContent('80 BPM');
         await press('Progress', 'tab');
         expect(screen.getByLabelText('1 rated attempt, at 60 BPM')).toBeOnTheScreen();
@@ -136,13 +137,13 @@ describe('a stopwatch', () => {
         await type('Minutes', '10');
         await type('Note', 'Flams for the first timer');
         act(() => router.back());
-        await press(/Timer stopped/);
+        await press(/Timer paused/);
         await press('Finish');
         expect(await minutesField()).toHaveDisplayValue('10');
         await waitFor(async () => expect(await stored()).toContain('Flams for'));
 
         act(() => router.back());
-        await press(/Timer stopped/);
+        await press(/Timer paused/);
         await press('Discard');
         await press('Discard timer');
         await waitFor(async () => expect(await stored()).not.toContain('Flams for'));

@@ -12,7 +12,7 @@ import type { Milestone } from '@/src/domain/milestones/derive';
 
 import { celebrationQueued, earlySavesChanged, featsChanged } from './celebrationsSlice';
 import { selectItemHistories } from './itemMilestones';
-import { selectLadders, selectMilestonesById, selectOwnMilestones, selectStreaks } from './progress';
+import { selectMilestonesById, selectOwnMilestones, selectStreaks } from './progress';
 import { selectRecentChallenges } from '../challenges/challenges';
 import { type LogIndex, selectLog } from '../log/logIndex';
 import { selectGoalToday } from '../profile/goals';
@@ -21,6 +21,7 @@ import { commit } from '../store/commit';
 import { selectToday } from '../store/status';
 import { changedRows, findRow, mapBuckets, type Table } from '../store/tables';
 import type { syncReplied } from '../sync/events';
+import { selectLadders } from '../trainer/ladders';
 
 export interface Earned {
     milestones: Milestone[];

@@ -1,4 +1,3 @@
-import type { Attempt } from '@/src/domain/contract/attempts';
 import { summarizeStreaks } from '@/src/domain/log/streaks';
 import type { LookBackFacts } from '@/src/domain/lookBack/lookBack';
 import {
@@ -12,7 +11,6 @@ import { momentsOf } from '@/src/domain/milestones/moments';
 import { nextTargets } from '@/src/domain/milestones/nextUp';
 import { outlookOf } from '@/src/domain/milestones/outlook';
 import { practiceBasis } from '@/src/domain/milestones/tallies';
-import { type LadderProgress, progressOf, recordAttempts, type RungRecords } from '@/src/domain/trainer/ladder';
 
 import { selectItemHistories, selectItemMilestones } from './itemMilestones';
 import { selectTotals } from '../log/logIndex';
@@ -21,7 +19,8 @@ import { selectWeekStreaks } from '../profile/weeks';
 import type { AccountState } from '../store/accountState';
 import { accountSelector, perAccount } from '../store/selectors';
 import { selectToday } from '../store/status';
-import { allRows, liveRows, type Table } from '../store/tables';
+import { allRows, liveRows } from '../store/tables';
+import { selectLadders } from '../trainer/ladders';
 
 // Everything here is derived from the synced rows and the profile. None of it is stored.
 
@@ -30,30 +29,6 @@ export const selectStreaks = accountSelector([selectTotals, selectToday], summar
 export const selectGoals = accountSelector([selectProfile], (profile) => profile.goals);
 
 export const selectAttempts = accountSelector([(state: AccountState) => state.attempts], allRows);
-
-/** Whether every attempt of `before` is still in its place, as it is until the account changes. */
-function onlyGrew(before: Table<Attempt>, after: Table<Attempt>): boolean {
-    return Object.keys(before).every(
-        (key) => before[key] === after[key] || before[key].every(({ id }, index) => after[key]?.[index]?.id === id),
-    );
-}
-
-/** An attempt never changes, so only those added since the last call are read. */
-export const selectLadders = perAccount(() => {
-    let recordedTable: Table<Attempt> = {};
-    let records: RungRecords = new Map();
-    let ladders = progressOf(records);
-    return ({ attempts }): Map<string, LadderProgress> => {
-        if (attempts === recordedTable) return ladders;
-        const startsOver = !onlyGrew(recordedTable, attempts);
-        if (startsOver) [recordedTable, records] = [{}, new Map()];
-        const grown = Object.keys(attempts).filter((key) => attempts[key].length > (recordedTable[key]?.length ?? 0));
-        for (const key of grown) recordAttempts(records, attempts[key].slice(recordedTable[key]?.length));
-        if (startsOver || grown.length > 0) ladders = progressOf(records);
-        recordedTable = attempts;
-        return ladders;
-    };
-});
 
 const selectBasis = accountSelector([selectTotals, selectToday, selectGoals, selectWeekStreaks], practiceBasis);
 

@@ -4,6 +4,8 @@ import type { AccountState } from '../store/accountState';
 import { selectUnsentCount } from '../sync/queue';
 
 /** How many things of each sort the server is not known to hold. `log` is 1 for the log as a whole. */
+import { selectWaitingRuns } from '../trainer/trainerRun';
+
 export type Unconfirmed = Record<'log' | 'changes' | 'drafts' | 'timer' | 'runs', number>;
 
 /** `synced` is whether a sync has just finished. Without one, the server may have been restored since the last. */
@@ -14,7 +16,7 @@ export function selectUnconfirmed(state: AccountState, synced: boolean): Unconfi
         changes: selectUnsentCount(state),
         drafts: Object.keys(state.drafts.forms).length,
         timer: Number(state.timer.current !== undefined),
-        runs: Object.keys(state.trainerRun).length,
+        runs: selectWaitingRuns(state).length,
     };
 }
 

@@ -20,8 +20,8 @@ import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache'
 import { cursorReducer } from '../sync/cursor';
 import { tableReducers } from '../sync/tableReducers';
 import { undoableReducer } from '../sync/undoable';
-import { timerReducer } from '../timer/timer';
-import { trainerRunReducer } from '../trainer/trainerRun';
+import { timerReducer } from '../timer/timerSlice';
+import { trainerRunReducer } from '../trainer/runSlice';
 import { lastImportReducer } from '../transfer/lastImportSlice';
 
 // Each of these is one storage row, and must be an object.

@@ -1,38 +1,15 @@
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { toDay } from '@/src/domain/dates/calendar';
 import { type SessionTimer, trainerMinutesDuring } from '@/src/domain/timer/sessionTimer';
-import { localDate } from '@/src/utils/localDate';
 
+import { timerCleared, timerResumed, timerStarted, timerStopped } from './timerSlice';
 import { draftDropped } from '../log/drafts';
 import { type LoggedEntry, newestDays, selectLog } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
+import { trueDate } from '../store/trueDate';
 
-interface TimerState {
-    current?: SessionTimer;
-    /** The notification that the system holds for the end of a countdown. */
-    alert?: { id: string; at: number };
-}
-
-const initialState: TimerState = {};
-
-const slice = createSlice({
-    name: 'timer',
-    initialState,
-    reducers: {
-        started: (state, { payload }: PayloadAction<SessionTimer>) => void (state.current ??= payload),
-        stopped(state, { payload }: PayloadAction<number>) {
-            if (state.current) state.current.stoppedAt ??= payload;
-        },
-        cleared(state, { payload: id }: PayloadAction<string>) {
-            if (state.current?.id === id) delete state.current;
-        },
-        alertChanged: (state, { payload }: PayloadAction<TimerState['alert']>) => void (state.alert = payload),
-    },
-});
-
-export const timerReducer = slice.reducer;
-export const { alertChanged, cleared: timerCleared } = slice.actions;
+export { timerCleared };
 
 export function selectTimer(state: AccountState): SessionTimer | undefined {
     return state.timer.current;
@@ -53,14 +30,16 @@ function keep(...changes: UnknownAction[]): AccountThunk<Promise<void>> {
 
 /** Does nothing while there is a timer. */
 export function startTimer(id: string, countdownMinutes?: number): AccountThunk<Promise<void>> {
-    return (dispatch, _getState, { now }) => {
-        const startedAt = now();
-        return dispatch(keep(slice.actions.started({ id, date: localDate(startedAt), startedAt, countdownMinutes })));
-    };
+    return (dispatch, _getState, { now }) =>
+        dispatch(keep(timerStarted({ id, date: dispatch(trueDate), startedAt: now(), countdownMinutes })));
 }
 
+/** For Pause and for Finish alike. */
 export const stopTimer: AccountThunk<Promise<void>> = (dispatch, _getState, { now }) =>
-    dispatch(keep(slice.actions.stopped(now())));
+    dispatch(keep(timerStopped(now())));
+
+export const resumeTimer: AccountThunk<Promise<void>> = (dispatch, _getState, { now }) =>
+    dispatch(keep(timerResumed(now())));
 
 export function discardTimer(timer: SessionTimer): AccountThunk<Promise<void>> {
     return keep(timerCleared(timer.id), draftDropped(timerDraftName(timer)));

@@ -11,13 +11,14 @@ import { inSlices, type Watcher } from './pacing';
 import { selectChallenges } from '../challenges/challenges';
 import { recordFault } from '../faults';
 import { newestEntries, selectLog } from '../log/logIndex';
-import { selectLadders, selectMilestones, selectStreaks } from '../milestones/progress';
+import { selectMilestones, selectStreaks } from '../milestones/progress';
 import { selectPointsHeld } from '../profile/holdings';
 import { selectProfile, selectProfileIfAny } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
 import { liveRows, type Table } from '../store/tables';
 import { catchUpBriefly } from '../sync/catchUp';
+import { selectLadders } from '../trainer/ladders';
 
 /**
  * What an export may lack.

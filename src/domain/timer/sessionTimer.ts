@@ -7,6 +7,11 @@ const MINUTE_MS = 60_000;
 export const MAX_COUNTDOWN_MINUTES = 180;
 export const countdownField = wholeMinutes(MAX_COUNTDOWN_MINUTES);
 
+interface Span {
+    from: number;
+    to: number;
+}
+
 /** Only instants are kept, on the device's clock, so the time is right however long the app was away. */
 export interface SessionTimer {
     /** Also the id of the entry that it becomes. */
@@ -16,35 +21,62 @@ export interface SessionTimer {
     startedAt: number;
     /** A stopwatch has none. */
     countdownMinutes?: number;
+    /** Those that have ended, oldest first. */
+    pauses?: Span[];
+    /** Set by Pause and by Finish, until it is resumed. */
     stoppedAt?: number;
 }
 
 export interface TimerReading {
     /** 'over' is a countdown that has run out. */
-    phase: 'running' | 'over' | 'stopped';
-    /** What the face shows: the seconds left while a countdown runs, and otherwise those gone by. */
+    phase: 'running' | 'paused' | 'over';
+    /** What the face shows: the seconds left of a countdown that has some, and otherwise those played. */
     shownSeconds: number;
     /** The whole minutes to log. */
     minutes: number;
 }
 
-/** When a countdown runs out, unless it has been stopped. */
-export function alarmTime({ startedAt, countdownMinutes, stoppedAt }: SessionTimer): number | undefined {
-    return countdownMinutes && stoppedAt === undefined ? startedAt + countdownMinutes * MINUTE_MS : undefined;
+/** The spans in which it ran, up to the end of a countdown. */
+function playedSpans(
+    { startedAt, countdownMinutes = Infinity, pauses = [], stoppedAt }: SessionTimer,
+    now: number,
+): Span[] {
+    let left = countdownMinutes * MINUTE_MS;
+    return [startedAt, ...pauses.map(({ to }) => to)].map((from, index) => {
+        const end = pauses[index]?.from ?? stoppedAt ?? now;
+        // The device's clock may have been set back.
+        const length = Math.min(Math.max(0, end - from), left);
+        left -= length;
+        return { from, to: from + length };
+    });
 }
 
-function elapsedMs({ startedAt, countdownMinutes = Infinity, stoppedAt }: SessionTimer, now: number): number {
-    // The device's clock may have been set back.
-    return Math.min(Math.max(0, (stoppedAt ?? now) - startedAt), countdownMinutes * MINUTE_MS);
+export function playedMs(timer: SessionTimer, now: number): number {
+    return playedSpans(timer, now).reduce((sum, { from, to }) => sum + to - from, 0);
+}
+
+/** When a countdown runs out, unless it has been stopped. */
+export function alarmTime(timer: SessionTimer): number | undefined {
+    if (!timer.countdownMinutes || timer.stoppedAt !== undefined) return undefined;
+    return playedSpans(timer, Infinity).at(-1)?.to;
 }
 
 export function readTimer(timer: SessionTimer, now: number): TimerReading {
-    const seconds = Math.floor(elapsedMs(timer, now) / 1000);
+    const seconds = Math.floor(playedMs(timer, now) / 1000);
     const minutes = Math.floor(seconds / 60);
-    if (timer.stoppedAt !== undefined) return { phase: 'stopped', shownSeconds: seconds, minutes };
     if (minutes === timer.countdownMinutes) return { phase: 'over', shownSeconds: seconds, minutes };
-    const shownSeconds = timer.countdownMinutes ? timer.countdownMinutes * 60 - seconds : seconds;
-    return { phase: 'running', shownSeconds, minutes };
+    return {
+        phase: timer.stoppedAt === undefined ? 'running' : 'paused',
+        shownSeconds: timer.countdownMinutes ? timer.countdownMinutes * 60 - seconds : seconds,
+        minutes,
+    };
+}
+
+/** The timer running on from `now`, if it was paused. */
+export function resumedAt(timer: SessionTimer, now: number): SessionTimer {
+    const { stoppedAt, pauses = [], ...running } = timer;
+    if (stoppedAt === undefined || readTimer(timer, now).phase === 'over') return timer;
+    return { ...running, pauses: [...pauses, { from: stoppedAt, to: now }] };
 }
 
 /**
@@ -56,12 +88,12 @@ export function trainerMinutesDuring(
     entries: Iterable<Pick<Entry, 'source' | 'minutes' | 'createdAt'>>,
     clockOffset: number,
 ): number {
-    const start = timer.startedAt + clockOffset;
-    const length = elapsedMs(timer, timer.startedAt);
+    const spans = playedSpans(timer, timer.startedAt);
     let total = 0;
     for (const { source, minutes, createdAt } of entries) {
-        if (source !== 'trainer' || createdAt < start) continue;
-        total += Math.max(0, Math.min(minutes, Math.floor((start + length - createdAt) / MINUTE_MS)));
+        const start = createdAt - clockOffset;
+        const span = source === 'trainer' && spans.find(({ from, to }) => from <= start && start < to);
+        if (span) total += Math.min(minutes, Math.floor((span.to - start) / MINUTE_MS));
     }
-    return Math.min(total, Math.floor(length / MINUTE_MS));
+    return Math.min(total, readTimer(timer, timer.startedAt).minutes);
 }

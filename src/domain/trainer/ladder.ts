@@ -1,4 +1,4 @@
-import { findExercise } from '../catalogue';
+import { type Exercise, findExercise } from '../catalogue';
 import type { Attempt } from '../contract/attempts';
 import type { DateKey } from '../dates/calendar';
 
@@ -67,4 +67,17 @@ export function progressOf(records: RungRecords): Map<string, LadderProgress> {
 /** Progress on every exercise that has an attempt, whatever order the attempts come in. */
 export function deriveProgress(attempts: Iterable<LadderAttempt>): Map<string, LadderProgress> {
     return progressOf(recordAttempts(new Map(), attempts));
+}
+
+export type RungState = 'locked' | 'unlocked' | 'halfMastered' | 'mastered';
+
+/** The state of each rung of an exercise, from the attempts at it. */
+export function rungStates({ id, ladder }: Exercise, attempts: Iterable<LadderAttempt>): RungState[] {
+    const rungs = recordAttempts(new Map(), attempts).get(id) ?? [];
+    const { unlockedIndex, masteredIndexes } = climb(id, rungs);
+    return ladder.map((_bpm, index) => {
+        if (index > unlockedIndex) return 'locked';
+        if (masteredIndexes.includes(index)) return 'mastered';
+        return rungs[index]?.easyRatings ? 'halfMastered' : 'unlocked';
+    });
 }

@@ -1,9 +1,11 @@
-import { type Attempt, MAX_ATTEMPT_SECONDS } from '../contract/attempts';
+import { type Attempt, MAX_ATTEMPT_SECONDS, type Rating } from '../contract/attempts';
 import type { Entry } from '../contract/entries';
 
 /** A run of the metronome that is not recorded yet. Both ids are fixed at its start, so it is never recorded twice. */
-export interface TrainerRun extends Omit<Attempt, 'rating' | 'updatedAt'> {
+export interface TrainerRun extends Omit<Attempt, 'rating' | 'restored' | 'updatedAt'> {
     entryId: string;
+    /** Its minutes have reached the log, and are never added again. */
+    logged?: true;
 }
 
 /** It divides a minute, so a run that is cut short keeps every whole minute. */
@@ -14,7 +16,7 @@ export function countedSeconds(played: number): number {
 }
 
 /** Nothing for a run under a minute. It is stamped with the run's start, so any edit by its owner is later. */
-export function entryOfRun({ entryId, exerciseId, seconds, at, date }: TrainerRun): Entry | undefined {
+export function entryOfRun({ entryId, exerciseId, bpm, seconds, at, date }: TrainerRun): Entry | undefined {
     const minutes = Math.floor(seconds / 60);
     if (minutes === 0) return undefined;
     return {
@@ -23,8 +25,13 @@ export function entryOfRun({ entryId, exerciseId, seconds, at, date }: TrainerRu
         minutes,
         note: '',
         exerciseIds: [exerciseId],
+        parts: [{ exerciseId, bpm }],
         source: 'trainer',
         createdAt: at,
         updatedAt: at,
     };
+}
+
+export function attemptOfRun({ entryId, logged, ...run }: TrainerRun, rating: Rating | null): Attempt {
+    return { ...run, rating, updatedAt: run.at };
 }

@@ -1,5 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
-import { PlatformPressable } from 'expo-router/react-navigation';
+import { BottomTabBar, type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { getFocusedRouteNameFromRoute, PlatformPressable } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, typeface } from '@/src/constants/metrics';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
+import { TimerStrip } from '@/src/modules/shared/timer/TimerShortcut';
 import { admitTap } from '@/src/platform/doubleTaps';
 
 const TABS = [
@@ -20,12 +21,25 @@ const TABS = [
 
 const BAR_HEIGHT = 60;
 
+/** Home has the timer in a card. Every other screen of the tabs gets it above the bar. */
+function barWithTimer(props: BottomTabBarProps): ReactElement {
+    const tab = props.state.routes[props.state.index];
+    const atHome = tab.name === '(home)' && (getFocusedRouteNameFromRoute(tab) ?? 'index') === 'index';
+    return (
+        <>
+            {!atHome && <TimerStrip />}
+            <BottomTabBar {...props} />
+        </>
+    );
+}
+
 export default function TabBar(): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
     return (
         <Tabs
+            tabBar={barWithTimer}
             screenOptions={{
                 headerShown: false,
                 tabBarHideOnKeyboard: true,

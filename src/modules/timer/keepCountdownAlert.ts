@@ -1,4 +1,5 @@
-import { alertChanged, selectTimer } from '@/src/db/timer/timer';
+import { selectTimer } from '@/src/db/timer/timer';
+import { alertChanged } from '@/src/db/timer/timerSlice';
 import { alarmTime } from '@/src/domain/timer/sessionTimer';
 import { type AlertKeeping, type AlertUpdate, keepAlerts } from '@/src/modules/shared/alerts/keepAlerts';
 

@@ -18,8 +18,8 @@ const DATE_STYLES = {
     /** Wed 6 Jan 2027 */
     weekdayAndYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
     monthAndYear: { month: 'long', year: 'numeric' },
-    month: { month: 'long' },
     shortMonthAndYear: { month: 'short', year: 'numeric' },
+    month: { month: 'long' },
     shortMonth: { month: 'short' },
     monthLetter: { month: 'narrow' },
     longWeekday: { weekday: 'long' },

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { readTimer, type SessionTimer, type TimerReading } from '@/src/domain/timer/sessionTimer';
+import { playedMs, readTimer, type SessionTimer, type TimerReading } from '@/src/domain/timer/sessionTimer';
 import { onWakeUp } from '@/src/platform/wakeUps';
 
 /** Reads a timer as each of its seconds passes, while the screen is in view. */
@@ -15,7 +15,7 @@ export function useTimerReading(timer: SessionTimer): TimerReading {
                 setNow(time);
                 clearTimeout(next);
                 if (readTimer(timer, time).phase !== 'running') return;
-                next = setTimeout(tick, 1000 - (Math.max(0, time - timer.startedAt) % 1000));
+                next = setTimeout(tick, 1000 - (playedMs(timer, time) % 1000));
             }
             tick();
             const stopWaking = onWakeUp(tick);

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import { stopTimer } from '@/src/db/timer/timer';
+import { resumeTimer, stopTimer } from '@/src/db/timer/timer';
 import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
+import { Line } from '@/src/modules/core/components/Line';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { dayName, minutesText, timeText } from '@/src/modules/core/utils/formatting';
@@ -33,15 +35,26 @@ export function StartedTimer({ timer }: { timer: SessionTimer }): ReactElement {
 
     const running = phase === 'running';
     const face =
-        running && countdownMinutes
+        countdownMinutes && phase !== 'over'
             ? {
                   caption: t('timer.left', { time: minutesText(countdownMinutes) }),
                   share: shownSeconds / (countdownMinutes * 60),
               }
-            : { caption: t('timer.played'), share: running ? (shownSeconds % 60) / 60 : 1 };
+            : { caption: t('timer.played'), share: phase === 'over' ? 1 : (shownSeconds % 60) / 60, grows: true };
     const actions = (
         <>
-            <ActionButton icon="check" label={t('timer.finish')} onPress={finish} />
+            <Line wrap>
+                {phase !== 'over' && (
+                    <ActionButton
+                        look="outline"
+                        icon={running ? 'pause' : 'play'}
+                        label={t(running ? 'timer.pause' : 'timer.resume')}
+                        onPress={() => dispatch(running ? stopTimer : resumeTimer).catch(toastFailure)}
+                        style={styles.action}
+                    />
+                )}
+                <ActionButton icon="check" label={t('timer.finish')} onPress={finish} style={styles.action} />
+            </Line>
             <ActionButton look="quietDanger" label={t('timer.discard.action')} onPress={() => setQuestion('message')} />
         </>
     );
@@ -69,3 +82,5 @@ export function StartedTimer({ timer }: { timer: SessionTimer }): ReactElement {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 130 } });

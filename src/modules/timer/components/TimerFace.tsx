@@ -15,18 +15,21 @@ interface TimerFaceProps {
     caption?: string;
     /** How much of the ring is green, from 0 to 1. */
     share: number;
+    /** Whether the green grows, as for a stopwatch. Growing or shrinking, its edge moves clockwise. */
+    grows?: boolean;
 }
 
-export function TimerFace({ seconds, caption, share }: TimerFaceProps): ReactElement {
+export function TimerFace({ seconds, caption, share, grows }: TimerFaceProps): ReactElement {
     const palette = usePalette();
     return (
         <View style={styles.face}>
-            <View aria-hidden style={StyleSheet.absoluteFill}>
+            <View aria-hidden testID="ring" style={StyleSheet.absoluteFill}>
                 {/* Left to play, the circle adds up frames and falls behind in the background. */}
                 <CountdownCircleTimer
                     key={share}
                     duration={1}
                     initialRemainingTime={share}
+                    rotation={grows ? 'counterclockwise' : 'clockwise'}
                     size={SIZE}
                     colors={palette.fill as ColorFormat}
                     trailColor={palette.outline as ColorFormat}

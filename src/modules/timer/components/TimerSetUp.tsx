@@ -10,6 +10,7 @@ import { typedNumber } from '@/src/domain/contract/fields';
 import { countdownField, MAX_COUNTDOWN_MINUTES } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
+import { Banner } from '@/src/modules/core/components/Banner';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
@@ -17,6 +18,7 @@ import { Segments } from '@/src/modules/core/components/Segments';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { toastFailure } from '@/src/modules/core/utils/toasts';
 import { askToNotify } from '@/src/modules/shared/alerts/useNotifierPermission';
+import { alertsMayBeLate, openAlarmSetting } from '@/src/platform/exactAlarms';
 import { newId } from '@/src/platform/ids';
 
 import { TimerFace } from './TimerFace';
@@ -62,6 +64,15 @@ export function TimerSetUp(): ReactElement {
                     selectTextOnFocus
                     onSubmitEditing={submit}
                 />
+            )}
+            {countdown && alertsMayBeLate() && (
+                <Banner icon="bell-o" message={t('timer.onTime.message')}>
+                    <ActionButton
+                        look="quiet"
+                        label={t('timer.onTime.open')}
+                        onPress={() => openAlarmSetting().catch(toastFailure)}
+                    />
+                </Banner>
             )}
             <Panel>
                 <TimerFace seconds={length * 60} share={length > 0 ? 1 : 0} />

@@ -1,15 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gap } from '@/src/constants/metrics';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import { RATINGS } from '@/src/domain/contract/attempts';
+import { type Attempt, type Rating, RATINGS } from '@/src/domain/contract/attempts';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Glyph } from '@/src/modules/core/components/Glyph';
-import { Line } from '@/src/modules/core/components/Line';
+import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
+import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
@@ -17,12 +18,11 @@ import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, dayName } from '@/src/modules/core/utils/formatting';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
 import { TimeLineChart } from '@/src/modules/shared/charts/TimeLineChart';
-import { localDate } from '@/src/utils/localDate';
 
-import { type RatedAttempt, useRatedAttempts } from '../hooks/useRatedAttempts';
+type RatedAttempt = Attempt & { rating: Rating };
 
-const CHARTED = 200;
-const LISTED = 10;
+/** As many as have a dot each, side by side, on the narrowest phone. */
+const PAGE_SIZE = 16;
 // Size tells the ratings apart for those who cannot see their colours.
 const DOTS = {
     hard: { tone: 'danger', size: 6 },
@@ -30,26 +30,22 @@ const DOTS = {
     easy: { tone: 'fill', size: 13 },
 } as const;
 
-function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
+/** Evenly spaced, in the order played: by time, the attempts of one practice would share a dot. */
+function TempoChart({ charted }: { charted: RatedAttempt[] }): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
-    const charted = attempts.slice(-CHARTED);
     const tempos = charted.map(({ bpm }) => bpm);
     return (
-        <Panel>
-            <AppText variant="heading">{t('trainer.progress.chart')}</AppText>
-            {attempts.length > CHARTED && (
-                <AppText variant="detail">{t('trainer.progress.latestOnly', { count: CHARTED })}</AppText>
-            )}
+        <>
             <TimeLineChart
                 zoomed
-                points={charted.map(({ at, bpm, rating }) => ({
-                    x: at,
+                points={charted.map(({ bpm, rating }, index) => ({
+                    x: index,
                     y: bpm,
                     mark: palette[DOTS[rating].tone],
                     markSize: DOTS[rating].size,
                 }))}
-                xLabel={(at) => dateText(localDate(at), 'dayAndMonth')}
+                xLabel={(index) => dateText(charted[index].date, 'shortMonthAndYear')}
                 description={t('trainer.progress.chartText', {
                     count: charted.length,
                     date: dateText(charted[0].date),
@@ -70,25 +66,52 @@ function TempoChart({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
                     </Line>
                 ))}
             </Line>
-        </Panel>
+        </>
     );
 }
 
-export const ProgressView = memo(function ProgressView({ exerciseId }: { exerciseId: string }): ReactElement {
+export const ProgressView = memo(function ProgressView(props: { attempts: Attempt[] }): ReactElement {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
-    const attempts = useRatedAttempts(exerciseId);
+    const attempts = props.attempts.filter((attempt): attempt is RatedAttempt => attempt.rating !== null);
+    const [pagesBack, setPagesBack] = useState(0);
     if (attempts.length === 0) {
         return (
             <EmptyBox icon="line-chart" message={t('trainer.progress.empty')} hint={t('trainer.progress.emptyHint')} />
         );
     }
-    const latest = attempts.slice(-LISTED).reverse();
+    const end = Math.max(1, attempts.length - pagesBack * PAGE_SIZE);
+    const start = Math.max(0, end - PAGE_SIZE);
+    const page = attempts.slice(start, end);
     return (
         <>
-            <TempoChart attempts={attempts} />
-            <RowGroup title={t('trainer.progress.recent')}>
-                {latest.map(({ id, bpm, date, seconds, rating }) => (
+            <Panel>
+                <AppText variant="heading">{t('trainer.progress.chart')}</AppText>
+                <TempoChart charted={page} />
+                {attempts.length > PAGE_SIZE && (
+                    <Line>
+                        <GlyphButton
+                            icon="chevron-left"
+                            label={t('trainer.progress.earlier')}
+                            disabled={start === 0}
+                            onPress={() => setPagesBack(pagesBack + 1)}
+                        />
+                        <Fill>
+                            <AppText variant="detail" centered aria-live="polite">
+                                {t('trainer.progress.range', { first: start + 1, last: end, total: attempts.length })}
+                            </AppText>
+                        </Fill>
+                        <GlyphButton
+                            icon="chevron-right"
+                            label={t('trainer.progress.later')}
+                            disabled={pagesBack === 0}
+                            onPress={() => setPagesBack(pagesBack - 1)}
+                        />
+                    </Line>
+                )}
+            </Panel>
+            <RowGroup title={t('trainer.progress.list')}>
+                {[...page].reverse().map(({ id, bpm, date, seconds, rating }) => (
                     <ListRow
                         key={id}
                         leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}

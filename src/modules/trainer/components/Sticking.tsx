@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
         maxWidth: '100%',
         alignItems: 'flex-end',
         justifyContent: 'center',
-        columnGap: gap.medium,
+        columnGap: gap.snug,
         rowGap: gap.tiny,
     },
     beat: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },

@@ -2,10 +2,11 @@ import { useFocusEffect } from 'expo-router';
 import i18next from 'i18next';
 import { useCallback, useRef, useState } from 'react';
 
+import { recordFault } from '@/src/db/faults';
 import { useAccountDispatch } from '@/src/db/store/hooks';
-import { checkpointRun, keepRun, newRun, recordRun, type RunResult } from '@/src/db/trainer/trainerRun';
+import { checkpointRun, endRun, newRun } from '@/src/db/trainer/trainerRun';
 import type { Exercise } from '@/src/domain/catalogue';
-import { MAX_ATTEMPT_SECONDS, type Rating } from '@/src/domain/contract/attempts';
+import { MAX_ATTEMPT_SECONDS } from '@/src/domain/contract/attempts';
 import { countedSeconds, type TrainerRun } from '@/src/domain/trainer/trainerRun';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { toastDone, toastFailure, toastInfo } from '@/src/modules/core/utils/toasts';
@@ -13,58 +14,43 @@ import { exerciseName } from '@/src/modules/shared/exercises/exerciseName';
 import { newId } from '@/src/platform/ids';
 import { metronome } from '@/src/platform/metronome';
 
-interface ActiveRun {
-    phase: 'playing' | 'rating';
-    run: TrainerRun;
-}
-
-export interface RunControls extends Partial<ActiveRun> {
+export interface RunControls {
+    playing: boolean;
     seconds: number;
     interrupted: boolean;
     start(rung: number): void;
     stop(): void;
-    /** Null skips the question. */
-    rate(rating: Rating | null): void;
 }
 
-function announce({ minutes, points }: RunResult): void {
-    if (minutes === 0) return;
-    const time = minutesText(minutes);
-    toastDone(
-        points > 0
-            ? i18next.t('trainer.loggedWithPoints', { time, count: points })
-            : i18next.t('trainer.logged', { time }),
-    );
+function announce(minutes: number): void {
+    if (minutes > 0) toastDone(i18next.t('trainer.logged', { time: minutesText(minutes) }));
 }
 
-/** One run at a time: play, stop, rate. Leaving the screen at any point ends in silence, with the minutes kept. */
+/** Plays one run at a time. Leaving the screen ends it as Stop does: in silence, logged, with its question waiting. */
 export function useRun(exercise: Exercise): RunControls {
     const dispatch = useAccountDispatch();
-    const [active, setActive] = useState<ActiveRun>();
+    const [playing, setPlaying] = useState(false);
     const [seconds, setSeconds] = useState(0);
     const [interrupted, setInterrupted] = useState(false);
     // Taps and audio events can come faster than renders.
-    const latest = useRef<ActiveRun>(undefined);
+    const current = useRef<TrainerRun>(undefined);
 
-    const moveTo = useCallback((next?: ActiveRun) => {
-        const previous = latest.current;
-        latest.current = next;
-        setActive(next);
-        setSeconds(next?.run.seconds ?? 0);
+    const end = useCallback(async () => {
+        const run = current.current;
+        if (!run) return;
+        current.current = undefined;
+        setPlaying(false);
+        setSeconds(0);
         setInterrupted(false);
-        return previous?.run;
-    }, []);
-
-    const stop = useCallback(() => {
-        if (latest.current?.phase !== 'playing') return;
-        const run = dispatch(keepRun(latest.current.run, metronome.stop()));
-        moveTo(run.seconds > 0 ? { phase: 'rating', run } : undefined);
-    }, [dispatch, moveTo]);
+        announce(await dispatch(endRun(run, metronome.stop())));
+    }, [dispatch]);
+    const stop = (): void => void end().catch(toastFailure);
 
     function start(rung: number): void {
-        const run = latest.current ? undefined : dispatch(newRun(exercise, rung, newId));
+        const run = current.current ? undefined : dispatch(newRun(exercise, rung, newId));
         if (!run) return;
-        moveTo({ phase: 'playing', run });
+        current.current = run;
+        setPlaying(true);
         metronome
             .start({
                 bpm: run.bpm,
@@ -77,28 +63,15 @@ export function useRun(exercise: Exercise): RunControls {
                     else dispatch(checkpointRun(run, played));
                 },
             })
-            .catch(() => {
+            .catch((error) => {
+                recordFault('starting the metronome', error);
                 stop();
                 toastInfo(i18next.t('trainer.metronome.failed'));
             });
     }
 
-    function rate(rating: Rating | null): void {
-        const run = latest.current?.phase === 'rating' && moveTo();
-        if (run) dispatch(recordRun(run, rating)).then(announce, toastFailure);
-    }
+    // The write fails if the session has ended. The checkpoint is then recovered at the next sign-in.
+    useFocusEffect(useCallback(() => () => void end().catch(() => undefined), [end]));
 
-    useFocusEffect(
-        useCallback(
-            () => () => {
-                stop();
-                const run = moveTo();
-                // The write fails if the session has ended. The checkpoint is then recovered at the next sign-in.
-                if (run) dispatch(recordRun(run, null)).then(announce, () => undefined);
-            },
-            [dispatch, moveTo, stop],
-        ),
-    );
-
-    return { ...active, seconds, interrupted, start, stop, rate };
+    return { playing, seconds, interrupted, start, stop };
 }

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectLadders } from '@/src/db/milestones/progress';
 import { useAccountState } from '@/src/db/store/hooks';
-import { ladderOf } from '@/src/db/trainer/trainerRun';
+import { selectWaitingRuns } from '@/src/db/trainer/trainerRun';
 import { type Exercise, findExercise } from '@/src/domain/catalogue';
+import { rungStates } from '@/src/domain/trainer/ladder';
 import NotFoundScreen from '@/src/modules/core/components/NotFoundScreen';
 import { Page } from '@/src/modules/core/components/Page';
 import { Segments } from '@/src/modules/core/components/Segments';
@@ -15,7 +15,8 @@ import { Ladder } from '../components/Ladder';
 import { MetronomeBar } from '../components/MetronomeBar';
 import { NotationPanel } from '../components/NotationPanel';
 import { ProgressView } from '../components/ProgressView';
-import { RatingSheet } from '../components/RatingSheet';
+import { RatingQuestion } from '../components/RatingQuestion';
+import { useAttempts } from '../hooks/useAttempts';
 import { useRun } from '../hooks/useRun';
 
 const VIEWS = ['exercise', 'progress'] as const;
@@ -23,37 +24,56 @@ const VIEWS = ['exercise', 'progress'] as const;
 function ExercisePage({ exercise }: { exercise: Exercise }): ReactElement {
     const { t } = useTranslation();
     const [view, setView] = useState<(typeof VIEWS)[number]>('exercise');
-    const progress = ladderOf(useAccountState(selectLadders), exercise.id);
-    const [picked, setPicked] = useState<number>();
+    const attempts = useAttempts(exercise.id);
+    const states = rungStates(exercise, attempts);
     const controls = useRun(exercise);
-    const { run, phase, rate } = controls;
-    // Until a lower rung is picked, the tempo follows the ladder up.
-    const rung = run ? exercise.ladder.indexOf(run.bpm) : (picked ?? progress.unlockedIndex);
+    const unanswered = useAccountState((state) =>
+        controls.playing ? undefined : selectWaitingRuns(state).find(({ exerciseId }) => exerciseId === exercise.id),
+    );
+    // The tempo stays where it was last played until the drummer chooses another.
+    const [chosen, setChosen] = useState<number>();
+    const lastPlayed = exercise.ladder.indexOf((unanswered ?? attempts.at(-1))?.bpm ?? 0);
+    const wanted = unanswered || chosen === undefined ? lastPlayed : chosen;
+    const rung = (states[wanted] ?? 'locked') === 'locked' ? 0 : wanted;
+
+    function start(): void {
+        // Fixed, so that an attempt from another device cannot move it in mid-run.
+        setChosen(rung);
+        controls.start(rung);
+    }
+
+    const footer = unanswered ? (
+        <RatingQuestion key={unanswered.id} run={unanswered} />
+    ) : (
+        <MetronomeBar
+            exercise={exercise}
+            rung={rung}
+            states={states}
+            controls={{ ...controls, start }}
+            onChoose={setChosen}
+        />
+    );
     return (
-        <Page
-            title={exerciseName(exercise.id)}
-            footer={<MetronomeBar exercise={exercise} rung={rung} controls={controls} />}
-        >
+        <Page title={exerciseName(exercise.id)} footer={footer}>
             <Segments
                 options={VIEWS.map((value) => ({ value, label: t(`trainer.views.${value}`) }))}
                 value={view}
-                onChange={(chosen) => setView(chosen)}
+                onChange={(next) => setView(next)}
             />
             {view === 'exercise' ? (
                 <>
                     <NotationPanel exercise={exercise} />
                     <Ladder
                         exercise={exercise}
-                        progress={progress}
+                        states={states}
                         chosen={rung}
-                        fixed={run !== undefined}
-                        onChoose={(index) => setPicked(index < progress.unlockedIndex ? index : undefined)}
+                        fixed={controls.playing || unanswered !== undefined}
+                        onChoose={setChosen}
                     />
                 </>
             ) : (
-                <ProgressView exerciseId={exercise.id} />
+                <ProgressView attempts={attempts} />
             )}
-            {run && phase === 'rating' && <RatingSheet run={run} onRate={rate} />}
         </Page>
     );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectLadders } from '@/src/db/milestones/progress';
 import { useAccountState } from '@/src/db/store/hooks';
-import { ladderOf } from '@/src/db/trainer/trainerRun';
+import { ladderOf, selectLadders } from '@/src/db/trainer/ladders';
 import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
