@@ -49,8 +49,8 @@ test('challenges are listed by status, a filled-in day undoes a failure, and can
         'challenges',
     );
     await signIn(page, account);
-    await button(page, /^Set yourself a challenge/).click();
-    await openTab(page, 'Completed');
+    await expect(text(page, '3 of 30 days · Failed')).toBeVisible();
+    await button(page, /2 of 2 days · Completed/).click();
     await expect(byId(page, 'challenge-completed')).toContainText('2 of 2 days');
     await openTab(page, 'Failed');
     await expect(day(page, 'Day 3: missed')).toBeVisible();

@@ -106,6 +106,10 @@ test('a student cheers with a preset, pages through the feed and leaves', async 
     await inspectScreen(page, 'group-cheers');
 
     await openTab(page, 'Members');
+    await button(page, 'Report this group').click();
+    await expect(text(page, 'Whoever runs your server')).toBeVisible();
+    await inspectScreen(page, 'group-report');
+    await page.keyboard.press('Escape');
     await button(page, 'Leave group').click();
     await button(page, 'Leave').click();
     await expect(text(page, 'You are not in a group yet')).toBeVisible();
@@ -144,6 +148,37 @@ test('offline, cached groups show under the banner with joining and sending off,
     await context.setOffline(false);
     await expect(byId(page, 'post')).toHaveCount(2);
     await expect(text(page, /^Offline\./)).toBeHidden();
+});
+
+test('a silent server shows as Offline after one wait, a failed read has one banner, and a tap retries', async ({
+    page,
+}) => {
+    const { teacher, path, addStudent } = await createClass();
+    await teacher.call('POST', `${path}/posts`, { text: 'Bring sticks' });
+    await page.clock.install();
+    await openGroup(page, await addStudent({ firstName: 'Mia' }));
+    await openTab(page, 'Board');
+    await expect(byId(page, 'post')).toHaveCount(1);
+    await teacher.call('POST', `${path}/posts`, { text: 'And a pad' });
+    await page.clock.fastForward(20_000);
+    await expect(byId(page, 'post')).toHaveCount(2);
+
+    const calls = (url) => !url.pathname.startsWith('/app');
+    await page.route(calls, () => {});
+    await Promise.all([page.waitForRequest('**/cheers'), openTab(page, 'Cheers')]);
+    await page.clock.fastForward(10_000);
+    await expect(text(page, /^Offline\./)).toHaveCount(1, { timeout: 5000 });
+    await expect(button(page, 'Send a cheer')).toBeDisabled();
+
+    await page.route(calls, (route) => route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Busy.' } }));
+    await button(page, 'Try again').click();
+    await openTab(page, 'Board');
+    await expect(text(page, /Busy\./)).toHaveText(['This may be out of date. Busy.']);
+    await inspectScreen(page, 'group-outdated');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await button(page, 'Try again').click();
+    await expect(text(page, /out of date|^Offline\./)).toBeHidden();
+    await expect(byId(page, 'post')).toHaveCount(2);
 });
 
 test('when a teacher deletes their account, a student loses the group and its challenge, and keeps the log', async ({

@@ -67,24 +67,38 @@ export function groupIdIn(path: string): string | undefined {
     return path.match(/^\/groups\/([^/?]+)/)?.[1];
 }
 
+const READ_SCHEMAS: Record<string, z.ZodType> = {
+    posts: pageOf(postSchema),
+    awards: pageOf(awardSchema),
+    cheers: pageOf(cheerSchema),
+    challenges: pageOf(assignmentSchema),
+    events: eventListSchema,
+};
+
+/** The shape of the answer to a GET on one of the paths in this file. */
+export function replySchemaOf(path: string): z.ZodType {
+    const [, area, id, part] = path.split('?')[0].split('/');
+    if (area === 'boards') return boardSchema;
+    if (id === undefined) return groupListSchema;
+    return part === undefined ? groupDetailSchema : READ_SCHEMAS[part];
+}
+
+function get<Reply>(path: string): Call<Reply> {
+    return { method: 'GET', path, reply: replySchemaOf(path) as z.ZodType<Reply> };
+}
+
 export const groupCalls = {
-    list: (): Call<{ groups: Group[] }> => ({ method: 'GET', path: GROUPS_PATH, reply: groupListSchema }),
+    list: (): Call<{ groups: Group[] }> => get(GROUPS_PATH),
     create: (body: NewGroup): Call<Group> => ({ method: 'POST', path: GROUPS_PATH, body, reply: groupSchema }),
     join: (code: string): Call<Group> => ({ method: 'POST', path: '/groups/join', body: { code }, reply: groupSchema }),
-    detail: (id: string): Call<GroupDetail> => ({ method: 'GET', path: pathOf(id), reply: groupDetailSchema }),
+    detail: (id: string): Call<GroupDetail> => get(pathOf(id)),
     leave: (id: string): Call<void> => ({ method: 'POST', path: `${pathOf(id)}/leave` }),
     delete: (id: string): Call<void> => ({ method: 'DELETE', path: pathOf(id) }),
     newCode: (id: string): Call<Group> => ({ method: 'POST', path: `${pathOf(id)}/code`, reply: groupSchema }),
-    feed: <Feed extends FeedName>(id: string, feed: Feed, before?: number): Call<FeedPage<FeedItems[Feed]>> => ({
-        method: 'GET',
-        path: `${pathOf(id)}/${feed}${before === undefined ? '' : `?before=${before}`}`,
-        reply: pageOf<Items[Feed]>(ITEM_SCHEMAS[feed]),
-    }),
-    events: (id: string, span?: { from: number; to: number }): Call<{ events: GroupEvent[] }> => ({
-        method: 'GET',
-        path: `${pathOf(id)}/events${span ? `?from=${span.from}&to=${span.to}` : ''}`,
-        reply: eventListSchema,
-    }),
+    feed: <Feed extends FeedName>(id: string, feed: Feed, before?: number): Call<FeedPage<FeedItems[Feed]>> =>
+        get(`${pathOf(id)}/${feed}${before === undefined ? '' : `?before=${before}`}`),
+    events: (id: string, span?: { from: number; to: number }): Call<{ events: GroupEvent[] }> =>
+        get(`${pathOf(id)}/events${span ? `?from=${span.from}&to=${span.to}` : ''}`),
     add: <Kind extends keyof Items>(id: string, kind: Kind, body: NewItems[Kind]): Call<Items[Kind]> => ({
         method: 'POST',
         path: `${pathOf(id)}/${kind}`,
@@ -103,5 +117,5 @@ export const groupCalls = {
 };
 
 export function boardCall(board: BoardName): Call<Board> {
-    return { method: 'GET', path: `/boards/${board}`, reply: boardSchema };
+    return get(`/boards/${board}`);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { Unreachable } from '@/src/api/errors';
 import { boardCall, groupCalls } from '@/src/api/groupCalls';
 import {
     cancelChallenge,
@@ -8,11 +9,14 @@ import {
     selectChallenges,
     startChallenge,
 } from '@/src/db/challenges/challenges';
+import { markOutcomeSeen, selectHomeChallenges } from '@/src/db/challenges/onHome';
+import { recordedFaults } from '@/src/db/faults';
 import { changeSettings } from '@/src/db/profile/profile';
-import { repliesChanged, selectHeldPaths, selectReply } from '@/src/db/remote/serverCache';
-import { changeServer, forgetGroups, readServer } from '@/src/db/remote/serverData';
+import { accessLost } from '@/src/db/remote/offlineCopySlice';
+import { remoteApi } from '@/src/db/remote/remoteApi';
+import { changeServer, readServer, rereadServer, selectReadFailure, selectReply } from '@/src/db/remote/replies';
 import { startTimer } from '@/src/db/timer/timer';
-import { addDays } from '@/src/domain/dates/calendar';
+import { addDays, DAY_MS } from '@/src/domain/dates/calendar';
 
 import { startStandIn } from '../support/standIn';
 import { TestDevice } from '../support/testDevice';
@@ -45,10 +49,17 @@ async function heldText(phone) {
 }
 
 /** The cache is tidied after a sync, without holding it up. */
+async function eventually(holds) {
+    for (let i = 0; i < 500 && !(await holds()); i++) await sleep(20);
+}
+
+/** Reads as a screen in front does. */
+const watch = (phone, { path }) => phone.dispatch(remoteApi.endpoints.read.initiate(path, { forceRefetch: true }));
+
 async function expectGoneAfterSync(phone, pattern) {
     expect(await heldText(phone)).toMatch(pattern);
     await phone.device.wakeUp();
-    for (let i = 0; i < 500 && pattern.test(await heldText(phone)); i++) await sleep(20);
+    await eventually(async () => !pattern.test(await heldText(phone)));
     expect(await heldText(phone)).not.toMatch(pattern);
 }
 
@@ -103,7 +114,7 @@ test('the cache outlasts a restart offline, and a removal empties it at the next
     await student.account.flush();
     student.online = false;
     await student.start();
-    await expect(read(student, groupCalls.detail(group.id))).rejects.toThrow();
+    expect(await student.dispatch(readServer(groupCalls.detail(group.id)))).toBe(false);
     expect(selectReply(student.state, groupCalls.detail(group.id)).members).toHaveLength(2);
 
     await teacher.account.call(groupCalls.removeStudent(group.id, student.account.userId, false));
@@ -123,20 +134,67 @@ test('a reply that was on its way while the user left is not kept', async () => 
             return reply;
         };
     });
-    const late = read(student, groupCalls.feed(group.id, 'posts'));
+    const posts = groupCalls.feed(group.id, 'posts');
+    const late = read(student, posts);
     await answered;
     await student.dispatch(changeServer(groupCalls.leave(group.id)));
-    student.dispatch(forgetGroups((id) => id === group.id));
+    student.dispatch(accessLost(posts));
     deliver();
-    expect(await late).toBeUndefined();
+    await late;
+    expect(await heldText(student)).not.toMatch(/Bring sticks/);
 });
 
-test('unsent practice and settings reach the server before a group or board is read', async () => {
+test('a read that hangs is given up for a retry, and its failure is not a fault', async () => {
+    const posts = groupCalls.feed(group.id, 'posts');
+    server.delay(new Promise(() => {}), { path: /posts$/, times: 1 });
+    void watch(student, posts);
+    await student.account.call(groupCalls.list());
+    student.dispatch(rereadServer);
+    await eventually(() => selectReply(student.state, posts));
+    expect(selectReply(student.state, posts).items).toMatchObject([{ text: 'Bring sticks' }]);
+
     student.online = false;
+    await read(student, posts);
+    expect(selectReadFailure(student.state, posts.path)).toBeInstanceOf(Unreachable);
+    expect(recordedFaults()).toEqual([]);
+
+    student.host.transport = () => Promise.reject(new TypeError('broken'));
+    await read(student, posts);
+    expect(recordedFaults()).toMatchObject([{ where: 'reading a group or board' }]);
+});
+
+test('a group on screen is read again after each sync, and says so when it is lost', async () => {
+    const detail = groupCalls.detail(group.id);
+    await watch(student, detail);
+    await student.log({ minutes: 25 });
+    await eventually(() => selectReply(student.state, detail).members[1].minutesLast7Days);
+    expect(selectReply(student.state, detail).members[1].minutesLast7Days).toBe(25);
+
+    await teacher.account.call(groupCalls.delete(group.id));
+    await expectGoneAfterSync(student, /Tess|Tuesday/);
+    expect(selectReply(student.state, detail)).toBeNull();
+});
+
+test('a stored reply in a shape that is no longer read counts as absent, and the rest still shows', async () => {
+    await openEverything(student);
+    await student.account.flush();
+    const key = [...student.rows.keys()].find((name) => name.endsWith('/serverCache'));
+    const challenges = groupCalls.feed(group.id, 'challenges');
+    const old = { items: [{ id: 'a', ...TERMS, at: 1, students: [] }], next: null };
+    student.rows.set(
+        key,
+        JSON.stringify({ ...JSON.parse(student.rows.get(key)), [challenges.path]: { reply: old, size: 99 } }),
+    );
+    student.online = false;
+    await student.start();
+    expect(selectReply(student.state, challenges)).toBeUndefined();
+    expect(selectReply(student.state, groupCalls.feed(group.id, 'posts')).items).toHaveLength(1);
+});
+
+test('a board leaves the device with its switch, and no note reaches the teacher', async () => {
     await student.log({ minutes: 25, note: 'Private' });
     await student.dispatch(changeSettings({ worldwideOptIn: true }));
     await student.account.sync();
-    student.online = true;
     expect((await read(student, boardCall('worldwide'))).me).toMatchObject({ value: 1 });
     expect((await read(teacher, groupCalls.detail(group.id))).members[1]).toMatchObject({ minutesLast7Days: 25 });
     await openEverything(teacher);
@@ -170,18 +228,58 @@ test('a deleted drummer leaves a board that another device holds, at its next st
 
 test('the stored cache keeps the list and the latest replies that fit, and a huge one still shows', async () => {
     await openEverything(student);
-    student.online = false;
-    const pathOf = (page) => groupCalls.feed(group.id, 'posts', page).path;
-    for (let page = 0; page < 50; page++) student.dispatch(repliesChanged({ [pathOf(page)]: '鼓'.repeat(9000) }));
-    student.dispatch(repliesChanged({ '/huge': 'x'.repeat(600_000) }));
-    expect(selectReply(student.state, { path: '/huge' })).toHaveLength(600_000);
+    const pageAt = (before) => groupCalls.feed(group.id, 'posts', before);
+    const [post] = selectReply(student.state, pageAt(undefined)).items;
+    const readLong = (before, text) => {
+        student.host.transport = async () => ({ items: [{ ...post, text }], next: null });
+        return read(student, pageAt(before));
+    };
+    for (let before = 0; before < 50; before++) await readLong(before, '鼓'.repeat(9000));
+    expect((await readLong(50, 'x'.repeat(600_000))).items[0].text).toHaveLength(600_000);
+    student.host.transport = () => Promise.reject(new Unreachable());
     await student.account.flush();
     expect(Math.max(...[...student.rows.values()].map((row) => Buffer.byteLength(row)))).toBeLessThan(300_000);
 
     await student.start();
-    const paths = selectHeldPaths(student.state);
-    expect(paths).toEqual(expect.arrayContaining(['/groups', pathOf(49)]));
-    expect(paths).not.toContain(pathOf(0));
+    const held = (call) => selectReply(student.state, call) !== undefined;
+    expect([groupCalls.list(), groupCalls.detail(group.id), pageAt(49), pageAt(0), pageAt(50)].map(held)).toEqual([
+        true,
+        true,
+        true,
+        false,
+        false,
+    ]);
+});
+
+test('a device that never opened Groups learns who set a challenge', async () => {
+    await add(teacher, 'challenges', TERMS);
+    await student.account.sync();
+    await eventually(() => selectReply(student.state, groupCalls.list()));
+    expect(selectReply(student.state, groupCalls.list()).groups).toMatchObject([{ teacherName: 'Tess' }]);
+});
+
+test('Home has a coming challenge, and keeps an ended one until its outcome has been seen', async () => {
+    const { today } = student.state.status;
+    const { id } = await add(teacher, 'challenges', { ...TERMS, days: 1, startDate: addDays(today, 1) });
+    await student.account.sync();
+    student.online = false;
+    const onHome = () => selectHomeChallenges(student.state).map(({ status }) => status);
+    student.dispatch(markOutcomeSeen(id));
+    expect(onHome()).toEqual(['active']);
+
+    await student.account.flush();
+    student.clockSkew = 3 * DAY_MS;
+    await student.start();
+    expect(onHome()).toEqual(['failed']);
+    student.dispatch(markOutcomeSeen(id));
+    await student.account.flush();
+    await student.start();
+    expect(onHome()).toEqual([]);
+
+    await student.log({ date: addDays(today, 1) });
+    expect(onHome()).toEqual(['completed']);
+    student.dispatch(markOutcomeSeen(id));
+    expect(onHome()).toEqual([]);
 });
 
 test('an own challenge is started and cancelled offline, and reaches the server later', async () => {

@@ -3,7 +3,7 @@ import { selectChallenges } from '@/src/db/challenges/challenges';
 import { selectStreaks } from '@/src/db/milestones/progress';
 import { selectProfile } from '@/src/db/profile/profile';
 import { selectReminders } from '@/src/db/profile/reminders';
-import { selectReply } from '@/src/db/remote/serverCache';
+import { selectReply } from '@/src/db/remote/replies';
 import { DEVICE_LAYOUT } from '@/src/db/session/deviceState';
 import { accountLayout } from '@/src/db/store/accountState';
 import { selectUnsentCount } from '@/src/db/sync/queue';

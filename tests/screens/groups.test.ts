@@ -1,7 +1,8 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { Refusal } from '@/src/api/errors';
-import { repliesChanged } from '@/src/db/remote/serverCache';
+import { groupCalls } from '@/src/api/groupCalls';
+import { readServer } from '@/src/db/remote/replies';
 
 import { press, type } from '../support/gestures';
 import { answerCalls, startApp, storeAccount } from '../support/phoneApp';
@@ -111,7 +112,12 @@ test('an event is sent with its start as an instant', async () => {
 });
 
 test('offline, the cached groups show under the banner and joining is off', async () => {
-    await storeAccount({ prepare: ({ store }) => store.dispatch(repliesChanged({ '/groups': { groups: [GROUP] } })) });
+    await storeAccount({
+        prepare: ({ store }) => {
+            serve();
+            return store.dispatch(readServer(groupCalls.list()));
+        },
+    });
     await startApp(/^Offline\./, '/groups');
     expect(screen.getByText('Tuesday drums')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join with code' })).toBeDisabled();
@@ -120,7 +126,7 @@ test('offline, the cached groups show under the banner and joining is off', asyn
 test('a board that fails to load can be tried again, and shows a rank beyond the top', async () => {
     await storeAccount({ profile: { worldwideOptIn: true } });
     serve();
-    await startApp(/Could not reach the server/, '/groups/boards');
+    await startApp(/^Offline\./, '/groups/boards');
     const rows = [{ rank: 1, firstName: 'Ravi', value: 900, isMe: false }];
     const me = { rank: 77, firstName: 'Sam', value: 3, isMe: true };
     serve({ 'GET /boards/worldwide': () => ({ rows, me, ageGroup: '26-40' }) });

@@ -5,9 +5,11 @@ import type { Call } from '@/src/api/transport';
 import { ACCOUNT_DELETED, SESSION_ENDED } from '@/src/domain/contract/apiError';
 import { localDate, nextLocalMidnight } from '@/src/utils/localDate';
 
+import { recordFault } from '../faults';
 import type { Host } from './host';
 import { changeSettings, selectProfileIfAny } from '../profile/profile';
-import { tidyServerCache } from '../remote/serverData';
+import { refreshAfterSync } from '../remote/afterSync';
+import { remoteApi } from '../remote/remoteApi';
 import { accountLayout, accountReducer, type AccountServices, type AccountStore } from '../store/accountState';
 import { persist } from '../store/persistence/persist';
 import { openRows } from '../store/persistence/rows';
@@ -66,7 +68,9 @@ export async function openAccount(
         preloadedState: { ...rows.state, status: { ...START_STATUS, today: localDate(host.now()) } },
         devTools: false,
         middleware: (defaults) =>
-            defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
+            defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
+                remoteApi.middleware,
+            ),
     });
 
     const persistence = persist(store, rows, (succeeded) =>
@@ -77,9 +81,9 @@ export async function openAccount(
         followToday();
         if (!worked) return;
         // The log does not wait for this, and the next sync makes up for a failure.
-        store.dispatch(tidyServerCache(!membersChecked)).then(
-            () => (membersChecked = true),
-            () => undefined,
+        store.dispatch(refreshAfterSync(!membersChecked)).then(
+            (whole) => (membersChecked ||= whole),
+            (error) => recordFault('refreshing groups', error),
         );
     });
 
@@ -109,6 +113,7 @@ export async function openAccount(
             closed = true;
             clearTimeout(midnight);
             syncer.stop();
+            store.dispatch(remoteApi.util.resetApiState());
             return persistence.stop();
         },
     };

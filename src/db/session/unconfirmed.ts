@@ -2,10 +2,9 @@ import { SYNCED_KINDS } from '@/src/domain/sync/kinds';
 
 import type { AccountState } from '../store/accountState';
 import { selectUnsentCount } from '../sync/queue';
-
-/** How many things of each sort the server is not known to hold. `log` is 1 for the log as a whole. */
 import { selectWaitingRuns } from '../trainer/trainerRun';
 
+/** How many things of each sort the server is not known to hold. `log` is 1 for the log as a whole. */
 export type Unconfirmed = Record<'log' | 'changes' | 'drafts' | 'timer' | 'runs', number>;
 
 /** `synced` is whether a sync has just finished. Without one, the server may have been restored since the last. */

@@ -11,12 +11,14 @@ import { SYNCED_KINDS } from '@/src/domain/sync/kinds';
 
 import { MIGRATIONS, parseStored } from './formats';
 import { statusReducer } from './statusSlice';
+import { seenOutcomesReducer } from '../challenges/seenSlice';
 import { draftsReducer } from '../log/drafts';
 import { celebratedReducer, celebrationQueueReducer, earlySavesReducer } from '../milestones/celebrationsSlice';
 import type { StoreLayout } from './persistence/rows';
 import { profileReducer } from '../profile/profileSlice';
 import { remindersReducer } from '../profile/reminders';
-import { serverCacheReducer, serverRepliesReducer } from '../remote/serverCache';
+import { offlineCopyReducer } from '../remote/offlineCopySlice';
+import { remoteApi } from '../remote/remoteApi';
 import { cursorReducer } from '../sync/cursor';
 import { tableReducers } from '../sync/tableReducers';
 import { undoableReducer } from '../sync/undoable';
@@ -33,7 +35,8 @@ const storedSlices = {
     reminders: remindersReducer,
     timer: timerReducer,
     trainerRun: trainerRunReducer,
-    serverCache: serverCacheReducer,
+    serverCache: offlineCopyReducer,
+    seenOutcomes: seenOutcomesReducer,
 };
 
 export const accountReducer = combineReducers({
@@ -44,7 +47,7 @@ export const accountReducer = combineReducers({
     // An object of its own for each store, by which selectors keep their memory apart.
     identity: (identity: object = {}) => identity,
     status: statusReducer,
-    serverReplies: serverRepliesReducer,
+    remote: remoteApi.reducer,
     celebrationQueue: celebrationQueueReducer,
     earlySaves: earlySavesReducer,
 });

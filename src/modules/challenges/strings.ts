@@ -44,6 +44,7 @@ export const challenges = {
     home: {
         none: 'Set yourself a challenge',
         noneHint: 'A few minutes a day, for a few days',
+        onItem: '{{name}}, {{minutes}} min a day',
         more_one: '1 more',
         more_other: '{{count}} more',
     },

@@ -1,16 +1,10 @@
 export const groups = {
-    server: {
-        offline: 'Offline. You can look around, but not join or send.',
-        loading: 'Loading',
-        notHeld: 'This is not on your device yet',
-        notHeldHint: 'It will appear when you are back online.',
-    },
-    discard: { title: 'Leave without finishing?', message: 'What you have entered will be lost.', action: 'Discard' },
     mine: 'My groups',
     empty: 'You are not in a group yet',
     emptyHint: 'Ask your teacher for an invite code. If you teach, create a group for your students.',
     summary_one: '{{role}} · 1 member',
     summary_other: '{{role}} · {{count, number}} members',
+    taughtBy: 'With {{name}}',
     roles: { teacher: 'Teacher', student: 'Student' },
     you: '{{name}} (you)',
     lost: {
@@ -53,6 +47,12 @@ export const groups = {
         figures: '{{streak}} · {{time}}',
         footnote: 'Minutes are for the last 7 days. Notes are never shown in a group.',
         numbered: 'Students who share a name are numbered in the order of joining.',
+    },
+    report: {
+        action: 'Report this group',
+        message:
+            'If something here is unkind or unsafe, tell an adult you trust, and the people who run this server. The teacher is not told by the app.',
+        reference: 'Say that it is about {{name}}, group {{id}}.',
     },
     leave: {
         action: 'Leave group',

@@ -21,6 +21,7 @@ import { items } from '@/src/modules/shared/exercises/strings';
 import { dataExport } from '@/src/modules/shared/export/strings';
 import { operator } from '@/src/modules/shared/operator/strings';
 import { played } from '@/src/modules/shared/played/strings';
+import { remote } from '@/src/modules/shared/remote/strings';
 import { signOut } from '@/src/modules/shared/session/strings';
 import { sync } from '@/src/modules/shared/sync/strings';
 import { timer } from '@/src/modules/shared/timer/strings';
@@ -48,6 +49,7 @@ const english = {
     played,
     pieces,
     reminder,
+    remote,
     settings,
     signOut,
     stats,

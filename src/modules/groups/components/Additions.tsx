@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { selectOffline } from '@/src/db/remote/serverData';
-import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { FormPage, type FormPageProps } from '@/src/modules/shared/remote/FormPage';
+import { useOffline } from '@/src/modules/shared/remote/ServerData';
 
 import { useGroupId } from '../hooks/useGroup';
 
@@ -28,7 +27,7 @@ export function AddAction({ kind, asRow, date }: { kind: Addition; asRow?: boole
     const label = useTranslation().t(`groups.${kind}.add`);
     const { form, icon } = ADDITIONS[kind];
     const href: Href = { pathname: `/groups/[id]/${form}`, params: { id: useGroupId(), date } };
-    const props = { icon, disabled: useAccountState(selectOffline), onPress: () => router.navigate(href) };
+    const props = { icon, disabled: useOffline(), onPress: () => router.navigate(href) };
     return asRow ? <ListRow title={label} {...props} /> : <ActionButton label={label} {...props} />;
 }
 

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls, type Removable } from '@/src/api/groupCalls';
-import { changeServer, selectOffline } from '@/src/db/remote/serverData';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { changeServer } from '@/src/db/remote/replies';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { ButtonLook } from '@/src/modules/core/components/ActionButton';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Question } from '@/src/modules/core/components/Question';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { useOffline } from '@/src/modules/shared/remote/ServerData';
 
 import { useGroupId } from '../hooks/useGroup';
 
@@ -23,7 +24,7 @@ interface AskFirstProps {
 
 /** A change on the server that cannot be undone. Its control is off while the device is offline. */
 export function AskFirst({ title, message, answers, doneMessage, children }: AskFirstProps): ReactElement {
-    const offline = useAccountState(selectOffline);
+    const offline = useOffline();
     const [run, busy] = useTask();
     const [asking, setAsking] = useState(false);
     return (

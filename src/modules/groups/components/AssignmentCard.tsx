@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
 import { gap } from '@/src/constants/metrics';
-import { changeServer } from '@/src/db/remote/serverData';
+import { changeServer } from '@/src/db/remote/replies';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { CHALLENGE_STATUSES, lastChallengeDate } from '@/src/domain/challenges/progress';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { changeServer, selectOffline } from '@/src/db/remote/serverData';
-import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
+import { changeServer } from '@/src/db/remote/replies';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { GroupDetail } from '@/src/domain/contract/groups';
 import { studentsOf } from '@/src/domain/groups/roster';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
@@ -11,6 +11,7 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { useOffline } from '@/src/modules/shared/remote/ServerData';
 
 import { AddAction } from './Additions';
 import { StudentAssignment, TeacherAssignment } from './AssignmentCard';
@@ -19,7 +20,7 @@ import { Feed } from './Feed';
 function LateJoiners({ group }: { group: GroupDetail }): ReactElement | null {
     const { t } = useTranslation();
     const dispatch = useAccountDispatch();
-    const offline = useAccountState(selectOffline);
+    const offline = useOffline();
     const [run, busy] = useTask();
     const late = studentsOf(group.members).filter(({ userId }) => group.lateJoinerIds?.includes(userId));
     if (late.length === 0) return null;

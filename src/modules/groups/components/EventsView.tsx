@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { groupCalls } from '@/src/api/groupCalls';
 import { gap } from '@/src/constants/metrics';
-import { selectReply } from '@/src/db/remote/serverCache';
+import { selectReply } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import type { GroupEvent } from '@/src/domain/contract/groupFeeds';

@@ -12,6 +12,7 @@ import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { AskFirst } from './AskFirst';
 import { InviteCode } from './InviteCode';
+import { ReportGroup } from './ReportGroup';
 import { useLeaving } from '../hooks/useLeaving';
 
 export function MemberRow({ member, trailing }: { member: RosterMember; trailing?: ReactNode }): ReactElement {
@@ -47,6 +48,7 @@ export function MembersView({ group }: { group: GroupDetail }): ReactElement {
                     <MemberRow key={member.userId} member={member} />
                 ))}
             </RowGroup>
+            {group.role === 'student' && <ReportGroup group={group} />}
             {group.role === 'student' && (
                 <AskFirst
                     title={t('groups.leave.title', { name: group.name })}

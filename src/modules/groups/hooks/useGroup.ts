@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { selectReply } from '@/src/db/remote/serverCache';
+import { selectReply } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import type { Group } from '@/src/domain/contract/groups';
 

@@ -1,5 +1,5 @@
 import { groupCalls } from '@/src/api/groupCalls';
-import { selectReply } from '@/src/db/remote/serverCache';
+import { selectReply } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import { rosterOf } from '@/src/domain/groups/roster';
 

@@ -3,7 +3,7 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 
 import type { Call } from '@/src/api/transport';
-import { changeServer } from '@/src/db/remote/serverData';
+import { changeServer } from '@/src/db/remote/replies';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import { useOnceId } from '@/src/modules/core/hooks/useOnceId';
 import { type SchemaForm, useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';

@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Waiting } from '@/src/modules/core/components/Waiting';
 import { ChallengeCard } from '@/src/modules/shared/challenges/ChallengeCard';
-import { ServerPage } from '@/src/modules/shared/remote/ServerData';
+import { NotHeld, ServerPage } from '@/src/modules/shared/remote/ServerData';
 
 import { useAssignedChallenge } from '../hooks/useAssignedChallenge';
 
@@ -13,11 +12,7 @@ import { useAssignedChallenge } from '../hooks/useAssignedChallenge';
 export default function CheckOffScreen(): ReactElement {
     const { t } = useTranslation();
     const { challenge, fetching } = useAssignedChallenge(useLocalSearchParams<{ challenge: string }>().challenge);
-    const absent = fetching ? (
-        <Waiting message={t('groups.server.loading')} />
-    ) : (
-        <EmptyBox icon="cloud" message={t('groups.server.notHeld')} hint={t('groups.server.notHeldHint')} />
-    );
+    const absent = fetching ? <Waiting message={t('remote.loading')} /> : <NotHeld />;
     return (
         <ServerPage title={t('groups.challenges.checkOff')}>
             {challenge ? <ChallengeCard challenge={challenge} /> : absent}

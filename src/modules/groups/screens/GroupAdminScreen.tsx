@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { changeServer } from '@/src/db/remote/serverData';
+import { changeServer } from '@/src/db/remote/replies';
 import { useAccountDispatch } from '@/src/db/store/hooks';
 import type { GroupDetail } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';

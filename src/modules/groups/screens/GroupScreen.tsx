@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { groupCalls } from '@/src/api/groupCalls';
 import { gap } from '@/src/constants/metrics';
+import { readServer } from '@/src/db/remote/replies';
+import { useAccountDispatch } from '@/src/db/store/hooks';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Segments } from '@/src/modules/core/components/Segments';
 
@@ -30,6 +33,7 @@ const VIEW_ROWS = [VIEW_NAMES.slice(0, 3), VIEW_NAMES.slice(3)];
 export default function GroupScreen(): ReactElement {
     const { t } = useTranslation();
     const params = useLocalSearchParams();
+    const dispatch = useAccountDispatch();
     const known = useKnownGroup();
     const view = VIEW_NAMES.find((name) => name === params.view) ?? 'members';
     const Shown = VIEWS[view];
@@ -40,6 +44,13 @@ export default function GroupScreen(): ReactElement {
             onPress={() => router.navigate(`/groups/${known.id}/admin`)}
         />
     );
+
+    function show(next: string, groupId: string): void {
+        router.setParams({ view: next });
+        // Every view names members, and Members has no read of its own.
+        void dispatch(readServer(groupCalls.detail(groupId)));
+    }
+
     return (
         <GroupPage title={known?.name ?? t('groups.lost.title')} headerRight={() => adminButton}>
             {(group) => (
@@ -50,7 +61,7 @@ export default function GroupScreen(): ReactElement {
                                 key={row[0]}
                                 options={row.map((value) => ({ value, label: t(`groups.views.${value}`) }))}
                                 value={view}
-                                onChange={(next) => router.setParams({ view: next })}
+                                onChange={(next) => show(next, group.id)}
                             />
                         ))}
                     </View>

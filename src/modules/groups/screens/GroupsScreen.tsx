@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupCalls } from '@/src/api/groupCalls';
-import { selectOffline } from '@/src/db/remote/serverData';
+import { Unreachable } from '@/src/api/errors';
+import { groupCalls, GROUPS_PATH } from '@/src/api/groupCalls';
+import { selectOffline, selectReadFailure } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import type { Group } from '@/src/domain/contract/groups';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
@@ -18,12 +19,18 @@ function MyGroups({ groups }: { groups: Group[] }): ReactElement {
     if (groups.length === 0) return <EmptyBox icon="users" message={t('groups.empty')} hint={t('groups.emptyHint')} />;
     return (
         <RowGroup title={t('groups.mine')}>
-            {groups.map(({ id, name, role, memberCount }) => (
+            {groups.map(({ id, name, role, memberCount, teacherName }) => (
                 <ListRow
                     key={id}
                     icon={role === 'teacher' ? 'graduation-cap' : 'users'}
                     title={name}
-                    detail={t('groups.summary', { role: t(`groups.roles.${role}`), count: memberCount })}
+                    detail={t('groups.summary', {
+                        role:
+                            role === 'student' && teacherName
+                                ? t('groups.taughtBy', { name: teacherName })
+                                : t(`groups.roles.${role}`),
+                        count: memberCount,
+                    })}
                     onPress={() => router.navigate(`/groups/${id}`)}
                 />
             ))}
@@ -33,7 +40,9 @@ function MyGroups({ groups }: { groups: Group[] }): ReactElement {
 
 export default function GroupsScreen(): ReactElement {
     const { t } = useTranslation();
-    const offline = useAccountState(selectOffline);
+    const offline = useAccountState(
+        (state) => selectOffline(state) || selectReadFailure(state, GROUPS_PATH) instanceof Unreachable,
+    );
     return (
         <ServerPage title={t('common.tabs.groups')}>
             <ServerData call={groupCalls.list()}>{({ groups }) => <MyGroups groups={groups} />}</ServerData>

@@ -1,8 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { cancelChallenge, type TrackedChallenge } from '@/src/db/challenges/challenges';
+import { markOutcomeSeen } from '@/src/db/challenges/onHome';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { toDateKey } from '@/src/domain/dates/calendar';
@@ -30,6 +32,11 @@ export function ChallengeCard({ challenge }: { challenge: TrackedChallenge }): R
     const about = [challengeSubject(challenge), !active && startDate <= today && startText(startDate, today)];
     const cancel = (): void =>
         void dispatch(cancelChallenge(id)).then(() => toastDone(t('challenges.cancel.done')), toastFailure);
+
+    const inFront = useIsFocused();
+    useEffect(() => {
+        if (inFront) dispatch(markOutcomeSeen(id));
+    }, [dispatch, id, inFront, status]);
 
     return (
         <Panel testID={`challenge-${status}`}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { groupCalls } from '@/src/api/groupCalls';
-import { selectReply } from '@/src/db/remote/serverCache';
+import { selectReply } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import type { Challenge } from '@/src/domain/contract/challenges';
 

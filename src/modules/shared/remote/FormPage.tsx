@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { selectOffline } from '@/src/db/remote/serverData';
+import { selectOffline } from '@/src/db/remote/replies';
 import { useAccountState } from '@/src/db/store/hooks';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { FailureBanner } from '@/src/modules/core/components/FailureBanner';
@@ -61,11 +61,11 @@ export function FormPage<Values extends FieldValues, Output>({
             {children}
             {heldBack && (
                 <Question
-                    title={t('groups.discard.title')}
-                    message={t('groups.discard.message')}
+                    title={t('remote.discard.title')}
+                    message={t('remote.discard.message')}
                     answers={[
                         {
-                            label: t('groups.discard.action'),
+                            label: t('remote.discard.action'),
                             look: 'danger',
                             onPress: () => navigation.dispatch(heldBack),
                         },
