@@ -15,6 +15,7 @@ import {
     test,
     text,
 } from './support/app';
+import { audioStates, openExercise, playAndRate, watchAudio } from './support/trainer';
 
 const celebration = (page: Page) => page.getByTestId('celebration');
 
@@ -131,4 +132,21 @@ test('a milestone that comes from lowering the goal is celebrated', async ({ pag
     await field(page, 'Daily goal in minutes').fill('10');
     await saveForm(page);
     await expect(celebration(page)).toContainText('First goal day');
+});
+
+test('on the Exercise screen the card is clear of Start and the tempo, and a tap on it starts nothing', async ({
+    page,
+}) => {
+    await watchAudio(page);
+    await page.setViewportSize({ width: 320, height: 640 });
+    await signIn(page, await createAccount());
+    await openExercise(page);
+    await playAndRate(page, 90, 'OK');
+    await expect(celebration(page)).toBeInViewport({ ratio: 1 });
+    if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/celebration-trainer.png` });
+    const card = (await celebration(page).boundingBox())!;
+    expect(card.y + card.height).toBeLessThan((await button(page, 'Start').boundingBox())!.y - 100);
+    await celebration(page).click();
+    await expect(celebration(page)).toBeHidden({ timeout: 2500 });
+    expect(await audioStates(page)).not.toContain('running');
 });

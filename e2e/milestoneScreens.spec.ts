@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createAccount, daysAgo } from './support/accounts';
+import { anEntry, createAccount, daysAgo } from './support/accounts';
 import {
     button,
     byId,
@@ -18,6 +18,7 @@ import {
     text,
 } from './support/app';
 import { CATALOGUE } from '../src/domain/catalogue';
+import { addDays } from '../src/domain/dates/calendar';
 import { climbs } from '../tests/support/climbs';
 import { generateHistory, generatePieces } from '../tests/support/history';
 
@@ -127,6 +128,20 @@ test('ten years draw only what is near the screen, and have a look back to share
     await downloadPicture(page, 'picture-year');
     await page.getByRole('switch', { name: 'Show piece titles' }).click();
     expect(await byId(page, 'picture').evaluate((picture) => picture.outerHTML)).not.toMatch(namesAPiece);
+});
+
+test('in the first days of a month, Home offers the look back once', async ({ page }) => {
+    const today = `${daysAgo(31).slice(0, 8)}03`;
+    await page.clock.setFixedTime(new Date(`${today}T12:00`));
+    await signIn(page, await createAccount({ entries: [anEntry({ date: addDays(today, -5), minutes: 45 })] }));
+    const offer = button(page, /Look back at .* 45 min on 1 day/);
+    await offer.scrollIntoViewIfNeeded();
+    await inspectScreen(page, 'offer');
+    await offer.click();
+    await expect(byId(page, 'days')).toHaveText('1');
+    await button(page, 'Back').click();
+    await expect(byId(page, 'milestones-panel')).toBeVisible();
+    await expect(offer).toHaveCount(0);
 });
 
 test('an own milestone is added offline, synced, edited, and deleted with Undo', async ({
