@@ -1,4 +1,3 @@
-import { findExercise } from '@/src/domain/catalogue';
 import { type DateKey, toDateKey, toDay } from '@/src/domain/dates/calendar';
 import { countBefore, minutesOn } from '@/src/domain/log/dayTotals';
 import type { Practice } from '@/src/domain/log/entryValues';
@@ -9,7 +8,6 @@ import { clockTimeOf } from '@/src/utils/clockTime';
 import { type LoggedEntry, type LogIndex, newestDays, newestEntries, selectLog, selectTotals } from './logIndex';
 import { selectProfile } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
-import { accountSelector } from '../store/selectors';
 import { selectToday } from '../store/status';
 
 const RECENT_DAYS = 14;
@@ -27,11 +25,6 @@ export function latestEntries(
     }
     return found;
 }
-
-export const selectRecentExerciseIds = accountSelector([selectLog], (log) => {
-    const ids = new Set(latestEntries(log, 200).flatMap(({ exerciseIds }) => exerciseIds));
-    return [...ids].filter(findExercise).slice(0, 6);
-});
 
 /** The minutes last typed here, or else last logged by hand on any device, or else the goal. */
 export function selectUsualMinutes(state: AccountState): number {

@@ -1,5 +1,7 @@
 import { isRefusal } from '@/src/api/errors';
 import { syncCalls } from '@/src/api/syncCalls';
+import { type DateKey, toDay } from '@/src/domain/dates/calendar';
+import { minutesOn } from '@/src/domain/log/dayTotals';
 import {
     applyProfileChange,
     type Onboarding,
@@ -10,7 +12,7 @@ import {
 } from '@/src/domain/profile/profile';
 
 import { changeMade, onboarded } from './profileSlice';
-import { selectMinutesToday } from '../log/logIndex';
+import { selectTotals } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { commit, stampAfter } from '../store/commit';
 import { accountSelector } from '../store/selectors';
@@ -31,12 +33,17 @@ export function selectProfile(state: AccountState): Profile {
     return profile;
 }
 
-export function changeSettings(settings: Omit<ProfileChange, 'updatedAt' | 'goalDay'>): AccountThunk<Promise<void>> {
+/** A daily goal applies from `goalDate`, which is today unless the device's clock is wrong. */
+export function changeSettings(
+    settings: Omit<ProfileChange, 'updatedAt' | 'goalDay'>,
+    goalDate?: DateKey,
+): AccountThunk<Promise<void>> {
     return (dispatch, getState) => {
         const state = getState();
         const updatedAt = dispatch(stampAfter(Math.max(0, ...Object.values(settingStamps(selectProfile(state))))));
+        const date = goalDate ?? selectToday(state);
         const goalDay = settings.dailyGoalMin
-            ? { date: selectToday(state), minutes: selectMinutesToday(state) }
+            ? { date, minutes: minutesOn(selectTotals(state), toDay(date)) }
             : undefined;
         return dispatch(commit(changeMade({ ...settings, goalDay, updatedAt })));
     };

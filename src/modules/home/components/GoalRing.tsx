@@ -7,8 +7,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 
-const SIZE = 156;
-const THICKNESS = 12;
+const SIZE = 120;
+const THICKNESS = 10;
 const CENTRE = SIZE / 2;
 const RADIUS = (SIZE - THICKNESS) / 2;
 const LENGTH = 2 * Math.PI * RADIUS;
@@ -46,13 +46,13 @@ export function GoalRing({ minutes, goal }: { minutes: number; goal: number }): 
                     />
                 )}
             </Svg>
-            <AppText variant="capitals" tone={share === 1 ? 'accent' : 'softInk'} maxFontSizeMultiplier={1.2}>
+            <AppText variant="capitals" tone={share === 1 ? 'accent' : 'softInk'} maxFontSizeMultiplier={1.1}>
                 {t(share === 1 ? 'common.goalMet' : 'common.today')}
             </AppText>
-            <AppText variant="figure" maxFontSizeMultiplier={1.2} style={styles.minutes}>
+            <AppText variant="figure" maxFontSizeMultiplier={1.1} style={styles.minutes}>
                 {minutes}
             </AppText>
-            <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+            <AppText variant="caption" maxFontSizeMultiplier={1.1}>
                 {t('home.ofGoal', { goal })}
             </AppText>
         </View>
@@ -62,5 +62,5 @@ export function GoalRing({ minutes, goal }: { minutes: number; goal: number }): 
 const styles = StyleSheet.create({
     ring: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
     drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-    minutes: { fontSize: 44, lineHeight: 50 },
+    minutes: { fontSize: 34, lineHeight: 38 },
 });

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { gap, radius } from '@/src/constants/metrics';
 import { selectTotals } from '@/src/db/log/logIndex';
-import { selectGoals } from '@/src/db/milestones/progress';
+import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import { addDays, toDay } from '@/src/domain/dates/calendar';
-import { minutesOn } from '@/src/domain/log/dayTotals';
-import { goalLookup } from '@/src/domain/log/goals';
+import { type Day, toDateKey } from '@/src/domain/dates/calendar';
+import { dayGoal } from '@/src/domain/log/goals';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Line } from '@/src/modules/core/components/Line';
@@ -18,59 +17,66 @@ import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
 
-/** The last seven days: a tick where the goal was met, and the minutes where it was not quite. */
-export function WeekStrip(): ReactElement {
+function WeekDay({ day, minutes, met }: { day: Day; minutes: number; met: boolean }): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
     const today = useAccountState(selectToday);
-    const totals = useAccountState(selectTotals);
-    const goalFor = goalLookup(useAccountState(selectGoals));
-
+    const date = toDateKey(day);
+    const toCome = date > today && minutes === 0;
+    const practice = minutes > 0 ? minutesText(minutes) : t(toCome ? 'home.toCome' : 'home.noPractice');
+    const look = toCome
+        ? { borderColor: palette.outline }
+        : {
+              backgroundColor: palette[met ? 'accent' : minutes > 0 ? 'shade2' : 'well'],
+              borderColor: date === today ? palette.accent : 'transparent',
+          };
     return (
-        <Line role="group" aria-label={t('home.lastSevenDays')} style={styles.strip}>
-            {Array.from({ length: 7 }, (_, index) => addDays(today, index - 6)).map((day) => {
-                const minutes = minutesOn(totals, toDay(day));
-                const met = minutes >= goalFor(toDay(day));
-                const label = [
-                    dateText(day, 'weekdayAndDate'),
-                    minutes > 0 ? minutesText(minutes) : t('home.noPractice'),
-                    met && t('common.goalMet'),
-                ];
-                return (
-                    <Tappable
-                        key={day}
-                        aria-label={label.filter(Boolean).join(', ')}
-                        onPress={() => router.navigate({ pathname: '/log', params: { view: 'calendar', day } })}
-                        style={styles.day}
-                    >
-                        <View
-                            style={[
-                                styles.box,
-                                { backgroundColor: palette[met ? 'accent' : minutes > 0 ? 'shade2' : 'well'] },
-                            ]}
-                        >
-                            {met && <Glyph name="check" size={14} tone="onAccent" />}
-                            {!met && minutes > 0 && (
-                                <AppText variant="caption" tone="ink" maxFontSizeMultiplier={1.2}>
-                                    {minutes}
-                                </AppText>
-                            )}
-                        </View>
-                        <AppText
-                            variant={day === today ? 'capitals' : 'caption'}
-                            tone={day === today ? 'ink' : 'softInk'}
-                        >
-                            {dateText(day, 'weekdayLetter')}
-                        </AppText>
-                    </Tappable>
-                );
+        <Tappable
+            aria-label={[dateText(date, 'weekdayAndDate'), practice, met && t('common.goalMet')]
+                .filter(Boolean)
+                .join(', ')}
+            onPress={() => router.navigate({ pathname: '/log', params: { view: 'calendar', day: date } })}
+            style={styles.day}
+        >
+            <View style={[styles.box, look]}>
+                {met && <Glyph name="check" size={14} tone="onAccent" />}
+                {!met && minutes > 0 && (
+                    <AppText variant="caption" tone="ink" maxFontSizeMultiplier={1.2}>
+                        {minutes}
+                    </AppText>
+                )}
+            </View>
+            <AppText variant={date === today ? 'capitals' : 'caption'} tone={date === today ? 'ink' : 'softInk'}>
+                {dateText(date, 'weekdayLetter')}
+            </AppText>
+        </Tappable>
+    );
+}
+
+/** The days of a week: a tick where the goal was met, and the minutes where it was not quite. */
+export function WeekStrip({ first }: { first: Day }): ReactElement {
+    const { t } = useTranslation();
+    const totals = useAccountState(selectTotals);
+    const goals = useAccountState((state) => selectProfile(state).goals);
+    return (
+        <Line role="group" aria-label={t('week.current')} style={styles.strip}>
+            {Array.from({ length: 7 }, (_, index) => first + index).map((day) => {
+                const { minutes, met } = dayGoal(totals, goals, day);
+                return <WeekDay key={day} day={day} minutes={minutes} met={met} />;
             })}
         </Line>
     );
 }
 
 const styles = StyleSheet.create({
-    strip: { gap: 0 },
+    strip: { gap: 0, marginHorizontal: -gap.small },
     day: { flex: 1, minWidth: 0, alignItems: 'center', gap: gap.tiny },
-    box: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+    box: {
+        width: 30,
+        height: 30,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.control,
+        borderWidth: 1.5,
+    },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectActiveChallenges } from '@/src/db/challenges/challenges';
+import { selectHomeChallenges } from '@/src/db/challenges/onHome';
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
@@ -20,7 +20,7 @@ export default function HomeScreen(): ReactElement {
     const { account } = useSession();
     // Figures from half a history would be wrong, but logging can start at once.
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
-    const challenged = useAccountState((state) => selectActiveChallenges(state).length > 0);
+    const challenged = useAccountState((state) => selectHomeChallenges(state).length > 0);
     const painted = useDeferredValue(true, false);
     return (
         <Page title={t('common.tabs.home')} headerRight={syncStatusHeader} onRefresh={account.sync}>

@@ -57,6 +57,7 @@ export function FilterPanel({ filter, onChange }: FilterProps): ReactElement {
             </Line>
             {picking && (
                 <ExercisePicker
+                    scope="existing"
                     chosen={item ? [item] : []}
                     onChange={([id]) => onChange({ item: id === item ? undefined : id })}
                     onClose={() => setPicking(false)}

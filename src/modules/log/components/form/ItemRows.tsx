@@ -16,6 +16,7 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { FieldError, TextField, type TextFieldProps } from '@/src/modules/core/components/TextField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
+import { PinnedLine } from '@/src/modules/shared/exercises/PinnedLine';
 import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import type { EntryFormState } from '../../hooks/useEntryForm';
@@ -131,6 +132,7 @@ function ItemRow({ item, share, state: { form, values, problems, change } }: Ite
             </Line>
             <FieldError message={translateProblem(minutesProblem)} />
             <FieldError message={translateProblem(tempoProblem)} />
+            <PinnedLine id={exerciseId} />
         </View>
     );
 }
