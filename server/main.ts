@@ -4,6 +4,7 @@ import { version } from '@/package.json';
 
 import { backUp, renewEpoch, restore } from './backup/commands';
 import { listLargest, newRecoveryCode, removeAccount } from './commands/accounts';
+import { rebuild } from './commands/rebuild';
 import type { Database } from './db/database';
 import { errorCode, isDiskFull } from './db/faults';
 import { requireExisting, withDatabase } from './db/open';
@@ -18,6 +19,7 @@ Commands:
   account recovery-code NAME  Issue a new recovery code, for someone who is locked out
   account delete NAME --yes   Delete an account as the app does, with any groups that it teaches
   account largest             List the accounts that store the most
+  rebuild                     Derive every account's totals, ladders, milestones and board places afresh
   backup FILE                 Copy the SQLite database to a new file
   restore FILE                Replace the SQLite database with a backup, and keep the old one beside it
   new-epoch [URL]             After any other kind of restore: make devices send what the backup lacked.
@@ -59,6 +61,7 @@ async function run(words: string[], confirmed: boolean, settings: Settings): Pro
     if (is('account recovery-code', 1)) return onDatabase((database) => newRecoveryCode(database, last));
     if (is('account delete', 1)) return onDatabase((database) => removeAccount(database, last, confirmed));
     if (is('account largest', 0)) return onDatabase(listLargest);
+    if (is('rebuild', 0)) return onDatabase(rebuild);
     if (is('backup', 1)) return backUp(location, last);
     if (is('restore', 1)) return restore(location, last);
     if (is('new-epoch', 0) || is('new-epoch', 1)) return renewEpoch(location, words[1]);

@@ -8,6 +8,7 @@ import type { Database } from './db/database';
 import { openDatabase } from './db/open';
 import { describeFault } from './http/errors';
 import { hasWebApp } from './http/webApp';
+import { rebuildAll } from './modules/derived/rebuild';
 import type { Settings } from './settings';
 
 const DRAIN_MS = 20_000;
@@ -20,9 +21,10 @@ function stopRequested(): Promise<void> {
     return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
+const reportAs = (job: string) => (error: unknown) => console.error(`${job}: ${describeFault(error)}`);
+
 /** Renews the disk's reserve, and takes up any erasure that a crash or a full disk left pending. */
 async function keepUp(database: Database): Promise<void> {
-    const reportAs = (job: string) => (error: unknown) => console.error(`${job}: ${describeFault(error)}`);
     if (!database.hasRoomFor(0)) console.error('The disk is nearly full, so new data is being refused');
     await database.keepReserve().catch(reportAs('Reserving disk space'));
     await database.eraseFully().catch(reportAs('Erasing deleted accounts, which stays pending'));
@@ -59,8 +61,15 @@ export async function serve(settings: Settings): Promise<void> {
         const stopped = stopRequested();
         await app.listen({ host, port });
         announce(app, settings);
+        // An account in use is rebuilt on the spot. This reaches the others, whose places on the boards may change.
+        const stopping = new AbortController();
+        const rebuilt = rebuildAll({ ...database, now: Date.now }, { staleOnly: true, signal: stopping.signal }).catch(
+            reportAs('Rebuilding accounts under new rules'),
+        );
         await stopped;
+        stopping.abort();
         await drain(app);
+        await Promise.race([rebuilt, sleep(CLOSE_MS, undefined, { ref: false })]);
     } finally {
         clearInterval(upkeep);
         // A silent PostgreSQL never says goodbye. Every write that was acknowledged is committed by now.

@@ -9,7 +9,7 @@ import { draftKept } from '@/src/db/log/drafts';
 import { selectMilestones, selectStreaks } from '@/src/db/milestones/progress';
 import { addPiece, setPin } from '@/src/db/pieces/editPieces';
 import { markBreak } from '@/src/db/profile/breaks';
-import { selectPointsHeld } from '@/src/db/profile/holdings';
+import { selectPointsHeld } from '@/src/db/trainer/points';
 import { changeSettings, completeOnboarding, selectProfile } from '@/src/db/profile/profile';
 import { changeWeeklyGoal, selectWeekStreaks } from '@/src/db/profile/weeks';
 import { accountReducer } from '@/src/db/store/accountState';

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { addUsers } from './classes';
-import { attempt, entry, NOON, refused, serverPerTest } from './harness';
-import { DAY_MS } from '../../src/domain/dates/calendar';
+import { attempt, entry, NOON, refused, serverPerTest, TODAY } from './harness';
+import { earnerOf } from '../../server/modules/derived/points';
+import { MAX_HISTORY_LENGTH } from '../../server/modules/profile/changes';
+import { addDays, DAY_MS } from '../../src/domain/dates/calendar';
 import { creditPoints } from '../../src/domain/trainer/points';
 import { onBothDatabases } from '../support/databases';
 
@@ -24,6 +26,27 @@ onBothDatabases((newDatabase) => {
         expect(reply.points).toEqual({ year: 2025, points: 3, allTimePoints: 3 });
     });
 
+    it('counts shared time once, at most 600 a day, and nothing from before sign-up', async () => {
+        const user = await server.signUp(YOUNG);
+        server.clock.now += 3 * DAY_MS;
+        const total = async (attempts) => (await user.sync({ attempts })).points.allTimePoints;
+        for (let device = 0; device < 3; device++) expect(await total([attempt({ seconds: 60 })])).toBe(1);
+        expect(await total([attempt({ date: '1900-01-01' }), attempt({ at: NOON - DAY_MS })])).toBe(1);
+        const long = (_, index) => attempt({ at: NOON + DAY_MS + index * 1000, seconds: 36_000 });
+        expect(await total(Array.from({ length: 500 }, long))).toBe(601);
+        expect(await total([attempt({ at: NOON + DAY_MS - 3_600_000 })])).toBe(601);
+    });
+
+    it('bounds the history of the switch, and still lets its owner leave the boards', async () => {
+        const user = await server.signUp(YOUNG);
+        const pointsSwitches = Array.from({ length: MAX_HISTORY_LENGTH }, (_, at) => ({ at, on: true }));
+        const profile = JSON.stringify({ ...(await user.sync()).profile, pointsSwitches });
+        await server.db.updateTable('users').set({ profile }).execute();
+        const flip = (on) => user.call('PATCH', '/profile', { drumPointsEnabled: on, updatedAt: ++server.clock.now });
+        expect(await flip(false)).toMatchObject({ status: 200, body: { drumPointsEnabled: false } });
+        for (const on of [true, false]) expect(await flip(on)).toMatchObject(refused(422, { field: 'drumPointsEnabled' }));
+    });
+
     it('gives an adult no points and no switch', async () => {
         const user = await server.signUp({ birthYear: 2005 });
         expect(await user.call('PATCH', '/profile', { drumPointsEnabled: true, updatedAt: 1 })).toMatchObject(
@@ -37,15 +60,15 @@ onBothDatabases((newDatabase) => {
 
     it('follows the switch at the time of practice, whichever arrives first', async () => {
         const user = await server.signUp({ birthYear: 2011 });
-        server.clock.now += 1000;
+        server.clock.now += DAY_MS;
         const flip = (on: boolean, at: number) =>
             user.ok('PATCH', '/profile', { drumPointsEnabled: on, updatedAt: at });
-        await user.sync(minutes(1, { at: NOON + 50 }));
-        await user.sync(minutes(2, { at: NOON + 150 }));
-        await flip(false, NOON + 200);
-        await flip(true, NOON + 100);
-        await user.sync(minutes(4, { at: NOON + 160 }));
-        expect((await user.sync(minutes(8, { at: NOON + 250 }))).points.points).toBe(6);
+        await user.sync(minutes(1, { at: NOON + 50 * 60_000 }));
+        await user.sync(minutes(2, { at: NOON + 150 * 60_000 }));
+        await flip(false, NOON + 200 * 60_000);
+        await flip(true, NOON + 100 * 60_000);
+        await user.sync(minutes(4, { at: NOON + 160 * 60_000 }));
+        expect((await user.sync(minutes(8, { at: NOON + 250 * 60_000 }))).points.points).toBe(6);
     });
 
     it('holds the points that all runs give under the final switches, in whatever order they arrive', async () => {
@@ -62,7 +85,7 @@ onBothDatabases((newDatabase) => {
             const { attempts, profile } = await user.sync();
             const stored = server.db.selectFrom('users').select('points').where('id', '=', user.id);
             expect(JSON.parse((await stored.executeTakeFirstOrThrow()).points)).toEqual(
-                creditPoints(attempts, profile),
+                creditPoints(attempts, earnerOf(profile)),
             );
         }
     });
@@ -127,7 +150,7 @@ onBothDatabases((newDatabase) => {
     it('compares practice days within an age group, and moves up those who were away', async () => {
         const join = async (firstName: string, birthYear: number, worldwideOptIn = true) => {
             const user = await server.signUp({ firstName, birthYear, worldwideOptIn });
-            await user.sync({ entries: [entry(), entry(), entry({ date: '2025-01-01' })] });
+            await user.sync({ entries: [entry(), entry(), entry({ date: addDays(TODAY, -30) }), entry({ date: addDays(TODAY, -31) })] });
             return user;
         };
         const [twelve, twenty] = [await join('Twelve', 2013), await join('Twenty', 2005)];

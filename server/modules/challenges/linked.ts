@@ -3,7 +3,7 @@ import { type ChallengeStatus, lastChallengeDate } from '@/src/domain/challenges
 import { type StudentChallenge, withProgress } from './progress';
 import type { Db } from '../../db/tables';
 import { upsert } from '../../db/upsert';
-import { lockUsers, type User } from '../users/queries';
+import { lockUsers } from '../users/queries';
 import { localDate } from '../users/zones';
 
 /** A challenge that a teacher gave. `assignedAt` is the `at` of its assignment. */
@@ -11,13 +11,10 @@ export interface LinkedChallenge extends StudentChallenge {
     assignedAt: number | null;
 }
 
-/** Writes challenges of students who are locked, under new stamps, so that their devices pull them. */
-export async function saveLinked(
-    trx: Db,
-    students: Pick<User, 'id' | 'stamp'>[],
-    rows: LinkedChallenge[],
-): Promise<void> {
+/** Writes students' challenges under new stamps, so that their devices pull them. */
+export async function saveLinked(trx: Db, rows: LinkedChallenge[]): Promise<void> {
     if (rows.length === 0) return;
+    const students = await lockUsers(trx, [...new Set(rows.map(({ student }) => student.id))]);
     const stamps = new Map(students.map(({ id, stamp }) => [id, stamp]));
     const used = new Map<string, number>();
     const stamped = rows.map(({ student, challenge, assignedAt }) => {
@@ -81,5 +78,5 @@ export async function unlinkChallenges(trx: Db, unlinking: Unlinking, now: numbe
             updatedAt: Math.max(now, challenge.updatedAt + 1),
         },
     }));
-    await saveLinked(trx, students, unlinked);
+    await saveLinked(trx, unlinked);
 }

@@ -1,15 +1,13 @@
-import {
-    type ChallengeProgress,
-    challengeProgress,
-    lastChallengeDate,
-    minutesTowards,
-} from '@/src/domain/challenges/progress';
+import { type ChallengeProgress, challengeProgress } from '@/src/domain/challenges/progress';
 import type { Challenge } from '@/src/domain/contract/challenges';
-import { toDay } from '@/src/domain/dates/calendar';
-import type { LinkedPractice } from '@/src/domain/log/shares';
+import type { Day } from '@/src/domain/dates/calendar';
+import { minutesOn, NO_PRACTICE } from '@/src/domain/log/dayTotals';
 import type { Profile } from '@/src/domain/profile/profile';
 
 import type { Db } from '../../db/tables';
+import { readItemHistories } from '../derived/items';
+import { bringUpToDate } from '../derived/rebuild';
+import { unpackTotals } from '../users/packedTotals';
 import { localDate } from '../users/zones';
 
 export interface StudentChallenge {
@@ -17,32 +15,27 @@ export interface StudentChallenge {
     challenge: Challenge;
 }
 
-/** Adds how each challenge stands, with one query however many there are. Entries are read without their notes. */
+/** Adds how each challenge stands. It reads minutes by day, and never an entry. */
 export async function withProgress<Row extends StudentChallenge>(
     db: Db,
     rows: Row[],
     now: number,
 ): Promise<(Row & ChallengeProgress)[]> {
     if (rows.length === 0) return [];
-    const dates = rows.flatMap(({ challenge }) => [challenge.startDate, lastChallengeDate(challenge)]).sort();
-    const entries = await db
-        .selectFrom('entries')
-        .select(['user_id', 'date', 'body'])
-        .where('user_id', 'in', [...new Set(rows.map(({ student }) => student.id))])
-        .where('date', '>=', dates[0])
-        .where('date', '<=', dates[dates.length - 1])
-        .execute();
-    const logs = new Map<string, LinkedPractice[]>();
-    for (const entry of entries) {
-        const key = `${entry.user_id} ${toDay(entry.date ?? '')}`;
-        logs.set(key, [...(logs.get(key) ?? []), JSON.parse(entry.body)]);
+    const userIds = [...new Set(rows.map(({ student }) => student.id))];
+    const exerciseIds = [...new Set(rows.flatMap(({ challenge }) => challenge.exerciseId ?? []))];
+    if (exerciseIds.length > 0) await bringUpToDate(db, userIds, now);
+    const historyOf = await readItemHistories(db, userIds, exerciseIds);
+    const users = await db.selectFrom('users').select(['id', 'totals']).where('id', 'in', userIds).execute();
+    const totals = new Map(users.map((user) => [user.id, unpackTotals(user.totals)]));
+
+    function minutesFor({ student, challenge: { exerciseId } }: Row): (day: Day) => number {
+        if (exerciseId === null) return (day) => minutesOn(totals.get(student.id) ?? NO_PRACTICE, day);
+        const byDay = new Map(historyOf(student.id, exerciseId).days.map(({ day, minutes }) => [day, minutes]));
+        return (day) => byDay.get(day) ?? 0;
     }
     return rows.map((row) => ({
         ...row,
-        ...challengeProgress(
-            row.challenge,
-            (day) => minutesTowards(row.challenge.exerciseId, logs.get(`${row.student.id} ${day}`) ?? []),
-            localDate(row.student.profile, now),
-        ),
+        ...challengeProgress(row.challenge, minutesFor(row), localDate(row.student.profile, now)),
     }));
 }

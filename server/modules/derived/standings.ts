@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { AGE_GROUPS, ageGroupOf, type AgeGroup } from '@/src/domain/contract/boards';
+import { AGE_GROUPS, ageGroupOf, type AgeGroup, DAYS_BEFORE_SIGN_UP } from '@/src/domain/contract/boards';
 import { toDay } from '@/src/domain/dates/calendar';
-import { countBefore } from '@/src/domain/log/dayTotals';
+import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { allTimePoints } from '@/src/domain/trainer/points';
 
 import type { Db, Tables } from '../../db/tables';
@@ -10,6 +10,7 @@ import { transact } from '../../db/transact';
 import { upsert } from '../../db/upsert';
 import type { UserChange } from '../users/change';
 import type { UserWithTotals } from '../users/queries';
+import { localDate } from '../users/zones';
 
 export const ALL_TIME_BOARD = 'points:all';
 
@@ -40,7 +41,8 @@ function standingsOf(user: UserWithTotals, year: number): Tables['standings'][] 
     if (profile?.worldwideOptIn) {
         const group = ageGroupOf(year - profile.birthYear);
         const movesIn = group.oldest === null ? null : profile.birthYear + group.oldest + 1;
-        add(worldwideBoard(group), countBefore(totals, toDay(settledOn) + 1), movesIn);
+        const firstDay = toDay(localDate(profile, profile.createdAt)) - DAYS_BEFORE_SIGN_UP;
+        add(worldwideBoard(group), practiceBetween(totals, firstDay, toDay(settledOn)).days, movesIn);
     }
     return rows;
 }

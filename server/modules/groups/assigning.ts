@@ -58,7 +58,7 @@ async function handOut(trx: Db, call: GroupCall, handouts: Handout[], today: Dat
             challenge: { id: challengeId, exerciseId, minutesPerDay, days, startDate, ...link },
         };
     });
-    await saveLinked(trx, students, rows);
+    await saveLinked(trx, rows);
 }
 
 async function chooseStudents(trx: Db, groupId: string, userId: string | null): Promise<string[]> {

@@ -18,6 +18,14 @@ import { profileOf } from '../users/queries';
 import { clampStamp, hasReceipt, receiptFor, withReceipts } from '../users/replays';
 import { isKnownZone, localDate } from '../users/zones';
 
+export const MAX_HISTORY_LENGTH = 2000;
+
+const HISTORIES = [
+['goals', 'dailyGoalMin'],
+['weeklyGoals', 'weeklyGoalDays'],
+['pointsSwitches', 'drumPointsEnabled'],
+] as const;
+
 function checkZone({ timeZone }: { timeZone?: string }): void {
     if (timeZone !== undefined && !isKnownZone(timeZone)) throw invalid('timeZone', 'This time zone is not known.');
 }
@@ -26,6 +34,15 @@ function checkZone({ timeZone }: { timeZone?: string }): void {
 function checkPointsAge(profile: Profile, switchedOnAt: number): void {
     if (isYoungDrummer(localDate(profile, Math.max(switchedOnAt, profile.createdAt)), profile.birthYear)) return;
     throw invalid('drumPointsEnabled', `Drum Points are for drummers aged ${MAX_POINTS_AGE} and under.`);
+}
+
+/** The profile is read at every sync, so the histories in it are bounded. Leaving the boards is never refused. */
+function checkHistories(profile: Profile, next: Profile): void {
+    if (profile.drumPointsEnabled && !next.drumPointsEnabled) return;
+    for (const [history, field] of HISTORIES) {
+        if (next[history].length <= Math.max(profile[history].length, MAX_HISTORY_LENGTH)) continue;
+        throw invalid(field, `This setting can be changed up to ${MAX_HISTORY_LENGTH.toLocaleString('en')} times.`);
+    }
 }
 
 export function replaceProfile(change: UserChange, profile: Profile): Profile {
@@ -50,7 +67,9 @@ async function applyEdit(change: UserChange, edit: ProfileChange): Promise<Profi
     const goalDay = edit.goalDay && edit.goalDay.date <= latestToday(now) ? edit.goalDay : undefined;
     const goalWeek = edit.goalWeek && edit.goalWeek.date <= addDays(latestToday(now), 3) ? edit.goalWeek : undefined;
     const ownGoalDay = { date: today, minutes: minutesOn(user.totals, toDay(today)) };
-    return replaceProfile(change, applyProfileChange(profile, { ...edit, updatedAt, goalDay, goalWeek }, ownGoalDay));
+    const next = applyProfileChange(profile, { ...edit, updatedAt, goalDay, goalWeek }, ownGoalDay);
+    checkHistories(profile, next);
+    return replaceProfile(change, next);
 }
 
 export async function editProfile(change: UserChange, edit: ProfileChange): Promise<Profile> {

@@ -1,35 +1,15 @@
 import type { AccountOverview } from '@/src/domain/contract/account';
-import { yearOf } from '@/src/domain/dates/calendar';
 import { practiceBetween } from '@/src/domain/log/dayTotals';
 import { byKind, SYNCED_KINDS } from '@/src/domain/sync/kinds';
-import { creditPoints, type PointsTotals, pointsTotals } from '@/src/domain/trainer/points';
 
-import { selectProfileIfAny } from './profile';
 import { newestEntries, selectLog } from '../log/logIndex';
-import { selectAttempts, selectMilestones } from '../milestones/progress';
+import { selectMilestones } from '../milestones/progress';
 import type { AccountState } from '../store/accountState';
 import { accountSelector } from '../store/selectors';
-import { selectToday } from '../store/status';
 import { liveRows, type Table } from '../store/tables';
+import { selectPointsHeld } from '../trainer/points';
 
 export type Holdings = AccountOverview['counts'];
-
-/** The server's totals, with the runs that it has not seen yet. */
-export const selectPointsHeld = accountSelector(
-    [(state: AccountState) => state.profile.points, selectAttempts, selectProfileIfAny, selectToday],
-    (confirmed, attempts, profile, today): PointsTotals => {
-        const unsent = attempts.filter((attempt) => attempt.unsent && !attempt.refused);
-        const { year, points, allTimePoints } = pointsTotals(
-            profile ? creditPoints(unsent, profile) : {},
-            yearOf(today),
-        );
-        return {
-            year,
-            points: points + (confirmed?.year === year ? confirmed.points : 0),
-            allTimePoints: allTimePoints + (confirmed?.allTimePoints ?? 0),
-        };
-    },
-);
 
 const selectRowCounts = accountSelector(
     SYNCED_KINDS.map((kind) => (state: AccountState) => state[kind] as Table<object>),

@@ -12,7 +12,7 @@ import { selectChallenges } from '../challenges/challenges';
 import { recordFault } from '../faults';
 import { newestEntries, selectLog } from '../log/logIndex';
 import { selectMilestones, selectStreaks } from '../milestones/progress';
-import { selectPointsHeld } from '../profile/holdings';
+import { selectPointsHeld } from '../trainer/points';
 import { selectProfile, selectProfileIfAny } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';

@@ -5,6 +5,8 @@ import { isYoungDrummer, type Profile } from '../profile/profile';
 
 export const BOARD_NAMES = ['yearly', 'allTime', 'worldwide'] as const;
 export const BOARD_SIZE = 50;
+/** The worldwide board counts no earlier day, so that an import wins nothing. */
+export const DAYS_BEFORE_SIGN_UP = 30;
 
 /** The 403 to someone who may not be on a board, and so may not view it. */
 export const NOT_ON_BOARD = 'not_on_board';

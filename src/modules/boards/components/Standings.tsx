@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Board, BOARD_SIZE, type BoardName, type BoardPlace } from '@/src/domain/contract/boards';
+import { type Board, BOARD_SIZE, DAYS_BEFORE_SIGN_UP, type BoardName, type BoardPlace } from '@/src/domain/contract/boards';
+import { selectProfile } from '@/src/db/profile/profile';
+import { useAccountState } from '@/src/db/store/hooks';
+import { selectToday } from '@/src/db/store/status';
+import { isYoungDrummer, MAX_POINTS_AGE } from '@/src/domain/profile/profile';
+import { MAX_DAILY_POINTS } from '@/src/domain/trainer/points';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
@@ -39,8 +44,12 @@ export function Standings({ name, board }: { name: BoardName; board: Board }): R
     const { rows, me, year, ageGroup } = board;
     const measure = measureOf(name);
     const heading = t(`boards.headings.${name}`, { year, ages: ageGroup && t(`boards.ages.${ageGroup}`) });
+    const { birthYear } = useAccountState(selectProfile);
+    const earns = isYoungDrummer(useAccountState(selectToday), birthYear) || measure === 'days';
+    const unranked = earns ? t(`boards.${measure}.unranked`) : t('boards.points.tooOld', { age: MAX_POINTS_AGE });
+    const counts = t(`boards.${measure}.counts`, { most: MAX_DAILY_POINTS, days: DAYS_BEFORE_SIGN_UP });
     if (rows.length === 0) {
-        return <EmptyBox icon="trophy" message={t('boards.empty')} hint={t(`boards.${measure}.unranked`)} />;
+        return <EmptyBox icon="trophy" message={t('boards.empty')} hint={unranked} />;
     }
     return (
         <>
@@ -52,9 +61,9 @@ export function Standings({ name, board }: { name: BoardName; board: Board }): R
                     </Line>
                 </Panel>
             ) : (
-                <Banner icon="info-circle" message={t(`boards.${measure}.unranked`)} />
+                <Banner icon="info-circle" message={unranked} />
             )}
-            <RowGroup title={heading} footnote={t('boards.footnote', { size: BOARD_SIZE })}>
+            <RowGroup title={heading} footnote={`${counts} ${t('boards.footnote', { size: BOARD_SIZE })}`}>
                 {rows.map((place, index) => (
                     <Place key={index} {...place} />
                 ))}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectPointsHeld } from '@/src/db/profile/holdings';
+import { selectPointsHeld } from '@/src/db/trainer/points';
 import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';

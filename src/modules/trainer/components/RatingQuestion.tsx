@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { selectProfile } from '@/src/db/profile/profile';
+import { selectPointsOfRun } from '@/src/db/trainer/points';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
 import { answerRun } from '@/src/db/trainer/trainerRun';
 import { type Rating, RATINGS } from '@/src/domain/contract/attempts';
 import { UNLOCK_SECONDS } from '@/src/domain/trainer/ladder';
-import { pointsFor } from '@/src/domain/trainer/points';
 import type { TrainerRun } from '@/src/domain/trainer/trainerRun';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
@@ -22,7 +21,7 @@ export function RatingQuestion({ run }: { run: TrainerRun }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAccountDispatch();
     const today = useAccountState(selectToday);
-    const points = pointsFor(run, useAccountState(selectProfile));
+    const points = useAccountState(selectPointsOfRun)(run);
 
     function answer(rating: Rating | null): void {
         dispatch(answerRun(run, rating)).then(() => {
