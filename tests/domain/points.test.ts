@@ -5,7 +5,12 @@ import { allTimePoints, creditPoints, pointsFor, pointsTotals } from '../../src/
 
 const MINUTE = 60_000;
 const START = Date.parse('2024-05-01T08:00Z');
-const earner = { birthYear: 2010, createdAt: START, signedUpOn: '2024-05-01', pointsSwitches: [{ at: START, on: true }] };
+const earner = {
+    birthYear: 2010,
+    createdAt: START,
+    signedUpOn: '2024-05-01',
+    pointsSwitches: [{ at: START, on: true }],
+};
 const run = (at: number, seconds = 230) => ({ at, seconds, date: toDateKey(Math.floor(at / DAY_MS)) });
 
 describe('Drum Points', () => {
@@ -28,7 +33,11 @@ describe('Drum Points', () => {
     });
 
     it('follows the switch as it was when the run started', () => {
-        const pointsSwitches = [...earner.pointsSwitches, { at: START + 400, on: false }, { at: START + 600, on: true }];
+        const pointsSwitches = [
+            ...earner.pointsSwitches,
+            { at: START + 400, on: false },
+            { at: START + 600, on: true },
+        ];
         const earned = [-50, 399, 400, 599, 600].map((at) => pointsFor(run(START + at), { ...earner, pointsSwitches }));
         expect(earned).toEqual([3, 3, 0, 0, 3]);
         expect(pointsFor(run(START), { ...earner, pointsSwitches: [] })).toBe(0);

@@ -44,7 +44,8 @@ onBothDatabases((newDatabase) => {
         await server.db.updateTable('users').set({ profile }).execute();
         const flip = (on) => user.call('PATCH', '/profile', { drumPointsEnabled: on, updatedAt: ++server.clock.now });
         expect(await flip(false)).toMatchObject({ status: 200, body: { drumPointsEnabled: false } });
-        for (const on of [true, false]) expect(await flip(on)).toMatchObject(refused(422, { field: 'drumPointsEnabled' }));
+        for (const on of [true, false])
+            expect(await flip(on)).toMatchObject(refused(422, { field: 'drumPointsEnabled' }));
     });
 
     it('gives an adult no points and no switch', async () => {
@@ -150,7 +151,9 @@ onBothDatabases((newDatabase) => {
     it('compares practice days within an age group, and moves up those who were away', async () => {
         const join = async (firstName: string, birthYear: number, worldwideOptIn = true) => {
             const user = await server.signUp({ firstName, birthYear, worldwideOptIn });
-            await user.sync({ entries: [entry(), entry(), entry({ date: addDays(TODAY, -30) }), entry({ date: addDays(TODAY, -31) })] });
+            await user.sync({
+                entries: [entry(), entry(), entry({ date: addDays(TODAY, -30) }), entry({ date: addDays(TODAY, -31) })],
+            });
             return user;
         };
         const [twelve, twenty] = [await join('Twelve', 2013), await join('Twenty', 2005)];

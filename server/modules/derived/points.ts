@@ -1,6 +1,13 @@
 import type { Attempt } from '@/src/domain/contract/attempts';
 import type { Profile } from '@/src/domain/profile/profile';
-import { creditPoints, type Earner, POINTS_REACH_MS, type PointsByYear, pointsFor, shiftPoints } from '@/src/domain/trainer/points';
+import {
+    creditPoints,
+    type Earner,
+    POINTS_REACH_MS,
+    type PointsByYear,
+    pointsFor,
+    shiftPoints,
+} from '@/src/domain/trainer/points';
 
 import type { UserChange } from '../users/change';
 import type { User } from '../users/queries';

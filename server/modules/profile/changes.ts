@@ -21,9 +21,9 @@ import { isKnownZone, localDate } from '../users/zones';
 export const MAX_HISTORY_LENGTH = 2000;
 
 const HISTORIES = [
-['goals', 'dailyGoalMin'],
-['weeklyGoals', 'weeklyGoalDays'],
-['pointsSwitches', 'drumPointsEnabled'],
+    ['goals', 'dailyGoalMin'],
+    ['weeklyGoals', 'weeklyGoalDays'],
+    ['pointsSwitches', 'drumPointsEnabled'],
 ] as const;
 
 function checkZone({ timeZone }: { timeZone?: string }): void {

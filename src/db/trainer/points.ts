@@ -1,6 +1,14 @@
 import type { Attempt } from '@/src/domain/contract/attempts';
 import { yearOf } from '@/src/domain/dates/calendar';
-import { creditPoints, type PointsByYear, type PointsRun, type PointsTotals, pointsTotals, shiftPoints, allTimePoints } from '@/src/domain/trainer/points';
+import {
+    creditPoints,
+    type PointsByYear,
+    type PointsRun,
+    type PointsTotals,
+    pointsTotals,
+    shiftPoints,
+    allTimePoints,
+} from '@/src/domain/trainer/points';
 import { localDate } from '@/src/utils/localDate';
 
 import { selectAttempts } from '../milestones/progress';
@@ -24,8 +32,15 @@ function gainOf(earner: ReturnType<typeof selectEarner>, held: Attempt[], added:
 /** What a run will earn once it is recorded. */
 export const selectPointsOfRun = accountSelector(
     [selectEarner, selectAttempts],
-    (earner, attempts) => (run: PointsRun & { id: string }): number =>
-        allTimePoints(gainOf(earner, attempts.filter(({ id }) => id !== run.id), [run])),
+    (earner, attempts) =>
+        (run: PointsRun & { id: string }): number =>
+            allTimePoints(
+                gainOf(
+                    earner,
+                    attempts.filter(({ id }) => id !== run.id),
+                    [run],
+                ),
+            ),
 );
 
 const isDue = ({ unsent, refused }: Stored<Attempt>): boolean => unsent === true && !refused;
@@ -34,7 +49,11 @@ const isDue = ({ unsent, refused }: Stored<Attempt>): boolean => unsent === true
 export const selectPointsHeld = accountSelector(
     [(state: AccountState) => state.profile.points, selectAttempts, selectEarner, selectToday],
     (confirmed, attempts, earner, today): PointsTotals => {
-        const gain = gainOf(earner, attempts.filter(({ unsent }) => !unsent), attempts.filter(isDue));
+        const gain = gainOf(
+            earner,
+            attempts.filter(({ unsent }) => !unsent),
+            attempts.filter(isDue),
+        );
         const { year, ...pending } = pointsTotals(gain, yearOf(today));
         return {
             year,

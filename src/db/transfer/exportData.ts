@@ -12,13 +12,13 @@ import { selectChallenges } from '../challenges/challenges';
 import { recordFault } from '../faults';
 import { newestEntries, selectLog } from '../log/logIndex';
 import { selectMilestones, selectStreaks } from '../milestones/progress';
-import { selectPointsHeld } from '../trainer/points';
 import { selectProfile, selectProfileIfAny } from '../profile/profile';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { selectToday } from '../store/status';
 import { liveRows, type Table } from '../store/tables';
 import { catchUpBriefly } from '../sync/catchUp';
 import { selectLadders } from '../trainer/ladders';
+import { selectPointsHeld } from '../trainer/points';
 
 /**
  * What an export may lack.

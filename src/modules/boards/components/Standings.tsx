@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Board, BOARD_SIZE, DAYS_BEFORE_SIGN_UP, type BoardName, type BoardPlace } from '@/src/domain/contract/boards';
 import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
+import {
+    type Board,
+    BOARD_SIZE,
+    DAYS_BEFORE_SIGN_UP,
+    type BoardName,
+    type BoardPlace,
+} from '@/src/domain/contract/boards';
 import { isYoungDrummer, MAX_POINTS_AGE } from '@/src/domain/profile/profile';
 import { MAX_DAILY_POINTS } from '@/src/domain/trainer/points';
 import { AppText } from '@/src/modules/core/components/AppText';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectPointsHeld } from '@/src/db/trainer/points';
 import { selectProfile } from '@/src/db/profile/profile';
 import { useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
+import { selectPointsHeld } from '@/src/db/trainer/points';
 import { isYoungDrummer } from '@/src/domain/profile/profile';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Question } from '@/src/modules/core/components/Question';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { selectPointsOfRun } from '@/src/db/trainer/points';
 import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
+import { selectPointsOfRun } from '@/src/db/trainer/points';
 import { answerRun } from '@/src/db/trainer/trainerRun';
 import { type Rating, RATINGS } from '@/src/domain/contract/attempts';
 import { UNLOCK_SECONDS } from '@/src/domain/trainer/ladder';
