@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getCalendars } from 'expo-localization';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { changeSettings } from '@/src/db/profile/profile';
 import { clockText } from '@/src/modules/core/utils/clockText';
@@ -10,7 +10,7 @@ import { clockTimeOf, localInstant } from '@/src/utils/clockTime';
 import { localDate } from '@/src/utils/localDate';
 
 import { press, type } from '../support/gestures';
-import { startApp, storeAccount } from '../support/phoneApp';
+import { changeAppState, startApp, storeAccount } from '../support/phoneApp';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
@@ -31,12 +31,6 @@ const lastScheduled = () => system.schedule.mock.lastCall;
 const expectScheduledAt = (time) => waitFor(() => expect(clockTimeOf(new Date(lastScheduled()[0]))).toBe(time));
 const storeReminder = (reminderTime) =>
     storeAccount({ prepare: ({ store }) => store.dispatch(changeSettings({ reminderTime })) });
-const resume = () =>
-    act(async () => {
-        for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-            if (event === 'change') listener('active');
-        }
-    });
 
 function permit(permission, afterPrompt = permission) {
     system.permission.mockImplementation(async () => permission);
@@ -79,7 +73,7 @@ test('denied permission schedules nothing and shows the hint, until it is given'
     expect(openSettings).toHaveBeenCalled();
 
     permit('granted');
-    await resume();
+    await changeAppState('active');
     await expectScheduledAt('16:00');
     expect(screen.queryByText(/Notifications are off/)).toBeNull();
 });
@@ -99,7 +93,7 @@ test('after travel, they move to the new zone on resume', async () => {
     await expectScheduledAt('16:00');
     const atHome = jest.mocked(localInstant).getMockImplementation();
     jest.mocked(localInstant).mockImplementation((date, time) => atHome(date, time) + 3 * 3_600_000);
-    await resume();
+    await changeAppState('active');
     await expectScheduledAt('19:00');
     expect(system.cancel).toHaveBeenCalled();
 });

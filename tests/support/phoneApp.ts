@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { Unreachable } from '@/src/api/errors';
 import type { Call } from '@/src/api/transport';
@@ -10,6 +11,7 @@ import { realHost } from '@/src/db/session/realHost';
 import { rowsWritten } from '@/src/db/store/tables';
 import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
 import type { RowsByKind } from '@/src/domain/sync/kinds';
+import { firstWeekday } from '@/src/platform/locale';
 
 // expo-router's testing library puts this module in Reanimated's place, so what it lacks is added here.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -40,7 +42,7 @@ export async function storeAccount({ profile, prepare, ...rows }: PhoneSetUp = {
     const answers = { firstName: 'Sam', birthYear: 1990, dailyGoalMin: 20, timeZone: realHost.timeZone(), ...profile };
     answerCalls({
         'POST /auth/signin': () => ({ token: 'token', userId: 'user', profile: null, serverTime: Date.now() }),
-        'PUT /profile': () => createProfile('user', answers, Date.now()),
+        'PUT /profile': () => ({ ...createProfile('user', answers, Date.now()), firstWeekday: firstWeekday() }),
     });
     const device = await openDevice(realHost);
     await device.signIn({ username: 'sam', password: 'paradiddle' });
@@ -58,9 +60,29 @@ export async function startApp(landmark: string | RegExp, initialUrl = '/'): Pro
     await screen.findAllByText(landmark, {}, { timeout: 10_000 });
 }
 
+/** Ends the app as the system does: only what had reached the storage is left. */
+export async function killApp(): Promise<void> {
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    await act(async () => {
+        screen.unmount();
+    });
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(stored as [string, string][]);
+}
+
+/** Sends the app to the background, or brings it back. */
+export async function changeAppState(state: AppStateStatus): Promise<void> {
+    const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+    const listening = calls.filter(([event], at) => event === 'change' && !results[at].value.remove.mock.calls.length);
+    AppState.currentState = state;
+    await act(async () => listening.forEach(([, listener]) => listener(state)));
+}
+
 beforeEach(async () => {
     jest.useRealTimers();
     jest.clearAllMocks();
+    AppState.currentState = 'active';
     answerCalls();
     await AsyncStorage.clear();
 });
