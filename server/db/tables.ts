@@ -65,8 +65,16 @@ export interface Tables {
     progress: SyncedRow & { rungs: string | null };
     /** `reached_on` is null once it is withdrawn. */
     milestones: SyncedRow & { topic: string; reached_on: string | null };
-    /** The practice of a piece or an exercise. `counts_as` is its canonical id, and `targets` and `cells` are JSON. */
-    items: { user_id: string; id: string; counts_as: string; last_day: number | null; targets: string; cells: string };
+    /** A piece or an exercise. Its practice is in the row of `counts_as`, packed like day totals. `targets` is JSON. */
+    items: {
+        user_id: string;
+        id: string;
+        counts_as: string;
+        last_day: number | null;
+        targets: string;
+        minutes: Buffer;
+        tempos: Buffer;
+    };
     challenges: SyncedRow & { group_id: string | null; assigned_at: number | null };
     groups: { id: string; name: string; teacher_id: string; invite_code: string; created_at: number };
     memberships: {

@@ -1,9 +1,7 @@
 import type { Insertable, Kysely } from 'kysely';
 
+import { batchesOf } from './batches';
 import type { Db, Tables } from './tables';
-
-// Both engines cap the parameters of one statement.
-const ROWS_PER_STATEMENT = 1000;
 
 type AnyTables = Record<string, Record<string, unknown>>;
 
@@ -15,11 +13,11 @@ export async function upsert<Table extends keyof Tables>(
     rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
     const replaced = Object.keys(rows[0] ?? {}).filter((column) => !(key as string[]).includes(column));
-    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    for (const batch of batchesOf(rows)) {
         // Kysely cannot follow the columns of a table that is a type parameter. The signature checks them.
         await (db as unknown as Kysely<AnyTables>)
             .insertInto(table as string)
-            .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+            .values(batch)
             .onConflict((conflict) =>
                 conflict
                     .columns(key)

@@ -1,10 +1,13 @@
 import { startClass } from './classes';
 import { bundledCommand, failure } from './command';
-import { bytesOnDisk, longEntries } from './files';
-import { dump, PASSWORD, refused, serverPerTest } from './harness';
+import { bytesOnDisk, longEntries, until } from './files';
+import { dump, entry, PASSWORD, refused, serverPerTest } from './harness';
+import { loadFixture } from './released';
+import { withDatabase } from '../../server/db/open';
+import { RULES } from '../../server/modules/derived/changeUser';
 import { onBothDatabases, onSqlite } from '../support/databases';
 
-const { run } = bundledCommand();
+const { run, serve } = bundledCommand();
 
 onBothDatabases((newDatabase, engine) => {
     const server = serverPerTest(newDatabase);
@@ -42,6 +45,31 @@ onBothDatabases((newDatabase, engine) => {
         }
         const lines = account('largest').stdout.trim().split(/\n\s*/);
         expect(lines).toEqual(['MB  Username', '0.077  "large"', '0.002  "small"', '0.000  "empty"']);
+    });
+
+    it('rebuilds what is derived while serving, and devices pull the corrections', async () => {
+        const [user] = [await server.signUp(), await server.signUp(null)];
+        const { since, milestones } = await user.sync({ entries: [entry({ minutes: 60 })] });
+        await server.db.deleteFrom('milestones').execute();
+        const printing = (corrected: number) => ({
+            status: 0,
+            stdout: `Accounts rebuilt: 2. With milestones or ladders to correct: ${corrected}.\n`,
+        });
+        expect(run(server.location, ['rebuild'])).toMatchObject(printing(1));
+        expect((await user.sync({ since })).milestones).toMatchObject(milestones.map(({ id, date }) => ({ id, date })));
+        expect(run(server.location, ['rebuild'])).toMatchObject(printing(0));
+    });
+
+    it('rebuilds the accounts of an earlier version after it starts, though nobody uses them', async () => {
+        const { location } = await loadFixture(await newDatabase());
+        const { stop, output } = await serve(location);
+        await withDatabase(location, async ({ db }) => {
+            const stale = db.selectFrom('users').select('id').where('derived_by', '<>', RULES);
+            await until(async () => !(await stale.executeTakeFirst()));
+            expect(await db.selectFrom('milestones').select('id').execute()).toContainEqual({ id: 'practiceDays:50' });
+        });
+        expect(await stop('SIGTERM')).toBe(0);
+        expect(output()).not.toContain('Rebuilding');
     });
 });
 

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { startClass } from './classes';
-import { attempt, challenge, dump, entry, NOON, refused, type Server, serverPerTest } from './harness';
+import { attempt, challenge, dump, entry, EXERCISE, NOON, records, refused, type Server, serverPerTest } from './harness';
 import { onBothDatabases } from '../support/databases';
 
 const CONFIRMED = { confirm: 'DELETE', deleteGroups: true };
@@ -11,15 +9,12 @@ const DELETED = refused(401, { code: 'account_deleted' });
 async function fillAccount(server: Server, mark: string, seconds = 90) {
     const profile = { firstName: mark, birthYear: 2012, drumPointsEnabled: true, worldwideOptIn: true };
     const user = await server.signUp(profile, `${mark}-username`);
-    const [kept, removed] = [entry({ note: `${mark} first draft` }), entry({ note: `${mark} removed` })];
+    const [kept, removed] = [
+        entry({ note: `${mark} first draft`, exerciseIds: [EXERCISE.id] }),
+        entry({ note: `${mark} removed` }),
+    ];
     await user.sync({ entries: [kept, removed], attempts: [attempt({ seconds })], challenges: [challenge()] });
-    const piece = { id: randomUUID(), title: `${mark} piece`, folder: `${mark} folder`, updatedAt: NOON };
-    const pin = { id: piece.id, text: `${mark} pin`, updatedAt: NOON };
-    await user.sync({
-        pieces: [piece],
-        pins: [pin],
-        breaks: [{ id: randomUUID(), date: '2025-06-05', updatedAt: NOON }],
-    });
+    await user.sync(records(mark));
     const edited = { ...kept, note: `${mark} note`, otherNotes: [`${mark} other`], updatedAt: NOON };
     await user.sync({ entries: [edited, { id: removed.id, deleted: true, updatedAt: NOON }] });
 
@@ -77,7 +72,7 @@ onBothDatabases((newDatabase) => {
                 pieces: 1,
                 pins: 1,
                 breaks: 1,
-                ownMilestones: 0,
+                ownMilestones: 1,
                 points: 3,
                 memberships: 1,
             },

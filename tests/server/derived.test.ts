@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { attempt, dump, entry, EXERCISE, NOON, serverPerTest, TODAY } from './harness';
-import { readItemHistories } from '../../server/modules/derived/items';
+import { MAX_ITEMS } from '../../server/modules/derived/items';
+import { minuteDays, tempoDays } from '../../server/modules/derived/itemShifts';
 import { rebuildAll } from '../../server/modules/derived/rebuild';
+import { unpackTotals } from '../../server/modules/users/packedTotals';
 import { addDays, DAY_MS, toDay } from '../../src/domain/dates/calendar';
 import { itemSharesOf } from '../../src/domain/log/shares';
 import { resolvePieces } from '../../src/domain/pieces/resolvePieces';
@@ -39,6 +41,7 @@ onBothDatabases((newDatabase) => {
         const push = fc.oneof(
             { weight: 4, arbitrary: fc.record({ entries }) },
             { weight: 2, arbitrary: fc.record({ pieces }) },
+            { weight: 2, arbitrary: fc.record({ entries, pieces }) },
             { weight: 1, arbitrary: fc.record({ entries: deletion(entryIds) }) },
             { weight: 1, arbitrary: fc.record({ pieces: deletion(pieceIds) }) },
         );
@@ -46,15 +49,17 @@ onBothDatabases((newDatabase) => {
             fc.asyncProperty(fc.array(push, { minLength: 8, maxLength: 14 }), async (pushes) => {
                 const user = await server.signUp();
                 for (const [updatedAt, step] of pushes.entries()) {
-                    const [[kind, row]] = Object.entries(step);
-                    const linked =
-                        row.parts && entry({ minutes: 300, exerciseIds: row.parts.map((p) => p.exerciseId) });
-                    expect((await user.sync({ [kind]: [{ ...linked, ...row, updatedAt }] })).rejected).toEqual([]);
+                    const lists = Object.entries(step).map(([kind, row]) => {
+                        const linked =
+                            row.parts && entry({ minutes: 300, exerciseIds: row.parts.map((p) => p.exerciseId) });
+                        return [kind, [{ ...linked, ...row, updatedAt }]];
+                    });
+                    expect((await user.sync(Object.fromEntries(lists))).rejected).toEqual([]);
                 }
                 const held = await user.sync();
                 const { canonicalId } = resolvePieces(live(held.pieces));
                 const items = [...pieceIds, EXERCISE.id];
-                const historyOf = await readItemHistories(server.db, [user.id], items);
+                const stored = await server.db.selectFrom('items').selectAll().where('user_id', '=', user.id).execute();
                 for (const id of items) {
                     const days = new Map();
                     for (const row of live(held.entries).sort((a, b) => toDay(a.date) - toDay(b.date))) {
@@ -64,7 +69,13 @@ onBothDatabases((newDatabase) => {
                         const best = Math.max(bpm, share.bpm ?? 0) || undefined;
                         days.set(row.date, { day: toDay(row.date), minutes: minutes + share.minutes, bpm: best });
                     }
-                    expect(historyOf(user.id, id).days).toEqual([...days.values()]);
+                    const sums = (name) => unpackTotals(stored.find((row) => row.id === id)?.[name] ?? []);
+                    expect(minuteDays(sums('minutes'))).toEqual(
+                        [...days.values()].flatMap(({ day, minutes }) => (minutes ? { day, minutes } : [])),
+                    );
+                    expect(tempoDays(sums('tempos'))).toEqual(
+                        [...days.values()].flatMap(({ day, bpm }) => (bpm ? { day, minutes: 0, bpm } : [])),
+                    );
                 }
                 await rebuild();
                 expect((await user.sync({ since: held.since })).milestones).toEqual([]);
@@ -83,6 +94,32 @@ onBothDatabases((newDatabase) => {
         server.clock.now += DAY_MS;
         expect(idsOf(await user.sync())).toEqual(expect.arrayContaining(earned));
         expect(idsOf(await user.sync({ entries: [{ id: row.id, deleted: true, updatedAt: NOON }] }))).toEqual([]);
+    });
+
+    it('bounds the rows that made-up links derive, and still counts the catalogue', async () => {
+        const user = await server.signUp();
+        const linking = (newId) => entry({ minutes: 1, exerciseIds: Array.from({ length: 64 }, newId) });
+        const itemIds = async () => (await server.db.selectFrom('items').select('id').execute()).map(({ id }) => id);
+        await user.sync({ entries: [linking((_, index) => `unknown-${index}`)] });
+        expect(await itemIds()).toEqual([]);
+
+        const entries = Array.from({ length: 200 }, () => linking(() => randomUUID()));
+        expect((await user.sync({ entries, limit: 1 })).rejected).toEqual([]);
+        expect(await itemIds()).toHaveLength(MAX_ITEMS);
+        await user.sync({ entries: [entry({ exerciseIds: [EXERCISE.id] })], limit: 1 });
+        await user.sync({ entries: entries.map(({ id }) => ({ id, deleted: true, updatedAt: NOON })), limit: 1 });
+        expect(await itemIds()).toEqual([EXERCISE.id]);
+    });
+
+    it('makes no milestone past 10,000 hours on one item', async () => {
+        const user = await server.signUp();
+        for (let push = 0; push < 3; push++) {
+            const entries = Array.from({ length: 500 }, () => entry({ minutes: 600, exerciseIds: [EXERCISE.id] }));
+            await user.sync({ entries, limit: 1 });
+        }
+        const { milestones } = await user.sync({ only: ['milestones'], limit: 1000 });
+        const values = milestones.filter(({ type }) => type === 'pieceMinutes').map(({ value }) => value);
+        expect(Math.max(...values)).toBe(600_000);
     });
 
     it('adds a run to its ladder without reading the earlier runs', async () => {

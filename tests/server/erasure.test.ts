@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 
 import { bundledCommand } from './command';
 import { bytesOnDisk, longEntries, until } from './files';
-import { entry, serverPerTest, startServer } from './harness';
+import { entry, records, serverPerTest, startServer } from './harness';
 import * as thread from '../../server/db/sqlite/thread';
 import { deleteAccount } from '../../server/modules/account/deletion';
 import { onSqlite } from '../support/databases';
@@ -19,7 +19,7 @@ const erasures = async ({ db }) => (await sql<any>`select * from erasures`.execu
 
 async function markedUser({ signUp }, mark = 'Zebedee') {
     const user = await signUp({ firstName: mark }, `${mark}-username`);
-    await user.sync({ entries: longEntries(20, mark) });
+    expect((await user.sync({ entries: longEntries(20, mark), ...records(mark) })).rejected).toEqual([]);
     return user;
 }
 

@@ -20,11 +20,11 @@ export async function startServer(location: DatabaseLocation, options: Partial<A
     const statements: string[] = [];
     const database = await openDatabase(location, ({ query }) => void statements.push(query.sql));
     const log = (line: string) => void logged.push(line);
-    const hooks = { afterQuery: () => {} };
+    const hooks = { afterQuery: (_rows: unknown[]) => {} };
     const db = database.db.withPlugin({
         transformQuery: ({ node }) => node,
         async transformResult({ result }) {
-            hooks.afterQuery();
+            hooks.afterQuery(result.rows);
             return result;
         },
     });
@@ -125,6 +125,17 @@ export function attempt(fields: object = {}) {
 export function challenge(fields: object = {}) {
     const terms = { exerciseId: null, minutesPerDay: 3, days: 7, startDate: TODAY, cancelled: false };
     return { id: randomUUID(), ...terms, assignedBy: null, groupId: null, updatedAt: NOON - 1000, ...fields };
+}
+
+/** A row of each kind that shares the records table. All their texts hold `mark`. */
+export function records(mark: string) {
+    const [id, updatedAt] = [randomUUID(), NOON - 1000];
+    return {
+        pieces: [{ id, title: `${mark} piece`, folder: `${mark} folder`, targetBpm: 120, updatedAt }],
+        pins: [{ id, text: `${mark} pin`, updatedAt }],
+        breaks: [{ id: randomUUID(), date: '2025-06-05', updatedAt }],
+        ownMilestones: [{ id: randomUUID(), title: `${mark} first gig`, date: TODAY, exerciseId: id, updatedAt }],
+    };
 }
 
 /** Matches a refusal, for `toMatchObject`. */

@@ -21,6 +21,7 @@ const SIZES = [
 const USAGE = [
     'create table usage (user_id text primary key references users on delete cascade, bytes bigint not null)',
     `insert into usage select user_id, sum(bytes) from (${SIZES.join(' union all ')}) as sizes group by user_id`,
+    `create index written_notes on notes (user_id) where texts not like '{"note":""%'`,
 ];
 
 export function erasuresAndUsage(engine: Engine): Migration {

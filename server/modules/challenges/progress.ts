@@ -5,7 +5,7 @@ import { minutesOn, NO_PRACTICE } from '@/src/domain/log/dayTotals';
 import type { Profile } from '@/src/domain/profile/profile';
 
 import type { Db } from '../../db/tables';
-import { readItemHistories } from '../derived/items';
+import { readItemTotals } from '../derived/items';
 import { bringUpToDate } from '../derived/rebuild';
 import { unpackTotals } from '../users/packedTotals';
 import { localDate } from '../users/zones';
@@ -25,14 +25,13 @@ export async function withProgress<Row extends StudentChallenge>(
     const userIds = [...new Set(rows.map(({ student }) => student.id))];
     const exerciseIds = [...new Set(rows.flatMap(({ challenge }) => challenge.exerciseId ?? []))];
     if (exerciseIds.length > 0) await bringUpToDate(db, userIds, now);
-    const historyOf = await readItemHistories(db, userIds, exerciseIds);
+    const itemTotals = await readItemTotals(db, userIds, exerciseIds);
     const users = await db.selectFrom('users').select(['id', 'totals']).where('id', 'in', userIds).execute();
     const totals = new Map(users.map((user) => [user.id, unpackTotals(user.totals)]));
 
     function minutesFor({ student, challenge: { exerciseId } }: Row): (day: Day) => number {
-        if (exerciseId === null) return (day) => minutesOn(totals.get(student.id) ?? NO_PRACTICE, day);
-        const byDay = new Map(historyOf(student.id, exerciseId).days.map(({ day, minutes }) => [day, minutes]));
-        return (day) => byDay.get(day) ?? 0;
+        const counted = exerciseId === null ? totals.get(student.id) : itemTotals(student.id, exerciseId);
+        return (day) => minutesOn(counted ?? NO_PRACTICE, day);
     }
     return rows.map((row) => ({
         ...row,

@@ -1,50 +1,36 @@
-import {
-    itemMilestones,
-    ladderMilestones,
-    type Ladders,
-    type Milestone,
-    practiceMilestones,
-} from '@/src/domain/milestones/derive';
+import { ladderMilestones, type Ladders, type Milestone, practiceMilestones } from '@/src/domain/milestones/derive';
 
-import { readItemHistories } from './items';
-import { inBatches } from '../../db/batches';
+import { milestonesOfItem, readItems } from './items';
+import { batchesOf } from '../../db/batches';
 import type { UserChange } from '../users/change';
 import { readRecords } from '../users/records';
+
+/** Bounds the milestones that are in memory at once. */
+const ITEMS_AT_ONCE = 100;
+const ITEM_TOPIC = 'item:';
 
 interface Changes {
     /** The canonical ids of the items whose history has changed. */
     items: ReadonlySet<string>;
     /** Every ladder, if any has changed. */
     ladders: Ladders | undefined;
-    /** Everything was derived afresh, so a stored milestone of any other topic is withdrawn. */
+    /** Everything was derived afresh, so the stored milestones of any other item are withdrawn. */
     afresh: boolean;
 }
 
 /** A topic is a set of milestones that are derived together. */
-async function deriveTopics({ trx, user }: UserChange, { items, ladders }: Changes): Promise<Map<string, Milestone[]>> {
-    const { id: userId, totals, profile, settledOn: today } = user;
-    const breaks = await readRecords(trx, userId, 'breaks');
-    const ofItems = await inBatches([...items], async (ids) => {
-        const historyOf = await readItemHistories(trx, [userId], ids);
-        return ids.map((id) => [`item:${id}`, itemMilestones(historyOf(userId, id), today)] as const);
-    });
-    const topics = new Map<string, Milestone[]>(ofItems);
-    topics.set('practice', practiceMilestones({ totals, profile, breaks, today }));
-    return ladders ? topics.set('ladders', ladderMilestones(ladders)) : topics;
-}
+type Topics = Map<string, Milestone[]>;
 
 /** Compares what is derived with what is stored, and writes what was earned, moved to another day or withdrawn. */
-export async function updateMilestones(change: UserChange, changes: Changes): Promise<void> {
+async function saveTopics(change: UserChange, topics: Topics): Promise<void> {
     const { trx, user, now: updatedAt } = change;
-    const topics = await deriveTopics(change, changes);
-    const held = trx
+    const stored = await trx
         .selectFrom('milestones')
         .select(['id', 'topic', 'reached_on'])
         .where('user_id', '=', user.id)
-        .where('reached_on', 'is not', null);
-    const stored = await (changes.afresh
-        ? held.execute()
-        : inBatches([...topics.keys()], (batch) => held.where('topic', 'in', batch).execute()));
+        .where('topic', 'in', [...topics.keys()])
+        .where('reached_on', '>', '')
+        .execute();
 
     const withdrawn = new Map(stored.map((row) => [row.id, row]));
     const rows = [];
@@ -60,4 +46,24 @@ export async function updateMilestones(change: UserChange, changes: Changes): Pr
         rows.push({ id, topic, reached_on: null, row: { id, deleted: true, updatedAt } });
     }
     await change.save('milestones', rows);
+}
+
+async function itemsWithMilestones({ trx, user }: UserChange): Promise<string[]> {
+    const rows = await trx.selectFrom('milestones').select('topic').distinct().where('user_id', '=', user.id).execute();
+    return rows.flatMap(({ topic }) => (topic.startsWith(ITEM_TOPIC) ? topic.slice(ITEM_TOPIC.length) : []));
+}
+
+export async function updateMilestones(change: UserChange, { items, ladders, afresh }: Changes): Promise<void> {
+    const { id: userId, totals, profile, settledOn: today } = change.user;
+    const breaks = await readRecords(change.trx, userId, 'breaks');
+    const topics: Topics = new Map([['practice', practiceMilestones({ totals, profile, breaks, today })]]);
+    if (ladders) topics.set('ladders', ladderMilestones(ladders));
+    await saveTopics(change, topics);
+
+    const itemIds = new Set([...items, ...(afresh ? await itemsWithMilestones(change) : [])]);
+    for (const ids of batchesOf([...itemIds], ITEMS_AT_ONCE)) {
+        const ofItems: Topics = new Map(ids.map((id) => [ITEM_TOPIC + id, []]));
+        for (const row of await readItems(change, ids)) ofItems.set(ITEM_TOPIC + row.id, milestonesOfItem(row, today));
+        await saveTopics(change, ofItems);
+    }
 }

@@ -1,31 +1,32 @@
-import type { EntryRow } from '@/src/domain/contract/entries';
+import type { Entry, EntryRow } from '@/src/domain/contract/entries';
 import { isDeletion } from '@/src/domain/contract/rows';
 import { type Day, toDay } from '@/src/domain/dates/calendar';
 import { NO_PRACTICE, shiftTotals } from '@/src/domain/log/dayTotals';
 
 import { everyRow } from './facts';
-import { addCells, followPieces, itemsPractisedAfter } from './items';
-import { type Cell, collectCells } from './itemTally';
+import { itemsPractisedAfter, readCanonicalIds, shiftItems } from './items';
+import { addTo, collectShifts, type ItemShifts } from './itemShifts';
+import { followPieces } from './pieces';
 import type { UserChange } from '../users/change';
 import type { User } from '../users/queries';
 
 // Minutes by day, and by item. Each function gives the canonical ids of the items whose history has changed.
 
-function countEntries(change: UserChange, edits: UserChange['facts']['entries']): Promise<string[]> {
+async function countEntries(change: UserChange, edits: UserChange['facts']['entries']): Promise<string[]> {
+    const signed = (row: EntryRow | undefined, sign: 1 | -1): [Entry, 1 | -1][] =>
+        row && !isDeletion(row) ? [[row, sign]] : [];
+    const counted = edits.flatMap(({ was, row }) => [...signed(was, -1), ...signed(row, 1)]);
+    if (counted.length === 0) return [];
+    const linked = new Set(counted.flatMap(([entry]) => entry.exerciseIds));
+    const canonicalId = await readCanonicalIds(change, [...linked]);
     const minutesByDay = new Map<Day, number>();
-    const cellsByItem = new Map<string, Cell[]>();
-    function count(row: EntryRow | undefined, sign: 1 | -1): void {
-        if (!row || isDeletion(row)) return;
-        const day = toDay(row.date);
-        minutesByDay.set(day, (minutesByDay.get(day) ?? 0) + sign * row.minutes);
-        collectCells(cellsByItem, row, sign);
+    const shifts: ItemShifts = new Map();
+    for (const [entry, sign] of counted) {
+        addTo(minutesByDay, toDay(entry.date), sign * entry.minutes);
+        collectShifts(shifts, entry, sign, canonicalId);
     }
-    for (const { was, row } of edits) {
-        count(was, -1);
-        count(row, 1);
-    }
-    if (minutesByDay.size > 0) change.user.totals = shiftTotals(change.user.totals, minutesByDay);
-    return addCells(change, cellsByItem);
+    change.user.totals = shiftTotals(change.user.totals, minutesByDay);
+    return shiftItems(change, shifts);
 }
 
 export async function updatePractice(change: UserChange, before: User): Promise<Set<string>> {
@@ -34,8 +35,9 @@ export async function updatePractice(change: UserChange, before: User): Promise<
     const crossed = user.settledOn < before.settledOn || (before.pendingOn ?? '9999') <= user.settledOn;
     const lastUnaffectedDay = Math.min(toDay(user.settledOn), toDay(before.settledOn));
     return new Set([
-        ...(facts.recordKinds.has('pieces') ? await followPieces(change) : []),
+        // Entries come first: a merge counts again those that are stored, the new ones included.
         ...(await countEntries(change, facts.entries)),
+        ...(facts.recordKinds.has('pieces') ? await followPieces(change) : []),
         ...(crossed ? await itemsPractisedAfter(change, lastUnaffectedDay) : []),
     ]);
 }

@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { EntryRow } from '@/src/domain/contract/entries';
 import { isDeletion } from '@/src/domain/contract/rows';
@@ -62,6 +62,9 @@ export async function saveNotes(trx: Db, ownerId: string, edits: { was?: EntryRo
     await upsert(trx, 'notes', ['user_id', 'entry_id'], written);
 }
 
+/** The condition is that of an index, so no text is read. */
 export function countNotes(db: Db, ownerId: string): Promise<number> {
-    return countRows(db.selectFrom('notes').where('user_id', '=', ownerId).where('texts', 'not like', '{"note":""%'));
+    return countRows(
+        db.selectFrom('notes').where('user_id', '=', ownerId).where('texts', 'not like', sql.lit('{"note":""%')),
+    );
 }

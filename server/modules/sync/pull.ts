@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { SyncedKind } from '@/src/domain/sync/kinds';
+import { SYNCED_KINDS, type SyncedKind } from '@/src/domain/sync/kinds';
 
 import type { Db, PulledTable, Tables } from '../../db/tables';
 import { ownEntries, type StoredJson, withTexts } from '../notes/queries';
@@ -30,6 +30,17 @@ type Change = StoredJson & { kind: PulledKind; stamp: number };
 
 const TABLES: PulledTable[] = ['entries', 'attempts', 'challenges', 'records', 'progress', 'milestones'];
 
+/** Each kind that is asked for is read by itself, so that the rows of the others are never stepped over. */
+function sourcesOf(only: string[] | undefined): { table: PulledTable; recordKind?: string }[] {
+    const tables = TABLES.map((table) => ({ table }));
+    if (!only) return tables;
+    const recordKinds = SYNCED_KINDS.filter((kind) => only.includes(kind) && !TABLES.some((table) => table === kind));
+    return [
+        ...tables.filter(({ table }) => table !== 'records' && only.includes(table)),
+        ...recordKinds.map((recordKind) => ({ table: 'records' as const, recordKind })),
+    ];
+}
+
 function ownRows(db: Db, userId: string, table: PulledTable): SelectQueryBuilder<Tables, PulledTable, StoredJson> {
     if (table === 'entries') return ownEntries(db, userId) as never;
     return db
@@ -39,18 +50,19 @@ function ownRows(db: Db, userId: string, table: PulledTable): SelectQueryBuilder
 }
 
 /** The user's next changes, oldest first, across all tables. */
-function readChanges(db: Db, user: User, { since, limit, only }: Range): Promise<Change[]> {
-    const sources = TABLES.filter((table) => !only || table === 'records' || only.includes(table)).map((table) => {
+async function readChanges(db: Db, user: User, { since, limit, only }: Range): Promise<Change[]> {
+    const sources = sourcesOf(only).map(({ table, recordKind }) => {
         const kind = table === 'records' ? sql.ref<PulledKind>('kind') : sql.lit<PulledKind>(table);
         const next = ownRows(db, user.id, table)
             .select(['stamp', kind.as('kind')])
             .where('stamp', '>', since)
             .where('stamp', '<=', user.stamp)
-            .$if(only !== undefined && table === 'records', (records) => records.where('kind', 'in', only ?? []))
+            .$if(recordKind !== undefined, (records) => records.where('kind', '=', recordKind ?? ''))
             .orderBy('stamp')
             .limit(limit);
         return db.selectFrom(next.as('next')).selectAll();
     });
+    if (sources.length === 0) return [];
     return sources
         .reduce((all, next) => all.unionAll(next))
         .orderBy('stamp')

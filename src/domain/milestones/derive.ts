@@ -42,7 +42,7 @@ function stepsPassed(type: MilestoneType, steps: Steps, { days, gains }: Tally, 
     const milestones: Milestone[] = [];
     let next = stepValue(steps, 0);
     for (let i = 0, count = 0; i < days.length; i++) {
-        count += gains ? gains[i] : 1;
+        count = Math.min(count + (gains ? gains[i] : 1), steps.upTo ?? Infinity);
         while (count >= next) next = stepValue(steps, milestones.push(reached(type, next, days[i], exerciseId)));
     }
     return milestones;

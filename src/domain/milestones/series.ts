@@ -47,7 +47,7 @@ const TABLE = {
         group: 'hours',
         weight: 1,
         tally: minutesTally,
-        steps: { first: [60, 300, 600, 1500, 3000], thenEvery: 3000 },
+        steps: { first: [60, 300, 600, 1500, 3000], thenEvery: 3000, upTo: 100_000 * 60 },
         landmarks: { first: [60, 300, 600, 1500, 3000, 6000, 15000], thenEvery: 15000 },
         inMinutes: true,
     },
@@ -76,7 +76,7 @@ const TABLE = {
     pieceMinutes: {
         group: 'pieces',
         weight: 1,
-        steps: { first: [300, 600, 1500, 3000], thenEvery: 3000 },
+        steps: { first: [300, 600, 1500, 3000], thenEvery: 3000, upTo: 10_000 * 60 },
         landmarks: { first: [600, 1500, 3000, 6000], thenEvery: 6000 },
         inMinutes: true,
         perItem: true,

@@ -2,6 +2,8 @@
 export interface Steps {
     first: readonly number[];
     thenEvery: number;
+    /** No milestone is made past this value. Nobody reaches it, and it bounds the work that a made-up log can cause. */
+    upTo?: number;
 }
 
 /** The value of step number `index`, counting from 0. */
