@@ -13,7 +13,6 @@ import {
     signIn,
     syncNow,
     test,
-    text,
 } from './support/app';
 import { audioStates, openExercise, playAndRate, watchAudio } from './support/trainer';
 
@@ -100,7 +99,9 @@ test("raising the goal takes no milestone away, today's included", async ({ page
     await expectSynced(page);
     const second = await newDevice();
     await signIn(second, account);
-    await expect(text(second, 'of 90 minutes')).toBeVisible();
+    await expect(second.getByLabel('20 of 20 minutes today')).toBeVisible();
+    await openTab(second, 'Settings');
+    await expect(button(second, /Daily goal/)).toContainText('1 h 30 min');
     await expectTimeline(second, earned);
 });
 

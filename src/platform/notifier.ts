@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { fingerprint } from '@/src/domain/text/fingerprint';
+
 import * as Notifications from './localNotifications';
 import type { Notifier, NotifierPermission } from './notifier.types';
 
@@ -42,6 +44,8 @@ export const notifier: Notifier = {
         await ensureChannel();
         if (at < Date.now() + SHORTEST_LEAD_MS) return null;
         return Notifications.scheduleNotificationAsync({
+            // An alert that was set just before the app was killed is then replaced, and does not ring twice.
+            identifier: `${at}-${fingerprint(text)}`,
             content: { body: text, sound: true },
             trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
         });

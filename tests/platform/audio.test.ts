@@ -5,114 +5,24 @@ import { Platform } from 'react-native';
 import { metronome } from '@/src/platform/metronome';
 import { playSound } from '@/src/platform/sounds';
 
-const mockFiles = new Map();
-const mockPlayers = [];
-const mockPhone = { sessionOpen: false, audioDisabled: false, lockScreenHandlers: 0 };
+import { audio, loopSeconds, players, playFor, setSounding } from '../support/native/audio';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 
-jest.mock('expo-file-system', () => ({
-    Paths: { cache: 'file:///cache' },
-    File: function (folder, name) {
-        const uri = `${folder}/${name}`;
-        return { uri, create: () => mockFiles.set(uri, null), write: (bytes) => mockFiles.set(uri, bytes) };
-    },
-}));
-
-jest.mock('expo-audio', () => ({
-    setAudioModeAsync: jest.fn(async () => undefined),
-    setIsAudioActiveAsync: async (active) => {
-        mockPhone.sessionOpen = active;
-        mockPhone.audioDisabled = !active && require('react-native').Platform.OS === 'android';
-        if (!active) mockPlayers.forEach((player) => (player.sounding = false));
-    },
-    createAudioPlayer: (source, options) => mockCreatePlayer(source, options),
-}));
-
-let playFailure;
-
-/** Follows expo-audio's native players: `remove` does not silence one, and a released one throws. */
-function mockCreatePlayer(source, options) {
-    const listeners = new Set();
-    const native =
-        (action) =>
-        (...args) => {
-            if (player.released) throw new Error('The player was released.');
-            return action(...args);
-        };
-    const player = {
-        source,
-        options,
-        sounding: false,
-        released: false,
-        position: 0,
-        lockScreen: undefined,
-        play: native(() => {
-            if (playFailure) throw playFailure;
-            if (mockPhone.audioDisabled) return;
-            mockPhone.sessionOpen = Platform.OS === 'ios';
-            player.emit({ playing: false, timeControlStatus: 'paused', isLoaded: false });
-            player.sounding = true;
-        }),
-        pause: native(() => (player.sounding = false)),
-        remove: native(() => undefined),
-        release: () => Object.assign(player, { released: true, sounding: false }),
-        setActiveForLockScreen: native((active, metadata) => {
-            if (isRunningInExpoGo()) throw new Error('There is no playback service.');
-            if (active && Platform.OS === 'ios') mockPhone.lockScreenHandlers++;
-            player.lockScreen = active ? metadata : undefined;
-        }),
-        addListener: (_, listener) => {
-            listeners.add(listener);
-            return { remove: () => listeners.delete(listener) };
-        },
-        emit: (changes) => {
-            const { sounding: playing, position: currentTime } = player;
-            const status = { playing, currentTime, timeControlStatus: playing ? 'playing' : 'paused', isLoaded: true };
-            listeners.forEach((listener) => listener({ ...status, error: null, ...changes }));
-        },
-    };
-    mockPlayers.push(player);
-    return player;
-}
-
 const lockScreen = (title) => (Platform.OS === 'android' ? { title } : undefined);
 const lastMode = () => setAudioModeAsync.mock.lastCall[0];
-
-function loopSeconds(player) {
-    const wav = Buffer.from(mockFiles.get(player.source.uri));
-    return wav.readUInt32LE(40) / wav.readUInt32LE(28);
-}
-
-/** With `late`, the reports arrive all at once, as after the app has been held up in the background. */
-function playFor(player, seconds, { late = false } = {}) {
-    const loop = loopSeconds(player);
-    const step = player.options.updateInterval;
-    for (let elapsed = 0; elapsed < seconds * 1000; elapsed += step) {
-        if (!late) jest.advanceTimersByTime(step);
-        player.position = (player.position + step / 1000) % loop;
-        player.emit();
-    }
-}
-
-function setSounding(player, sounding) {
-    player.sounding = sounding;
-    player.emit();
-}
 
 const TEMPO = { bpm: 120, beatsPerBar: 4, title: 'Flam' };
 
 async function start(options) {
     await metronome.start({ ...TEMPO, ...options });
-    const player = mockPlayers.at(-1);
+    const player = players.at(-1);
     player.emit();
     return player;
 }
 
 beforeEach(() => {
     jest.useFakeTimers();
-    mockPlayers.length = 0;
-    playFailure = undefined;
     isRunningInExpoGo.mockReturnValue(false);
 });
 
@@ -205,13 +115,13 @@ describe('the metronome', () => {
         const starting = metronome.start(TEMPO);
         expect(metronome.stop()).toBe(0);
         await starting;
-        expect(mockPlayers).toEqual([]);
+        expect(players).toEqual([]);
     });
 
     test('plays only the latest of several starts, counting from zero', async () => {
         playFor(await start(), 10);
         await Promise.all([metronome.start(TEMPO), metronome.start({ ...TEMPO, title: 'Drag' })]);
-        expect(mockPlayers.filter(({ released }) => !released)).toMatchObject([
+        expect(players.filter(({ released }) => !released)).toMatchObject([
             { lockScreen: lockScreen('Drag'), sounding: true },
         ]);
         expect(metronome.secondsPlayed()).toBe(0);
@@ -222,7 +132,7 @@ describe('the metronome', () => {
             expect((await start()).sounding).toBe(true);
             metronome.stop();
             await jest.advanceTimersByTimeAsync(0);
-            expect(mockPhone).toEqual({ sessionOpen: false, audioDisabled: false, lockScreenHandlers: 0 });
+            expect(audio).toEqual({ sessionOpen: false, audioDisabled: false, lockScreenHandlers: 0 });
         }
     });
 
@@ -233,9 +143,9 @@ describe('the metronome', () => {
     });
 
     test('rejects and frees the player when the phone refuses to play', async () => {
-        playFailure = new Error('A call is in progress.');
-        await expect(metronome.start(TEMPO)).rejects.toBe(playFailure);
-        expect(mockPlayers).toMatchObject([{ released: true, lockScreen: undefined }]);
+        audio.playFailure = new Error('A call is in progress.');
+        await expect(metronome.start(TEMPO)).rejects.toBe(audio.playFailure);
+        expect(players).toMatchObject([{ released: true, lockScreen: undefined }]);
     });
 });
 
@@ -244,10 +154,10 @@ describe('a sound', () => {
         playSound('goal');
         await jest.advanceTimersByTimeAsync(2000);
         expect(lastMode()).toMatchObject({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-        expect(mockPlayers).toMatchObject([{ sounding: true }]);
+        expect(players).toMatchObject([{ sounding: true }]);
         await jest.runAllTimersAsync();
-        expect(mockPlayers).toMatchObject([{ released: true }]);
-        expect(mockPhone.sessionOpen).toBe(false);
+        expect(players).toMatchObject([{ released: true }]);
+        expect(audio.sessionOpen).toBe(false);
     });
 
     test('leaves a running metronome and its audio mode alone', async () => {
@@ -256,14 +166,14 @@ describe('a sound', () => {
         playSound('timerEnd');
         await jest.runAllTimersAsync();
         expect(lastMode()).toEqual(mode);
-        expect(mockPlayers[1]).toMatchObject({ released: true, options: { keepAudioSessionActive: true } });
+        expect(players[1]).toMatchObject({ released: true, options: { keepAudioSessionActive: true } });
         expect(player.sounding).toBe(true);
     });
 
     test('is skipped when it cannot be played', async () => {
-        playFailure = new Error('A call is in progress.');
+        audio.playFailure = new Error('A call is in progress.');
         playSound('level');
         await jest.advanceTimersByTimeAsync(0);
-        expect(mockPlayers).toMatchObject([{ released: true }]);
+        expect(players).toMatchObject([{ released: true }]);
     });
 });

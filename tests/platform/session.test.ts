@@ -10,47 +10,26 @@ import { useStartUp } from '@/src/modules/shell/useStartUp';
 import { shareFile } from '@/src/platform/files';
 import { notifier } from '@/src/platform/notifier';
 
+import { files } from '../support/native/files';
+import { keychain } from '../support/native/keychain';
+import { alerts } from '../support/native/notifications';
+
 // The app's start-up on its real storage, files and notifier, with only the native modules beneath them replaced.
 
-const mockPhone = { keychain: new Map(), files: new Set(), alerts: new Set(), onNetwork: new Set() };
+const mockNetworkListeners = new Set();
 
 jest.mock('expo-network', () => ({
     addNetworkStateListener(listener) {
-        mockPhone.onNetwork.add(listener);
-        return { remove: () => mockPhone.onNetwork.delete(listener) };
+        mockNetworkListeners.add(listener);
+        return { remove: () => mockNetworkListeners.delete(listener) };
     },
-}));
-jest.mock('expo-secure-store', () => ({
-    getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
-    setItemAsync: jest.fn(),
-    deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-    function Item(...parts) {
-        const uri = parts.map((part) => part.uri ?? part).join('/');
-        const inside = () => [...mockPhone.files].filter((path) => path.startsWith(uri));
-        const remove = () => inside().forEach((path) => mockPhone.files.delete(path));
-        return { uri, exists: inside().length > 0, create: () => mockPhone.files.add(uri), write() {}, delete: remove };
-    }
-    return { File: Item, Directory: Item, Paths: { cache: 'cache' } };
-});
-jest.mock('@/src/platform/localNotifications', () => ({
-    AndroidImportance: {},
-    SchedulableTriggerInputTypes: {},
-    setNotificationHandler() {},
-    setNotificationChannelAsync() {},
-    getPermissionsAsync: () => ({ status: 'granted' }),
-    scheduleNotificationAsync: () => void mockPhone.alerts.add('pending').add('showing'),
-    cancelAllScheduledNotificationsAsync: () => mockPhone.alerts.delete('pending'),
-    dismissAllNotificationsAsync: () => mockPhone.alerts.delete('showing'),
 }));
 
 const SAM = { username: 'sam', password: 'paradiddle' };
 let server;
 
 function wakeUp() {
-    mockPhone.onNetwork.forEach((listener) => listener());
+    mockNetworkListeners.forEach((listener) => listener());
     jest.mocked(AppState.addEventListener).mock.lastCall[1]('active');
 }
 
@@ -62,10 +41,6 @@ async function startDevice() {
 
 beforeEach(async () => {
     await AsyncStorage.clear();
-    mockPhone.keychain.clear();
-    jest.mocked(SecureStore.setItemAsync).mockImplementation(
-        async (key, value) => void mockPhone.keychain.set(key, value),
-    );
     server = { issued: 0, revoked: [], deleted: false };
     realHost.transport = async ({ method, path }, token) => {
         if (server.deleted) throw new Refusal(401, { code: 'account_deleted', message: '' });
@@ -88,7 +63,7 @@ test.each(['keep', 'discardAll'])(
 
         // A password manager's prompt sends the app to the background and back at just such a moment.
         jest.mocked(SecureStore.setItemAsync).mockImplementationOnce(async (key, value) => {
-            mockPhone.keychain.set(key, value);
+            keychain.set(key, value);
             wakeUp();
             await new Promise((resolve) => setTimeout(resolve, 20));
         });
@@ -96,7 +71,7 @@ test.each(['keep', 'discardAll'])(
         await device.wakeUp();
         expect(new Set(server.revoked)).toEqual(new Set(['token-1']));
         expect(device.store.getState().session.token).toBe('token-2');
-        expect(mockPhone.keychain.get('account.user')).toContain('token-2');
+        expect(keychain.get('account.user')).toContain('token-2');
     },
 );
 
@@ -107,7 +82,8 @@ test.each(['here', 'on another device'])(
         await device.signIn(SAM);
         await shareFile('user', { name: 'log.csv', format: 'csv', text: 'private' });
         await notifier.schedule(Date.now() + 60_000, 'Time to practise');
-        const held = () => [mockPhone.files.size, mockPhone.keychain.size, mockPhone.alerts.size];
+        alerts.showing.push('Time is up');
+        const held = () => [files.disk.size, keychain.size, alerts.pending.size + alerts.showing.length];
         expect(held()).toEqual([2, 1, 2]);
 
         if (where === 'here') await device.deleteAccount();

@@ -13,13 +13,6 @@ import { createProfile, type Onboarding } from '@/src/domain/profile/profile';
 import type { RowsByKind } from '@/src/domain/sync/kinds';
 import { firstWeekday } from '@/src/platform/locale';
 
-// expo-router's testing library puts this module in Reanimated's place, so what it lacks is added here.
-jest.mock('react-native-reanimated/mock', () => ({
-    ...jest.requireActual('react-native-reanimated/mock'),
-    __esModule: true,
-    useReducedMotion: () => false,
-}));
-
 type Replies = Record<string, (call: Call<unknown>) => unknown>;
 
 /** Answers the calls named as 'METHOD /path'. For every other call the phone is offline. */

@@ -1,19 +1,22 @@
-// Stand-ins for native modules. A test of a platform module replaces these with its own.
+// Stand-ins for native modules.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router's testing library puts this module in Reanimated's place, so what it lacks is added here.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    __esModule: true,
+    useReducedMotion: () => false,
+}));
+jest.mock('expo-intent-launcher', () => ({
+    ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+    startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
-jest.mock('expo-secure-store', () => {
-    const values = new Map();
-    return {
-        getItemAsync: async (key) => values.get(key) ?? null,
-        setItemAsync: async (key, value) => void values.set(key, value),
-        deleteItemAsync: async (key) => void values.delete(key),
-    };
-});
+jest.mock('expo-secure-store', () => require('./native/keychain').secureStore);
 // Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
     const nodeBuffer = globalThis.Buffer;
@@ -35,5 +38,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
     return { __esModule: true, default: Modal };
 });
 
+beforeEach(() => require('./native/keychain').keychain.clear());
+
 // Set up here, so that they hold whatever the order of a test's imports.
 if (/[\\/]screens[\\/][^\\/]+$/.test(expect.getState().testPath)) require('./screenMocks');
+else require('./nativeMocks');

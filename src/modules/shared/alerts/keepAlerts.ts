@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Account } from '@/src/db/session/openAccount';
+import { laterAgain } from '@/src/db/session/runtime';
 import type { ScheduledAlert } from '@/src/domain/profile/reminders';
 import type { Notifier } from '@/src/platform/notifier.types';
 
@@ -53,5 +54,5 @@ export function keepAlerts({ account, notifier, text, isSignedIn }: AlertKeeping
     }
 
     let last = Promise.resolve();
-    return () => (last = last.then(update).catch(() => undefined));
+    return () => (last = last.then(update).catch(laterAgain('setting alerts')));
 }

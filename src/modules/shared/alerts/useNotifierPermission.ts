@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { recordFault } from '@/src/db/faults';
 import { notifier } from '@/src/platform/notifier';
 import type { NotifierPermission } from '@/src/platform/notifier.types';
 import { onWakeUp } from '@/src/platform/wakeUps';
@@ -27,7 +28,8 @@ export async function askToNotify(): Promise<void> {
 export function useNotifierPermission(): NotifierPermission | undefined {
     const [permission, setPermission] = useState<NotifierPermission>();
     useEffect(() => {
-        const check = (): void => void notifier.permission().then(setPermission, () => undefined);
+        const check = (): void =>
+            void notifier.permission().then(setPermission, (error) => recordFault('checking notifications', error));
         check();
         return onPermissionChange(check);
     }, []);
