@@ -10,7 +10,7 @@ import { commit } from '@/src/db/store/commit';
 import { StorageWriteError } from '@/src/db/store/persistence/persist';
 import { newRows } from '@/src/db/sync/edits';
 import { startTimer } from '@/src/db/timer/timer';
-import { keepRun, newRun } from '@/src/db/trainer/trainerRun';
+import { checkpointRun, newRun } from '@/src/db/trainer/trainerRun';
 import { CATALOGUE } from '@/src/domain/catalogue';
 
 import { openDatabase } from '../../server/db/open';
@@ -94,7 +94,7 @@ test('offline, it names the whole log and keeps it, from a sibling too', async (
 test.each([
     ['drafts', writeDraft],
     ['timer', () => tablet.dispatch(startTimer(randomUUID()))],
-    ['runs', () => tablet.dispatch(keepRun(tablet.dispatch(newRun(CATALOGUE[0], 0, randomUUID)), 90))],
+    ['runs', () => tablet.dispatch(checkpointRun(tablet.dispatch(newRun(CATALOGUE[0], 0, randomUUID)), 90))],
 ])('it names and keeps %s, and clears what the server confirmed', async (sort, make) => {
     await make();
     expect(await tablet.device.signOut()).toEqual({ signedOut: false, synced: true });

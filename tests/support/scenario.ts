@@ -11,9 +11,11 @@ import { editedRows, newRows } from '@/src/db/sync/edits';
 import { selectUnsentCount } from '@/src/db/sync/queue';
 import { removeRows } from '@/src/db/sync/removals';
 import { removalsSettled } from '@/src/db/sync/undoable';
+import { selectLastImport, undoImport } from '@/src/db/transfer/undoImport';
 import { pieceSchema } from '@/src/domain/contract/pieces';
 import { addDays } from '@/src/domain/dates/calendar';
 
+import { importFile } from './importing';
 import { TestDevice } from './testDevice';
 
 // Three devices of one account, which do things in a generated order while their connections come and go.
@@ -29,6 +31,12 @@ function valueOf(field: string, turn: number) {
     if (field === 'date') return addDays(FIRST_DATE, -turn);
     return ['minutes', 'targetBpm'].includes(field) ? 30 + turn : `${field} ${turn}`;
 }
+
+const valuesOf = (kind: string, turn: number) =>
+    Object.fromEntries(FIELDS[kind].map((field) => [field, valueOf(field, turn)]));
+
+/** A device still knows which notes its own last push replaced. */
+const syncedEntries = ({ entries }: TestDevice) => entries.map(({ replacedNotes: _own, ...entry }) => entry);
 
 const held = ({ device, kind, id }) => findLiveRow(device.state[kind], id);
 const remove = ({ device, kind, id }) =>
@@ -92,6 +100,17 @@ const STEPS = {
         await undo();
         step.history.push({ broughtBack: true });
     },
+    async importRow({ device, rows, turn }) {
+        const saved = valuesOf('entries', turn);
+        await importFile(device, `Date,Minutes,Note\n${Object.values(saved)}\n`);
+        const { id } = device.entries.find(({ note }) => note === saved.note);
+        rows.unshift({ kind: 'entries', id, importer: device, history: [{ saved }] });
+    },
+    async undoImport({ device, rows }) {
+        if (!selectLastImport(device.state)) return;
+        await device.dispatch(undoImport());
+        rows.find(({ importer }) => importer === device).undone = true;
+    },
     async signOutAndIn({ device, username }) {
         expect(await device.device.signOut('keep')).toMatchObject({ signedOut: true });
         await Object.assign(device, { online: true, losesReplies: false }).signIn(username);
@@ -102,7 +121,9 @@ const STEPS = {
     loseReplies: ({ device }) => Object.assign(device, { online: true, losesReplies: true }),
     online: ({ device }) => Object.assign(device, { online: true, losesReplies: false }),
     resetClock: ({ device, skew }) => Object.assign(device, { clockSkew: skew }),
-    backUpServer: async ({ server, db, device }) => void (server.restore = await backUp(db, device.account.userId)),
+    async backUpServer({ server, db, device }) {
+        server.restore = await backUp(db, device.account.userId);
+    },
     restoreServer: ({ server }) => server.restore(),
 };
 
@@ -118,7 +139,7 @@ export const scenario = (actions: string[]) =>
             fc.record({
                 device: fc.nat(2),
                 action: fc.constantFrom(...actions),
-                row: fc.nat(2),
+                row: fc.nat(5),
                 field: fc.nat(2),
                 skew,
             }),
@@ -128,7 +149,7 @@ export const scenario = (actions: string[]) =>
 
 async function addRows(device: TestDevice) {
     const rows = ['entries', 'entries', 'pieces'].map((kind) => {
-        const saved = Object.fromEntries(FIELDS[kind].map((field) => [field, valueOf(field, 0)]));
+        const saved = valuesOf(kind, 0);
         return { kind, id: randomUUID(), history: [{ saved }] };
     });
     for (const { kind, id, history } of rows) {
@@ -157,9 +178,10 @@ export async function play(world, { skews, steps }) {
 
     for (const [index, step] of steps.entries()) {
         world.clock += 1000;
-        const [device, row] = [devices[step.device], rows[step.row]];
+        const [device, row] = [devices[step.device], rows[step.row % rows.length]];
         const field = FIELDS[row.kind][step.field];
-        const given = { device, devices, rows, field, value: valueOf(field, index + 1), db, server, username };
+        const turn = index + 1;
+        const given = { device, devices, rows, field, turn, value: valueOf(field, turn), db, server, username };
         await STEPS[step.action]({ ...step, ...row, ...given });
         await device.account.sync();
     }
@@ -171,7 +193,7 @@ export async function play(world, { skews, steps }) {
     const newcomer = await newDevice(0).signIn(username);
     for (const device of devices) {
         expect(selectUnsentCount(device.state)).toBe(0);
-        expect(device.entries).toEqual(newcomer.entries);
+        expect(syncedEntries(device)).toEqual(newcomer.entries);
         expect(liveRows(device.state.pieces)).toEqual(liveRows(newcomer.state.pieces));
         expect(selectMilestones(device.state)).toEqual(selectMilestones(newcomer.state));
     }
