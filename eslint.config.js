@@ -28,6 +28,7 @@ module.exports = defineConfig([
         settings: { 'import/resolver': { typescript: true } },
         rules: {
             'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+            'import/no-cycle': ['error', { ignoreExternal: true }],
             'import/order': [
                 'error',
                 {
