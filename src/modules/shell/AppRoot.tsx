@@ -10,7 +10,6 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { recordFault } from '@/src/db/faults';
 import { DeviceContext, useDeviceState, useStage } from '@/src/db/store/hooks';
@@ -18,6 +17,7 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Interruption } from '@/src/modules/core/components/Interruption';
 import { dismissToast } from '@/src/modules/core/utils/toasts';
 import { askForLastingStorage } from '@/src/platform/disk';
+import { GestureRoot } from '@/src/platform/gestures';
 
 import { PageStack } from './PageStack';
 import { StorageTrouble } from './StorageTrouble';
@@ -76,11 +76,11 @@ export default function AppRoot(): ReactElement | null {
     if (!ready) return null;
     if (startUp.phase === 'open') {
         return (
-            <GestureHandlerRootView>
+            <GestureRoot>
                 <DeviceContext value={startUp.device}>
                     <RootStack />
                 </DeviceContext>
-            </GestureHandlerRootView>
+            </GestureRoot>
         );
     }
     return (

@@ -1,15 +1,15 @@
-import { BottomTabBar, type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { getFocusedRouteNameFromRoute, PlatformPressable } from 'expo-router/react-navigation';
-import type { ReactElement } from 'react';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { getFocusedRouteNameFromRoute, TabActions } from 'expo-router/react-navigation';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GestureResponderEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { gap, typeface } from '@/src/constants/metrics';
+import { typeface } from '@/src/constants/metrics';
+import { AppText } from '@/src/modules/core/components/AppText';
 import { Glyph } from '@/src/modules/core/components/Glyph';
+import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { TimerStrip } from '@/src/modules/shared/timer/TimerShortcut';
-import { admitTap } from '@/src/platform/doubleTaps';
 
 const TABS = [
     { route: '(home)', title: 'home', icon: 'home' },
@@ -19,55 +19,90 @@ const TABS = [
     { route: 'settings', title: 'settings', icon: 'cog' },
 ] as const;
 
-const BAR_HEIGHT = 60;
+const IS_IOS = Platform.OS === 'ios';
 
-/** Home has the timer in a card. Every other screen of the tabs gets it above the bar. */
-function barWithTimer(props: BottomTabBarProps): ReactElement {
-    const tab = props.state.routes[props.state.index];
-    const atHome = tab.name === '(home)' && (getFocusedRouteNameFromRoute(tab) ?? 'index') === 'index';
+function useKeyboardShown(): boolean {
+    const [shown, setShown] = useState(false);
+    useEffect(() => {
+        const listeners = [
+            Keyboard.addListener(IS_IOS ? 'keyboardWillShow' : 'keyboardDidShow', () => setShown(true)),
+            Keyboard.addListener(IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide', () => setShown(false)),
+        ];
+        return () => listeners.forEach((listener) => listener.remove());
+    }, []);
+    return shown;
+}
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+    tab: (typeof TABS)[number];
+    routeKey: string;
+    selected: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, routeKey, selected, navigation }: TabButtonProps): ReactElement {
+    const { t } = useTranslation();
+    const label = t(`common.tabs.${tab.title}`);
+    const tone = selected ? 'accent' : 'softInk';
+    function open(): void {
+        // On this event, the selected tab goes back to its first screen.
+        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+        if (!selected) navigation.dispatch(TabActions.jumpTo(tab.route));
+    }
+    return (
+        // VoiceOver has no tab role.
+        <Tappable
+            role={IS_IOS ? 'button' : 'tab'}
+            aria-label={label}
+            aria-selected={selected}
+            onPress={open}
+            style={styles.tab}
+        >
+            <Glyph name={tab.icon} size={22} tone={tone} />
+            <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+                {label}
+            </AppText>
+        </Tappable>
+    );
+});
+
+/** The library's bar draws every tab twice, and again at each move of any stack. */
+function Bar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+    const palette = usePalette();
+    if (useKeyboardShown()) return null;
+    const current = state.routes[state.index];
+    // Home has the timer in a card.
+    const atHome = current.name === '(home)' && (getFocusedRouteNameFromRoute(current) ?? 'index') === 'index';
+    const look = { paddingBottom: insets.bottom, backgroundColor: palette.page, borderTopColor: palette.outline };
     return (
         <>
             {!atHome && <TimerStrip />}
-            <BottomTabBar {...props} />
+            <View role="tablist" style={[styles.bar, look]}>
+                {TABS.map((tab, index) => (
+                    <TabButton
+                        key={tab.route}
+                        tab={tab}
+                        routeKey={state.routes[index].key}
+                        selected={index === state.index}
+                        navigation={navigation}
+                    />
+                ))}
+            </View>
         </>
     );
 }
 
 export default function TabBar(): ReactElement {
-    const { t } = useTranslation();
-    const palette = usePalette();
-    const { bottom } = useSafeAreaInsets();
     return (
-        <Tabs
-            tabBar={barWithTimer}
-            screenOptions={{
-                headerShown: false,
-                tabBarHideOnKeyboard: true,
-                tabBarLabelPosition: 'below-icon',
-                tabBarActiveTintColor: palette.accent,
-                tabBarInactiveTintColor: palette.softInk,
-                tabBarLabelStyle: { fontFamily: typeface.medium, fontSize: 12, lineHeight: 16 },
-                tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: gap.tiny },
-            }}
-        >
-            {TABS.map(({ route, title, icon }) => (
-                <Tabs.Screen
-                    key={route}
-                    name={route}
-                    options={{
-                        title: t(`common.tabs.${title}`),
-                        tabBarButton: ({ onPress, ...props }) => (
-                            <PlatformPressable
-                                {...props}
-                                onPress={(event) => admitTap(event as GestureResponderEvent, route) && onPress?.(event)}
-                            />
-                        ),
-                        tabBarIcon: ({ focused }) => (
-                            <Glyph name={icon} size={22} tone={focused ? 'accent' : 'softInk'} />
-                        ),
-                    }}
-                />
+        <Tabs tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+            {TABS.map(({ route }) => (
+                <Tabs.Screen key={route} name={route} />
             ))}
         </Tabs>
     );
 }
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+    tab: { flex: 1, height: 59, gap: 3, alignItems: 'center', justifyContent: 'center' },
+    label: { fontFamily: typeface.medium },
+});

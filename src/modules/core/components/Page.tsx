@@ -1,19 +1,17 @@
-import { Stack } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, use, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, gap } from '@/src/constants/metrics';
 
+import { PageHeader } from './PageHeader';
+import type { PageHeaderProps } from './PageHeader.types';
 import { RevealContext, useFieldReveal } from '../hooks/useFieldReveal';
 import { usePalette } from '../hooks/usePalette';
 
-interface FrameProps {
-    /** The header's title. Without one there is no header. */
-    title?: string;
-    headerRight?(): ReactNode;
+interface FrameProps extends PageHeaderProps {
     /** Stays at the bottom, above the keyboard. */
     footer?: ReactNode;
     children: ReactNode;
@@ -25,12 +23,10 @@ export function PageFrame({ title, headerRight, footer, children }: FrameProps):
     const insets = useSafeAreaInsets();
     const headerHeight = use(HeaderHeightContext) ?? 0;
     const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-    // New options redraw the whole stack.
-    const options = useMemo(() => ({ title, headerRight, headerShown: title !== undefined }), [title, headerRight]);
     const edges = { paddingTop: title ? 0 : insets.top, paddingBottom: aboveTabBar ? 0 : insets.bottom };
     return (
         <View role="main" style={[styles.fill, edges, { backgroundColor: palette.page }]}>
-            <Stack.Screen options={options} />
+            <PageHeader title={title} headerRight={headerRight} />
             <KeyboardAvoidingView
                 behavior="padding"
                 keyboardVerticalOffset={title ? headerHeight : 0}

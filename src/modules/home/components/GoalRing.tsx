@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/src/modules/core/components/AppText';
+import { useGlide } from '@/src/modules/core/hooks/useGlide';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 
 const SIZE = 120;
@@ -20,9 +20,7 @@ export function GoalRing({ minutes, goal }: { minutes: number; goal: number }): 
     const { t } = useTranslation();
     const palette = usePalette();
     const share = Math.min(1, minutes / goal);
-    const drawn = useSharedValue(share);
-    useEffect(() => drawn.set(withTiming(share, { duration: 600 })), [drawn, share]);
-    const arc = useAnimatedProps(() => ({ strokeDashoffset: LENGTH * (1 - drawn.get()) }));
+    const undrawn = useGlide({ to: LENGTH * (1 - share), duration: 600, native: false });
 
     return (
         <View
@@ -42,7 +40,7 @@ export function GoalRing({ minutes, goal }: { minutes: number; goal: number }): 
                         stroke={palette.fill}
                         strokeLinecap="round"
                         strokeDasharray={`${LENGTH} ${LENGTH}`}
-                        animatedProps={arc}
+                        strokeDashoffset={undrawn}
                     />
                 )}
             </Svg>

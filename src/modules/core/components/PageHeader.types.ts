@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export interface PageHeaderProps {
+    /** Without a title there is no header. */
+    title?: string;
+    headerRight?(): ReactNode;
+}

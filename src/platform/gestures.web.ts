@@ -1,0 +1,2 @@
+// A browser handles its own back gesture.
+export { Fragment as GestureRoot } from 'react';
