@@ -15,6 +15,8 @@ export default defineConfig({
         baseURL: process.env.E2E_ORIGIN,
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
+        // Storing the offline copy is most of a short test's work. A file that needs it allows it.
+        serviceWorkers: 'block',
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
         launchOptions: { executablePath: findChromium(), args: QUIET_FLAGS },

@@ -18,6 +18,8 @@ import {
 import { test } from './support/otherServer';
 import { browserStorage } from './support/storage';
 
+test.use({ serviceWorkers: 'allow' });
+
 const NOTE = 'marker-note-7f3a';
 const CONFIRMATION = /Your account is deleted.*Other devices clear it when they next connect/;
 

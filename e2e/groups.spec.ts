@@ -16,6 +16,8 @@ import {
 } from './support/app';
 import { createClass, GROUP_NAME, openGroup } from './support/groups';
 
+test.use({ serviceWorkers: 'allow' });
+
 const SECRET = 'my left hand is hopeless';
 
 async function join(page, code) {

@@ -17,6 +17,8 @@ import {
     text,
 } from './support/app';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance 1: a new account shows 0 of 20 minutes, streak 0 and the empty log', async ({ page }) => {
     await page.goto('/');
     await signUp(page, newUsername());

@@ -5,6 +5,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { ROOT, startServer } from './support/server';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function openAndStore(page: Page, origin = ''): Promise<void> {
     await page.goto(`${origin}/`);
     await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

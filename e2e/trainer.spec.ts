@@ -9,6 +9,8 @@ import { CATALOGUE } from '../src/domain/catalogue';
 import { SESSION_ENDED } from '../src/domain/contract/apiError';
 import { DAY_MS } from '../src/domain/dates/calendar';
 
+test.use({ serviceWorkers: 'allow' });
+
 const rung = (page: Page, bpm: number) => page.getByRole('radio', { name: new RegExp(`^${bpm} BPM`) });
 const onServer = (account: TestAccount) =>
     account.call<{ attempts: { rating: string | null }[]; entries: { minutes: number }[]; points: object }>(
