@@ -5,7 +5,7 @@ export const account = {
             'Everything is kept on this device and on the server. Whoever runs the server can read what is there. There are no ads and no tracking.',
         notes: {
             title: 'Your notes and pieces',
-            detail: 'Only you and whoever runs the server, never a teacher or a group. That goes for titles, folders and pinned lines too.',
+            detail: 'Only you and whoever runs the server, never a teacher or a group. Your pieces’ titles, folders and pinned lines, and the milestones that you add yourself, are as private as your notes.',
         },
         log: {
             title: 'Your log and progress',

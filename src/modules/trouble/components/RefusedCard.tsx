@@ -41,7 +41,9 @@ export function RefusedCard({ refused }: { refused: RefusedRow }): ReactElement 
     return (
         <Panel testID="refused">
             <AppText variant="capitals">{t(`trouble.refused.kinds.${kind}`)}</AppText>
-            <AppText variant="strong">{summaryOf(refused)}</AppText>
+            <AppText variant="strong" numberOfLines={3}>
+                {summaryOf(refused)}
+            </AppText>
             <AppText variant="detail" tone="danger">
                 {translateProblem(row.refused?.message)}
             </AppText>

@@ -11,9 +11,11 @@ import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Page } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { useTask } from '@/src/modules/core/hooks/useTask';
+import { dateText, timeText } from '@/src/modules/core/utils/formatting';
 import { toastDone } from '@/src/modules/core/utils/toasts';
+import { localDate } from '@/src/utils/localDate';
 
-const headingOf = ({ at, where }: Fault): string => `${new Date(at).toISOString()} ${where}`;
+const reportOf = ({ at, where, what }: Fault): string => `${new Date(at).toISOString()} ${where}\n${what}`;
 
 export default function FaultLogScreen(): ReactElement {
     const { t } = useTranslation();
@@ -22,7 +24,7 @@ export default function FaultLogScreen(): ReactElement {
 
     async function copy(): Promise<void> {
         const app = `${t('common.appName')} ${Constants.expoConfig?.version} (${Platform.OS})`;
-        await setStringAsync([app, ...faults.map((fault) => `${headingOf(fault)}\n${fault.what}`)].join('\n\n'));
+        await setStringAsync([app, ...faults.map(reportOf)].join('\n\n'));
         toastDone(t('trouble.faults.copied'));
     }
 
@@ -32,8 +34,11 @@ export default function FaultLogScreen(): ReactElement {
             <AppText variant="detail">{t('trouble.faults.intro')}</AppText>
             {faults.length === 0 && <EmptyBox icon="check" message={t('trouble.faults.none')} />}
             {faults.map((fault) => (
-                <Panel key={fault.where + fault.what} testID="fault">
-                    <AppText variant="label">{headingOf(fault)}</AppText>
+                <Panel key={reportOf(fault)} testID="fault">
+                    <AppText variant="capitals">{fault.where}</AppText>
+                    <AppText variant="strong">
+                        {dateText(localDate(fault.at))} · {timeText(fault.at)}
+                    </AppText>
                     <AppText variant="caption" selectable>
                         {fault.what}
                     </AppText>
