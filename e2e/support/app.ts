@@ -125,6 +125,8 @@ export async function awaitOfflineCopy(page: Page): Promise<void> {
  * With SCREENSHOTS set to a folder, it also saves a picture of each theme and width there.
  */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
+    // A test may inspect any number of screens, so each brings its own time.
+    test.setTimeout(test.info().timeout + 30_000);
     for (const [colorScheme, width] of [
         ['dark', 320],
         ['light', 320],
