@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyReply } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -5,7 +6,6 @@ import * as z from 'zod';
 
 import type { Api, Context } from './context';
 import type { Database } from './db/database';
-import { compressReplies } from './http/compression';
 import { answerErrors, describeFault, toRefusal } from './http/errors';
 import { acceptJson } from './http/jsonBodies';
 import { describeApi, PUBLIC } from './http/openApi';
@@ -87,7 +87,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
 
     // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
     await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-    await compressReplies(app);
+    await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
     await describeApi(app);
 
     app.register(async (api: Api) => {

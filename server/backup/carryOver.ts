@@ -48,9 +48,7 @@ export function carryOver(db: Db, current: Accounts): Promise<number> {
             if (!profiles.has(id)) await insertUser(trx, id);
             const profile = parseProfile(json);
             if (!profile || json === profiles.get(id)) continue;
-            await changeUser({ commit: (work) => work(trx), now: Date.now }, id, async (change) =>
-                replaceProfile(change, profile),
-            );
+            await changeUser({ db: trx, now: Date.now }, id, async (change) => replaceProfile(change, profile));
         }
         await upsert(trx, 'credentials', ['user_id'], credentials);
         const tokens = current.tokens.filter(({ user_id: id }) => id === null || kept.has(id));

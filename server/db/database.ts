@@ -1,6 +1,5 @@
 import type { KyselyConfig } from 'kysely';
 
-import type { Commit } from './sharedCommits';
 import type { Db } from './tables';
 
 export type Engine = 'sqlite' | 'postgres';
@@ -33,8 +32,6 @@ export interface Connection extends Storage {
 }
 
 export interface Database extends Connection {
-    /** Like `transact`, for the writes that come often. */
-    commit: Commit;
     /** Like `eraseFully`, but it waits five seconds at most. The work carries on after that. */
     erase(): Promise<void>;
 }

@@ -3,9 +3,7 @@ import { existsSync } from 'node:fs';
 import type { Connection, Database, DatabaseLocation, QueryLog } from './database';
 import { migrate } from './migrate';
 import { connectPostgres } from './postgres';
-import { sharedCommits } from './sharedCommits';
 import { connectSqlite } from './sqlite';
-import { transact } from './transact';
 
 const ERASE_PATIENCE_MS = 5000;
 
@@ -27,7 +25,6 @@ async function connectUpToDate(location: DatabaseLocation, log?: QueryLog): Prom
 /** Connects, and brings the schema up to date. `db.destroy()` closes it. */
 export async function openDatabase(location: DatabaseLocation, log?: QueryLog): Promise<Database> {
     const connection = await connectUpToDate(location, log);
-    const { db } = connection;
     const erase = (): Promise<void> =>
         new Promise((resolve, reject) => {
             const patience = setTimeout(resolve, ERASE_PATIENCE_MS);
@@ -36,7 +33,7 @@ export async function openDatabase(location: DatabaseLocation, log?: QueryLog): 
                 .then(resolve, reject)
                 .finally(() => clearTimeout(patience));
         });
-    return { ...connection, erase, commit: 'url' in location ? (work) => transact(db, work) : sharedCommits(db) };
+    return { ...connection, erase };
 }
 
 /** For a command that must not start a new database by mistake. */

@@ -10,7 +10,6 @@ const statements = (engine: Engine): string[] => [
     `create table records (
         ${OWNER}, kind text not null, id text not null, stamp bigint not null,
         body text not null, live integer not null, receipts text, primary key (user_id, kind, id))`,
-    'create index records_by_stamp on records (user_id, stamp)',
     'create index records_by_kind on records (user_id, kind, stamp)',
     'create index records_by_state on records (user_id, kind, live)',
 

@@ -10,6 +10,7 @@ import { updatePoints } from './points';
 import { rebuildPractice, updatePractice } from './practice';
 import { updateStandings } from './standings';
 import type { Context } from '../../context';
+import { transact } from '../../db/transact';
 import { beginChange, type UserChange } from '../users/change';
 import { readUser, readUserWithTotals, saveUser, type User, type UserWithTotals } from '../users/queries';
 import { localDate } from '../users/zones';
@@ -27,7 +28,7 @@ export const RULES = fingerprint(
     ]),
 );
 
-export type Changer = Pick<Context, 'commit' | 'now'>;
+export type Changer = Pick<Context, 'db' | 'now'>;
 
 export interface Changed<Result> {
     user: User;
@@ -60,7 +61,7 @@ export function changeUser<Result>(
     userId: string,
     work: (change: UserChange) => Promise<Result>,
 ): Promise<Changed<Result>> {
-    return context.commit(async (trx) => {
+    return transact(context.db, async (trx) => {
         const before = await readUserWithTotals(trx, userId);
         const change = beginChange(trx, before, context.now());
         const { user } = change;

@@ -1,4 +1,6 @@
+import type { Entry } from '@/src/domain/contract/entries';
 import { toDateKey } from '@/src/domain/dates/calendar';
+import { sharesOf } from '@/src/domain/log/shares';
 import { resolvePieces } from '@/src/domain/pieces/resolvePieces';
 
 import { entriesOn } from './facts';
@@ -8,16 +10,25 @@ import type { UserChange } from '../users/change';
 import { unpackTotals } from '../users/packedTotals';
 import { readRecords } from '../users/records';
 
+/** The links that are kept count for just what they did. */
+function withOnlyLinks(entry: Entry, keep: (id: string) => boolean): Entry {
+    const dropped = entry.parts ? sharesOf(entry).filter(({ timed, exerciseId }) => timed && !keep(exerciseId)) : [];
+    const minutes = dropped.reduce((left, share) => left - share.minutes, entry.minutes);
+    return { ...entry, minutes, exerciseIds: entry.exerciseIds.filter(keep) };
+}
+
 /** Minutes that an entry gives to two merged items count once, so their sums cannot just be added or parted. */
 async function recount(change: UserChange, moved: Set<string>, was: CanonicalId, now: CanonicalId): Promise<string[]> {
     const days = new Set<number>();
     for (const { minutes, tempos } of await readItems(change, [...new Set([...moved].map(was))])) {
         for (const { day } of minuteDays(unpackTotals(minutes)).concat(tempoDays(unpackTotals(tempos)))) days.add(day);
     }
+    const affected = new Set([...moved].flatMap((id) => [was(id), now(id)]));
     const changed: string[][] = [];
     for await (const page of entriesOn(change, [...days].map(toDateKey))) {
         const shifts: ItemShifts = new Map();
-        for (const entry of page.filter(({ exerciseIds }) => exerciseIds.some((id) => moved.has(id)))) {
+        for (const whole of page.filter(({ exerciseIds }) => exerciseIds.some((id) => moved.has(id)))) {
+            const entry = withOnlyLinks(whole, (id) => affected.has(was(id)));
             collectShifts(shifts, entry, -1, was);
             collectShifts(shifts, entry, 1, now);
         }

@@ -4,7 +4,6 @@ import { ACCOUNT_DELETED } from '@/src/domain/contract/apiError';
 
 import { type Changer, changeUser, RULES } from './changeUser';
 import type { Db } from '../../db/tables';
-import { transact } from '../../db/transact';
 import { Refusal } from '../../http/refusal';
 
 const USERS_PER_READ = 200;
@@ -26,8 +25,7 @@ async function rebuildUser(context: Changer, userId: string): Promise<boolean> {
 export async function bringUpToDate(db: Db, userIds: readonly string[], now: number): Promise<void> {
     if (userIds.length === 0) return;
     const stale = db.selectFrom('users').select('id').where('id', 'in', userIds).where('derived_by', '<>', RULES);
-    const context: Changer = { commit: (work) => transact(db, work), now: () => now };
-    for (const { id } of await stale.orderBy('id').execute()) await rebuildUser(context, id);
+    for (const { id } of await stale.orderBy('id').execute()) await rebuildUser({ db, now: () => now }, id);
 }
 
 interface RebuildOptions {
@@ -39,7 +37,7 @@ interface RebuildOptions {
 
 /** Derives everything afresh from the stored facts, one account at a time, so it is safe while serving. */
 export async function rebuildAll(
-    context: Changer & { db: Db },
+    context: Changer,
     { staleOnly = false, signal }: RebuildOptions = {},
 ): Promise<{ accounts: number; corrected: number }> {
     const outcome = { accounts: 0, corrected: 0 };

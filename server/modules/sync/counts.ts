@@ -2,14 +2,12 @@ import { byKind, SYNCED_KINDS, type SyncedKind } from '@/src/domain/sync/kinds';
 
 import { countRows } from '../../db/count';
 import type { Db } from '../../db/tables';
-import { ownRecords } from '../users/records';
+import { isRecordKind, ownRecords } from '../users/records';
 
 function countLive(db: Db, userId: string, kind: SyncedKind): Promise<number> {
-    if (kind === 'attempts' || kind === 'challenges')
-        return countRows(db.selectFrom(kind).where('user_id', '=', userId));
-    if (kind === 'entries')
-        return countRows(db.selectFrom(kind).where('user_id', '=', userId).where('date', 'is not', null));
-    return countRows(ownRecords(db, userId, kind).where('live', '=', 1));
+    if (isRecordKind(kind)) return countRows(ownRecords(db, userId, kind).where('live', '=', 1));
+    if (kind !== 'entries') return countRows(db.selectFrom(kind).where('user_id', '=', userId));
+    return countRows(db.selectFrom(kind).where('user_id', '=', userId).where('date', 'is not', null));
 }
 
 /** How many rows of each kind the user has, without deletions. */

@@ -7,6 +7,7 @@ import { SYNCED_KINDS, type SyncedKind } from '@/src/domain/sync/kinds';
 import type { Db, PulledTable, Tables } from '../../db/tables';
 import { ownEntries, type StoredJson, withTexts } from '../notes/queries';
 import type { User } from '../users/queries';
+import { isRecordKind, ownRecords } from '../users/records';
 
 // A page ends once it is this long, which bounds the memory of one reply whatever its notes hold.
 const PAGE_CHARACTERS = 500_000;
@@ -28,36 +29,22 @@ export interface Page {
 
 type Change = StoredJson & { kind: PulledKind; stamp: number };
 
-const TABLES: PulledTable[] = ['entries', 'attempts', 'challenges', 'records', 'progress', 'milestones'];
+const PULLED_KINDS: PulledKind[] = [...SYNCED_KINDS, 'progress', 'milestones'];
 
-/** Each kind that is asked for is read by itself, so that the rows of the others are never stepped over. */
-function sourcesOf(only: string[] | undefined): { table: PulledTable; recordKind?: string }[] {
-    const tables = TABLES.map((table) => ({ table }));
-    if (!only) return tables;
-    const recordKinds = SYNCED_KINDS.filter((kind) => only.includes(kind) && !TABLES.some((table) => table === kind));
-    return [
-        ...tables.filter(({ table }) => table !== 'records' && only.includes(table)),
-        ...recordKinds.map((recordKind) => ({ table: 'records' as const, recordKind })),
-    ];
+function ownRows(db: Db, userId: string, kind: PulledKind): SelectQueryBuilder<Tables, PulledTable, StoredJson> {
+    if (kind === 'entries') return ownEntries(db, userId) as never;
+    const columns = ['body', sql<string | null>`null`.as('texts')] as const;
+    if (isRecordKind(kind)) return ownRecords(db, userId, kind).select(columns) as never;
+    return db.selectFrom(kind).select(columns).where('user_id', '=', userId) as never;
 }
 
-function ownRows(db: Db, userId: string, table: PulledTable): SelectQueryBuilder<Tables, PulledTable, StoredJson> {
-    if (table === 'entries') return ownEntries(db, userId) as never;
-    return db
-        .selectFrom(table)
-        .select(['body', sql<string | null>`null`.as('texts')])
-        .where('user_id', '=', userId);
-}
-
-/** The user's next changes, oldest first, across all tables. */
+/** The user's next changes, oldest first. Each kind has an index range of its own, so no row is stepped over. */
 async function readChanges(db: Db, user: User, { since, limit, only }: Range): Promise<Change[]> {
-    const sources = sourcesOf(only).map(({ table, recordKind }) => {
-        const kind = table === 'records' ? sql.ref<PulledKind>('kind') : sql.lit<PulledKind>(table);
-        const next = ownRows(db, user.id, table)
-            .select(['stamp', kind.as('kind')])
+    const sources = PULLED_KINDS.filter((kind) => only?.includes(kind) ?? true).map((kind) => {
+        const next = ownRows(db, user.id, kind)
+            .select(['stamp', sql.lit(kind).as('kind')])
             .where('stamp', '>', since)
             .where('stamp', '<=', user.stamp)
-            .$if(recordKind !== undefined, (records) => records.where('kind', '=', recordKind ?? ''))
             .orderBy('stamp')
             .limit(limit);
         return db.selectFrom(next.as('next')).selectAll();

@@ -1,11 +1,15 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { EditableKind, LiveRows } from '@/src/domain/sync/kinds';
+import { EDIT_RULES, type EditableKind, type LiveRows } from '@/src/domain/sync/kinds';
 
 import type { Db, Tables } from '../../db/tables';
 
 /** The kinds that share the records table. Their text is as private as notes, so they are read by owner only. */
 export type RecordKind = Exclude<EditableKind, 'entries'>;
+
+export function isRecordKind(kind: string): kind is RecordKind {
+    return kind in EDIT_RULES && kind !== 'entries';
+}
 
 /** Deletions included. */
 export function ownRecords(db: Db, ownerId: string, kind: RecordKind): SelectQueryBuilder<Tables, 'records', object> {
