@@ -79,5 +79,5 @@ onBothDatabases((newDatabase) => {
             notes: stored.size,
             minutes: stored.size * 25,
         });
-    });
+    }, 600_000);
 });
