@@ -32,6 +32,7 @@ withOwnServer('the Drum Points boards show rank, first name and points', async (
     await openBoards(page, await young('Mia', 3));
     await expect(byId(page, 'place')).toHaveText([/^1[\w-]+9$/, /^1[\w-]+9$/, '3Mia (you)3']);
     await expect(byId(page, 'my-rank')).toHaveText('3');
+    await expect(text(page, /A point is a full minute in the Trainer, up to 600 a day/)).toBeVisible();
     await inspectScreen(page, 'boards-points');
     await openTab(page, 'All time');
     await expect(text(page, 'Drum Points of all time')).toBeVisible();
@@ -43,7 +44,7 @@ withOwnServer(
     async ({ page, baseURL }) => {
         const rival = await createAccount({ origin: baseURL, firstName: 'Ravi', entries: [anEntry()] });
         await rival.call('PATCH', '/profile', { worldwideOptIn: true, updatedAt: Date.now() });
-        const entries = [anEntry(), anEntry({ date: daysAgo(5) })];
+        const entries = [0, 5, 40, 400].map((ago) => anEntry({ date: daysAgo(ago) }));
         await openBoards(page, await createAccount({ origin: baseURL, entries }));
         await expect(text(page, 'You are not on the worldwide leaderboard')).toBeVisible();
         await expect(page.getByRole('tab', { name: 'This year' })).toBeHidden();
@@ -55,6 +56,7 @@ withOwnServer(
         await openTab(page, 'Groups');
         await expect(text(page, 'Practice days, ages 26 to 40')).toBeVisible();
         await expect(byId(page, 'place')).toHaveText(['1Sam (you)2', '2Ravi1']);
+        await expect(text(page, /from 30 days before signing up/)).toBeVisible();
 
         await openTab(page, 'Settings');
         await toggle.click();

@@ -32,6 +32,10 @@ describe('Drum Points', () => {
         expect(creditPoints(runs, earner)).toEqual({});
     });
 
+    it('counts a run made after sign-up, though travel has since made that the next day', () => {
+        expect(pointsFor(run(START + MINUTE), { ...earner, signedUpOn: '2024-05-02' })).toBe(3);
+    });
+
     it('follows the switch as it was when the run started', () => {
         const pointsSwitches = [
             ...earner.pointsSwitches,

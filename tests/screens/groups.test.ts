@@ -135,6 +135,17 @@ test('a board that fails to load can be tried again, and shows a rank beyond the
     expect(screen.getByTestId('my-rank')).toHaveTextContent('77');
 });
 
+test.each([
+    [16, 'Play for a full minute in the Trainer to earn your first point.'],
+    [17, 'Drum Points are earned up to the age of 16, so you have none on this board.'],
+])('at %i, someone without points is told: %s', async (age, words) => {
+    await storeAccount({ profile: { birthYear: new Date().getFullYear() - age, drumPointsEnabled: true } });
+    const board = () => ({ rows: [{ rank: 1, firstName: 'Ava', value: 9, isMe: false }], me: null });
+    serve({ 'GET /boards/yearly': board, 'GET /boards/allTime': board });
+    await startApp('Ava', '/groups/boards');
+    expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
 test('a challenge is started offline', async () => {
     await storeAccount();
     await startApp('Set yourself a challenge');

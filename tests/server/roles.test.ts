@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { startClass } from './classes';
-import { ADULT, attempt, entry, NOON, PASSWORD, routesOf, sharedServer } from './harness';
+import { ADULT, attempt, entry, NOON, PASSWORD, routesOf, sharedServer, TODAY } from './harness';
 import { onBothDatabases } from '../support/databases';
 
 const CALLERS = ['no token', 'stranger', 'student', 'removed student', 'other teacher', 'teacher'] as const;
@@ -77,6 +77,7 @@ onBothDatabases((newDatabase) => {
                 attempts: [attempt()],
                 pieces: [piece],
                 pins: [{ id: piece.id, text: texts.note, updatedAt: NOON }],
+                ownMilestones: [{ id: randomUUID(), title: texts.note, date: TODAY, updatedAt: NOON }],
             });
             expect(rejected).toEqual([]);
             return user;

@@ -34,7 +34,9 @@ function switchedOnAt({ pointsSwitches, createdAt }: Earner, instant: number): b
 export function pointsFor(run: PointsRun, earner: Earner): number {
     const { date, at, seconds, restored } = run;
     const datedTruly = Math.abs(toDay(date) - Math.floor(at / DAY_MS)) <= 1;
-    const counts = !restored && datedTruly && date >= earner.signedUpOn && isYoungDrummer(date, earner.birthYear);
+    // Travelling east can move the date of sign-up past that of a run which followed it.
+    const signedUp = at >= earner.createdAt || date >= earner.signedUpOn;
+    const counts = !restored && datedTruly && signedUp && isYoungDrummer(date, earner.birthYear);
     return counts && switchedOnAt(earner, at) ? Math.floor(seconds / 60) : 0;
 }
 

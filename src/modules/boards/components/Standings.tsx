@@ -55,7 +55,7 @@ export function Standings({ name, board }: { name: BoardName; board: Board }): R
     const unranked = earns ? t(`boards.${measure}.unranked`) : t('boards.points.tooOld', { age: MAX_POINTS_AGE });
     const counts = t(`boards.${measure}.counts`, { most: MAX_DAILY_POINTS, days: DAYS_BEFORE_SIGN_UP });
     if (rows.length === 0) {
-        return <EmptyBox icon="trophy" message={t('boards.empty')} hint={unranked} />;
+        return <EmptyBox icon="trophy" message={t('boards.empty')} hint={`${unranked} ${counts}`} />;
     }
     return (
         <>
