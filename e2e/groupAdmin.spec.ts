@@ -102,6 +102,9 @@ test('the teacher assigns challenges, follows them and fills the Hall of Fame', 
     await button(page, 'Group admin').click();
     await button(page, 'Assign a challenge').click();
     await inspectScreen(page, 'assign-form');
+    const chip = page.getByRole('radio', { name: LONG_NAME });
+    await expect(chip).toBeInViewport({ ratio: 1 });
+    expect(await chip.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
     await button(page, 'Assign').click();
     await button(page, 'Assign a challenge').click();
     await choose(page, 'Mia');

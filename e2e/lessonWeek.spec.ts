@@ -20,6 +20,13 @@ import { startStandIn } from '../tests/support/standIn';
 
 // The week ends before today, on a server whose clock the test sets.
 const dateOf = (day: number) => daysAgo(10 - day);
+const nameOfDay = (day: number) =>
+    new Date(dateOf(day)).toLocaleDateString('en-US', {
+        weekday: 'short',
+        month: 'short',
+        day: 'numeric',
+        timeZone: 'UTC',
+    });
 let clockOffset = 0;
 
 const test = base.extend({
@@ -62,7 +69,7 @@ test('a week of lessons, for a teacher and her students', async ({ page: tablet,
     for (const minutes of ['100', '10']) {
         await button(tablet, 'Assign a challenge').click();
         await expect(tablet.getByRole('radio')).toHaveText(['The whole group', 'Mia #2', 'Mia #3', 'Zed']);
-        await expect(button(tablet, /^First day: Tomorrow/)).toBeVisible();
+        await expect(button(tablet, new RegExp(`^First day: ${nameOfDay(1)}\\b`))).toBeVisible();
         await field(tablet, 'Minutes a day').fill(minutes);
         await button(tablet, 'Assign').click();
         await expect(byId(tablet, 'assignment').first()).toContainText(`${minutes} min a day for 7 days`);

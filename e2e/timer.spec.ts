@@ -35,6 +35,7 @@ test('an 8-minute countdown left for 20 minutes is finished, and prefills 8', as
     expect(await alarms(page)).toEqual([]);
     await button(page, 'Finish').click();
     await expect(field(page, 'Minutes')).toHaveValue('8');
+    await expect(button(page, 'Resume')).toHaveCount(0);
     await saveForm(page);
     await expect(button(page, 'Start a timer')).toBeVisible();
     await openTab(page, 'Log');
@@ -101,6 +102,22 @@ test('a pause is left out, also across a restart, and every tab shows the timer'
     await button(page, /^Timer running/).click();
     await button(page, 'Finish').click();
     await expect(field(page, 'Minutes')).toHaveValue('15');
+});
+
+test('a mistaken Finish is taken back from the form, which then has all of the time', async ({ page }) => {
+    await button(page, 'Start').click();
+    await page.clock.fastForward('12:00');
+    await button(page, 'Finish').click();
+    await field(page, 'Minutes').fill('10');
+    await field(page, 'Note').fill('Flams');
+    await button(page, 'Resume').click();
+    await expect(button(page, 'Pause')).toBeVisible();
+    await page.clock.fastForward('06:00');
+    await button(page, 'Finish').click();
+    await expect(field(page, 'Minutes')).toHaveValue('18');
+    await expect(field(page, 'Note')).toHaveValue('Flams');
+    await saveForm(page);
+    await expect(page.getByLabel('18 of 20 minutes today')).toBeVisible();
 });
 
 test('a paused countdown does not ring, and rings that much later', async ({ page }) => {

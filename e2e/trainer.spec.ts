@@ -46,6 +46,7 @@ test('the tempo stays until the drummer moves up, so Easy twice masters it', asy
     await expect(byId(page, 'tempo')).toHaveText('60 BPM');
     await inspectScreen(page, 'half-mastered');
     await playAndRate(page, 5, 'Easy');
+    await expect(text(page, 'Tempo mastered')).toBeVisible();
     await expect(byId(page, 'mastery')).toHaveText('Mastered');
     await expect(rung(page, 60)).toContainText('Mastered');
     await button(page, 'Try 80 BPM').click();
@@ -82,6 +83,20 @@ test('acceptance 6: at 14 with Drum Points on, 3 min 50 s earns 3 points', async
     await playAndRate(page, 130, 'Hard');
     await expect.poll(async () => (await onServer(account)).attempts).toHaveLength(2);
     expect((await onServer(account)).points).toMatchObject({ allTimePoints: 3 });
+});
+
+test('two devices that play the same ten minutes earn them once', async ({ page, newDevice }) => {
+    const account = await createAccount({ age: 14, drumPointsEnabled: true });
+    const tablet = await newDevice();
+    await watchAudio(tablet);
+    const devices = [page, tablet];
+    for (const device of devices) {
+        await signIn(device, account);
+        await openExercise(device);
+    }
+    await Promise.all(devices.map((device) => playAndRate(device, 600, 'Hard')));
+    await expect.poll(async () => (await onServer(account)).attempts).toHaveLength(2);
+    expect((await onServer(account)).points).toMatchObject({ allTimePoints: 10 });
 });
 
 test('acceptance 7: at 20 there is no Drum Points switch, and the trainer earns nothing', async ({ page }) => {

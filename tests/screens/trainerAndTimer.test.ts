@@ -131,6 +131,22 @@ describe('a stopwatch', () => {
         expect(screen.getByRole('button', { name: 'Start a timer' })).toBeOnTheScreen();
     });
 
+    test('finished by mistake runs on, keeps the note, and logs all of its time', async () => {
+        await openStopwatch(12);
+        await press('Finish');
+        await type('Minutes', '10');
+        await type('Note', 'Flams');
+        sleep(2);
+        await press('Resume');
+        expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+        sleep(6);
+        await press('Finish');
+        expect(await minutesField()).toHaveDisplayValue('18');
+        expect(screen.getByLabelText('Note')).toHaveDisplayValue('Flams');
+        await press('Save');
+        expect(await screen.findByLabelText('18 of 20 minutes today')).toBeOnTheScreen();
+    });
+
     test('keeps what was typed until it is discarded, and the next one starts clean', async () => {
         await openStopwatch(12);
         await press('Finish');

@@ -1,10 +1,11 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { toDay } from '@/src/domain/dates/calendar';
+import type { EntryDraft } from '@/src/domain/log/entryDraft';
 import { type SessionTimer, trainerMinutesDuring } from '@/src/domain/timer/sessionTimer';
 
 import { timerCleared, timerResumed, timerStarted, timerStopped } from './timerSlice';
-import { draftDropped } from '../log/drafts';
+import { draftDropped, draftKept } from '../log/drafts';
 import { type LoggedEntry, newestDays, selectLog } from '../log/logIndex';
 import type { AccountState, AccountThunk } from '../store/accountState';
 import { trueDate } from '../store/trueDate';
@@ -38,8 +39,15 @@ export function startTimer(id: string, countdownMinutes?: number): AccountThunk<
 export const stopTimer: AccountThunk<Promise<void>> = (dispatch, _getState, { now }) =>
     dispatch(keep(timerStopped(now())));
 
-export const resumeTimer: AccountThunk<Promise<void>> = (dispatch, _getState, { now }) =>
-    dispatch(keep(timerResumed(now())));
+/** Minutes typed into its form corrected a time that is about to grow, so they go. The rest of the draft stays. */
+export const resumeTimer: AccountThunk<Promise<void>> = async (dispatch, getState, { now }) => {
+    const timer = selectTimer(getState());
+    if (!timer) return;
+    const form = timerDraftName(timer);
+    const { id, minutes, ...touched }: EntryDraft = getState().drafts.forms[form] ?? { id: timer.id };
+    const rest = Object.keys(touched).length > 0 ? draftKept({ form, draft: { id, ...touched } }) : draftDropped(form);
+    await dispatch(keep(timerResumed(now()), rest));
+};
 
 export function discardTimer(timer: SessionTimer): AccountThunk<Promise<void>> {
     return keep(timerCleared(timer.id), draftDropped(timerDraftName(timer)));

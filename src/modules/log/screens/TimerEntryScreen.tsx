@@ -1,26 +1,35 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryForm } from '@/src/db/log/entryForm';
-import { useAccountState } from '@/src/db/store/hooks';
+import { useAccountDispatch, useAccountState } from '@/src/db/store/hooks';
 import { selectToday } from '@/src/db/store/status';
-import { selectTimer, selectTrainerMinutesDuring, timerCleared, timerDraftName } from '@/src/db/timer/timer';
+import {
+    resumeTimer,
+    selectTimer,
+    selectTrainerMinutesDuring,
+    timerCleared,
+    timerDraftName,
+} from '@/src/db/timer/timer';
 import { MAX_ENTRY_MINUTES } from '@/src/domain/contract/entries';
 import { readWholeNumber } from '@/src/domain/contract/fields';
-import { readTimer, type SessionTimer } from '@/src/domain/timer/sessionTimer';
+import { readTimer, type SessionTimer, type TimerReading } from '@/src/domain/timer/sessionTimer';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { Banner } from '@/src/modules/core/components/Banner';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 import { goBack } from '@/src/modules/core/utils/navigation';
+import { toastFailure } from '@/src/modules/core/utils/toasts';
 import { DiscardTimerQuestion } from '@/src/modules/shared/timer/DiscardTimerQuestion';
 
 import { DateNotice } from '../components/form/DateNotice';
 import { EntryFormPage } from '../components/form/EntryFormPage';
 import { useEntryForm } from '../hooks/useEntryForm';
 
-function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }): ReactElement {
+function TimerEntry({ timer, reading }: { timer: SessionTimer; reading: TimerReading }): ReactElement {
+    const { minutes, phase } = reading;
     const { t } = useTranslation();
+    const dispatch = useAccountDispatch();
     const today = useAccountState(selectToday);
     const logged = useAccountState((account) => selectTrainerMinutesDuring(account, timer));
     const [discarding, setDiscarding] = useState(false);
@@ -35,8 +44,18 @@ function TimerEntry({ timer, minutes }: { timer: SessionTimer; minutes: number }
     const typed = readWholeNumber(state.values.minutes);
     const rest = minutes - logged;
 
+    function resume(): void {
+        dispatch(resumeTimer).catch(toastFailure);
+        router.replace('/timer');
+    }
+
     const notice = (
         <>
+            {phase === 'paused' && (
+                <Banner icon="pause" message={t('timer.form.paused')}>
+                    <ActionButton look="quiet" label={t('timer.resume')} onPress={resume} />
+                </Banner>
+            )}
             <DateNotice date={state.values.date} change={state.change} />
             {minutes > MAX_ENTRY_MINUTES && typed > MAX_ENTRY_MINUTES && (
                 <Banner
@@ -79,5 +98,5 @@ export default function TimerEntryScreen(): ReactElement {
     // Saving clears the timer, and the form must outlast that in case the write fails.
     const [timer] = useState(useAccountState(selectTimer));
     if (timer?.stoppedAt === undefined) return <Redirect href="/timer" />;
-    return <TimerEntry timer={timer} minutes={readTimer(timer, timer.stoppedAt).minutes} />;
+    return <TimerEntry timer={timer} reading={readTimer(timer, timer.stoppedAt)} />;
 }

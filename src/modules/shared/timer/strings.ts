@@ -31,6 +31,7 @@ export const timer = {
         yes: 'Discard timer',
     },
     form: {
+        paused: 'Not finished yet?',
         tooLong: 'The timer ran for {{time}}. Enter the minutes that you really played, up to {{max}}.',
         overlap: 'The Trainer has already logged {{time}} of this.',
         subtract: 'Subtract',
