@@ -5,7 +5,7 @@ import { gap, radius, typeface } from '@/src/constants/metrics';
 
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
-import { Fill, Line } from './Line';
+import { Line } from './Line';
 import { RevealContext, useErrorRef } from '../hooks/useFieldReveal';
 import { usePalette } from '../hooks/usePalette';
 
@@ -58,16 +58,17 @@ export function TextField({
     const reveal = use(RevealContext);
     const field = useRef<View>(null);
     const [focused, setFocused] = useState(false);
+    const caption = !labelHidden && <AppText variant="label">{label}</AppText>;
     const borderColor = invalid ? palette.danger : focused ? palette.accent : palette.controlOutline;
     return (
         <View ref={field} collapsable={false} style={styles.field}>
-            {!labelHidden && (
-                <Line>
-                    <Fill>
-                        <AppText variant="label">{label}</AppText>
-                    </Fill>
+            {aside ? (
+                <Line spread wrap>
+                    {caption}
                     {aside}
                 </Line>
+            ) : (
+                caption
             )}
             <Line
                 style={[

@@ -61,8 +61,8 @@ export function numberText(value: number): string {
 
 /** "45 min", "2 h" or "1 h 15 min". */
 export function minutesText(total: number): string {
-    const hours = numberText(Math.floor(total / 60));
     const minutes = total % 60;
     if (total < 60) return i18next.t('common.duration.minutes', { minutes });
+    const hours = numberText(Math.floor(total / 60));
     return i18next.t(minutes === 0 ? 'common.duration.hours' : 'common.duration.both', { hours, minutes });
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,8 +58,8 @@ function Firsts({ targets }: { targets: Target[] }): ReactElement {
 export function MilestonesPanel(): ReactElement {
     const { t } = useTranslation();
     const itemName = useItemName();
-    const latest = latestMoment(useAccountState(selectMoments));
-    const targets = useAccountState(selectNextTargets);
+    const latest = latestMoment(useDeferredValue(useAccountState(selectMoments)));
+    const targets = useDeferredValue(useAccountState(selectNextTargets));
     const [nearest] = targets;
     return (
         <View style={styles.cards}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectLog } from '@/src/db/log/logIndex';
@@ -19,7 +19,8 @@ export function RecentPractice(): ReactElement | null {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
     const playedText = usePlayedText();
-    const cards = latestCards(useAccountState(selectLog), SHOWN);
+    const log = useDeferredValue(useAccountState(selectLog));
+    const cards = latestCards(log, SHOWN);
     if (cards.length === 0) return null;
     return (
         <RowGroup title={t('home.recent')}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,15 @@ import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, minutesText } from '@/src/modules/core/utils/formatting';
 
-function WeekDay({ day, minutes, met }: { day: Day; minutes: number; met: boolean }): ReactElement {
+const WeekDay = memo(function WeekDay({
+    day,
+    minutes,
+    met,
+}: {
+    day: Day;
+    minutes: number;
+    met: boolean;
+}): ReactElement {
     const { t } = useTranslation();
     const palette = usePalette();
     const today = useAccountState(selectToday);
@@ -51,7 +59,7 @@ function WeekDay({ day, minutes, met }: { day: Day; minutes: number; met: boolea
             </AppText>
         </Tappable>
     );
-}
+});
 
 /** The days of a week: a tick where the goal was met, and the minutes where it was not quite. */
 export function WeekStrip({ first }: { first: Day }): ReactElement {

@@ -14,7 +14,7 @@ import { PracticePanel } from '../components/PracticePanel';
 import { RecentPractice } from '../components/RecentPractice';
 import { TodayPanel } from '../components/TodayPanel';
 
-/** What to do now comes first. What looks back is drawn after the first paint. */
+/** What to do now comes first. What looks back is drawn after the first paint, and follows a save a moment later. */
 export default function HomeScreen(): ReactElement {
     const { t } = useTranslation();
     const { account } = useSession();

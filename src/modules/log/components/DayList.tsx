@@ -13,7 +13,9 @@ import { DayHeading } from './DayHeading';
 import { EntryCard } from './EntryCard';
 import { RunsCard } from './RunsCard';
 
-const FIRST_ROWS = 8;
+const FIRST_PAINT_ROWS = 5;
+/** A keystroke in the search draws no more than this. */
+const FIRST_RESULT_ROWS = 8;
 const MORE_ROWS = 60;
 const NO_TERMS: string[] = [];
 
@@ -45,8 +47,8 @@ interface DayListProps {
 /** Entries under the heading of their day. Only the rows near the screen are drawn. */
 export function DayList({ days, terms = NO_TERMS, header, footer }: DayListProps): ReactElement {
     const refreshControl = usePullToRefresh(useSession().account.sync);
-    const [reach, setReach] = useState({ terms, count: FIRST_ROWS });
-    const count = reach.terms === terms ? reach.count : FIRST_ROWS;
+    const [reach, setReach] = useState({ terms, count: MORE_ROWS });
+    const count = reach.terms === terms ? reach.count : FIRST_RESULT_ROWS;
     const items = useMemo(() => firstItems(days(), count), [days, count]);
     const renderItem = useCallback(
         ({ item }: { item: ListItem }) => {
@@ -66,7 +68,7 @@ export function DayList({ days, terms = NO_TERMS, header, footer }: DayListProps
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
-            initialNumToRender={FIRST_ROWS}
+            initialNumToRender={FIRST_PAINT_ROWS}
             windowSize={5}
             onEndReached={() => items.length >= count && setReach({ terms, count: count + MORE_ROWS })}
             onEndReachedThreshold={1}

@@ -35,14 +35,12 @@ function Played({ entry, terms }: EntryCardProps): ReactElement[] {
         return (
             <View key={exerciseId} style={styles.item}>
                 <Marked variant="strong" text={itemName(exerciseId)} terms={terms} style={styles.name} />
-                <Line>
-                    {tempo !== undefined && (
-                        <AppText variant="label" tone="accent">
-                            {t('played.tempo', { bpm: tempo })}
-                        </AppText>
-                    )}
-                    {timed && minutes < entry.minutes && <AppText variant="detail">{minutesText(minutes)}</AppText>}
-                </Line>
+                {tempo !== undefined && (
+                    <AppText variant="label" tone="accent">
+                        {t('played.tempo', { bpm: tempo })}
+                    </AppText>
+                )}
+                {timed && minutes < entry.minutes && <AppText variant="detail">{minutesText(minutes)}</AppText>}
             </View>
         );
     });
@@ -112,7 +110,7 @@ const styles = StyleSheet.create({
     card: { gap: gap.tiny, paddingVertical: gap.snug },
     top: { alignItems: 'flex-start' },
     lead: { gap: 2 },
-    item: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.small },
+    item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: gap.small },
     name: { flexShrink: 1 },
     onFirstLine: { paddingTop: 3 },
     marks: { columnGap: gap.snug },

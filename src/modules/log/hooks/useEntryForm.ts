@@ -32,7 +32,6 @@ export interface EntryFormState {
     resumed: boolean;
     /** Whether the minutes are still the ones that it opened with. */
     minutesUntouched: boolean;
-    busy: boolean;
     /** Why the last save failed, if no field is to blame. */
     failure?: string;
     change(change: FormChange): void;
@@ -46,19 +45,20 @@ export interface EntryFormState {
 export function useEntryForm(form: EntryForm, alongside?: UnknownAction[]): EntryFormState {
     const { t } = useTranslation();
     const dispatch = useAccountDispatch();
-    const base = useAccountState((state) => selectFormBase(state, form));
-    const draft = useAccountState((state) => selectDraft(state, form));
+    const saving = useRef(false);
+    // A save turns the draft into the entry. That shows the same values, so the form is not drawn again for it.
+    const showsSame = (before: unknown, after: unknown): boolean => saving.current || before === after;
+    const base = useAccountState((state) => selectFormBase(state, form), showsSame);
+    const draft = useAccountState((state) => selectDraft(state, form), showsSame);
     const latestDate = useAccountState((state) => selectLatestDate(state, form));
     const [resumed, setResumed] = useState(draft !== undefined);
-    const [attempt, setAttempt] = useState<{ busy?: boolean; blocked?: boolean; failure?: string }>({});
-    const saving = useRef(false);
+    const [attempt, setAttempt] = useState<{ blocked?: boolean; failure?: string }>({});
     const revealError = useErrorReveal();
     const values = applyDraft(base, draft);
 
     async function submit(): Promise<void> {
         if (saving.current) return;
         saving.current = true;
-        setAttempt({ busy: true });
         const trouble = await dispatch(saveForm(form, alongside)).then(
             (problems) => problems && { blocked: true },
             (error) => ({ failure: describeFailure(error) }),
@@ -81,7 +81,6 @@ export function useEntryForm(form: EntryForm, alongside?: UnknownAction[]): Entr
         problems: checked ? problemsOf(values, latestDate) : NO_PROBLEMS,
         resumed,
         minutesUntouched: draft?.minutes === undefined,
-        busy: attempt.busy ?? false,
         failure: attempt.failure,
         change: (change) => dispatch(changeForm(form, change)),
         markResumed: () => setResumed(true),

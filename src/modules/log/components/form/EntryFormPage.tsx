@@ -28,7 +28,7 @@ export function EntryFormPage({ title, state, notice, children }: EntryFormPageP
     const footer = (
         <>
             <FailureBanner message={state.failure} />
-            <ActionButton label={t('common.save')} busy={state.busy} onPress={state.submit} />
+            <ActionButton label={t('common.save')} onPress={state.submit} />
         </>
     );
     return (
