@@ -3,25 +3,28 @@ import type { Locator, Page } from '@playwright/test';
 import { createAccount } from './support/accounts';
 import { button, expect, field, openTab, signIn, test, text } from './support/app';
 
-async function tapTwice(page: Page, control: Locator): Promise<void> {
+/** The second tap comes once `outcome` shows. The animation clock, which times a double tap, stands still meanwhile. */
+async function tapTwice(page: Page, control: Locator, outcome: Locator): Promise<void> {
     await control.hover();
     const { x, y, width, height } = (await control.boundingBox())!;
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 0 });
     await page.mouse.click(x + width / 2, y + height / 2);
-    await page.waitForTimeout(100);
+    await expect(outcome).toBeVisible();
     await page.mouse.click(x + width / 2, y + height / 2);
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 1 });
 }
 
 test('the second tap of a double tap does not fall on what appears beneath it', async ({ page }) => {
     await signIn(page, await createAccount());
     await button(page, 'Log practice').click();
     await field(page, 'Minutes').fill('٥');
-    await tapTwice(page, button(page, 'Save'));
-    await expect(text(page, '15 more minutes')).toBeVisible();
+    await tapTwice(page, button(page, 'Save'), text(page, '15 more minutes'));
     await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
 
     // The sheet's scrim comes up under the finger.
     await button(page, 'Log practice').click();
-    await tapTwice(page, button(page, /^Date:/));
+    await tapTwice(page, button(page, /^Date:/), button(page, 'Previous month'));
     await expect(button(page, 'Previous month')).toBeVisible();
 });
 
