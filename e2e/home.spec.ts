@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { anEntry, createAccount, daysAgo } from './support/accounts';
-import { button, byId, expect, inspectScreen, signIn, test, text } from './support/app';
+import { button, byId, expect, field, inspectScreen, openTab, saveForm, signIn, test, text } from './support/app';
 import { accountWithSongs } from './support/songs';
 
 /** A phone's status bar and home bar, less the 20 points by which its header is lower than a browser's. */
@@ -41,4 +41,17 @@ test('the week’s goal is set from Home, and counts from this week', async ({ p
     await expect(byId(page, 'this-week')).toContainText('Goal met: 1 day');
     await expect(byId(page, 'week-streak')).toHaveText('1');
     await inspectScreen(page, 'home-week');
+});
+
+test('a goal that was met stays met, in the ring and in words, when it is raised', async ({ page }) => {
+    await signIn(page, await createAccount({ entries: [anEntry({ minutes: 46 })] }));
+    await openTab(page, 'Settings');
+    await button(page, /Daily goal/).click();
+    await field(page, 'Daily goal in minutes').fill('60');
+    await saveForm(page);
+
+    await openTab(page, 'Home');
+    await expect(page.getByRole('progressbar', { name: '46 of 20 minutes today' })).toContainText('Goal met');
+    await expect(text(page, 'You reached your goal today.')).toBeVisible();
+    await expect(text(page, 'more minutes')).toHaveCount(0);
 });

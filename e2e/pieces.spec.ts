@@ -84,6 +84,23 @@ test('a song typed in the picker gets a page with its tempo, target, notes and a
     await expect(text(page, 'Start at the bridge')).toBeVisible();
 });
 
+test('a typed name is never taken for a longer one, or dropped by the picker’s main button', async ({ page }) => {
+    await signInWith(page, [aPiece('Syncopation p. 12')], []);
+    await page.goto('/app/entry/new');
+    await button(page, /^Link an exercise/).click();
+    const search = field(page, 'Search or add a piece');
+    await search.fill('Syncopation p. 1');
+    await search.press('Enter');
+    await expect(page.getByRole('checkbox', { name: 'Syncopation p. 12' })).not.toBeChecked();
+    await button(page, /^Add “Syncopation p. 1”/).click();
+    await expect(search).toHaveValue('');
+
+    await search.fill('Africa');
+    await button(page, 'Add and finish').click();
+    await expect(byId(page, 'item')).toHaveText([/^Syncopation p. 1\D/, /^Africa/]);
+    await expect(search).toBeHidden();
+});
+
 test('the list goes by folder or by neglect, and a page tells the whole story', async ({ page }) => {
     const [rosanna, africa, book, groove, old] = [
         aPiece('Rosanna', { folder: 'Songs', targetBpm: 86 }),

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 
 import { localDate } from '@/src/utils/localDate';
 
@@ -16,10 +17,13 @@ const [entry] = generateHistory({ entries: 1, days: 1, today: localDate(Date.now
     parts: [{ exerciseId: piece.id, bpm: 80 }],
 }));
 
-test('a piece is added from the list, and a bad tempo keeps what was typed', async () => {
+test('a piece is added from the list, after an empty title and a bad tempo are refused', async () => {
     await storeAccount();
     await startApp('Keep track of what you play', '/log?view=pieces');
     await press('Add a piece');
+    await type('Title', '  ');
+    await press('Save');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/title/);
     await type('Title', 'Africa');
     await type('Target tempo in BPM', '5');
     await press('Songs', 'radio');
@@ -47,6 +51,17 @@ test('the page draws the chart, pins a line, and its deletion can be undone', as
     expect(await screen.findByText('Keep track of what you play')).toBeOnTheScreen();
     await press('Undo');
     expect(await screen.findByRole('button', { name: /^Rosanna, 15 min/ })).toBeOnTheScreen();
+});
+
+test('the form pins a line, and leads to the piece’s page', async () => {
+    await storeAccount({ pieces: [piece], entries: [entry] });
+    await startApp('Rosanna', `/entry/new?item=${piece.id}`);
+    await press('Pin a line for next time on Rosanna');
+    await type('Next time', 'Bar 17');
+    fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Save' }));
+    expect(await screen.findByRole('button', { name: 'Next time on Rosanna: Bar 17' })).toBeOnTheScreen();
+    await press('History of Rosanna');
+    expect(await screen.findByTestId('piece-time')).toHaveTextContent('15 min');
 });
 
 test('the picker adds a typed name with one tap', async () => {

@@ -48,6 +48,7 @@ export const log = {
         split: 'Split the time evenly',
         useSum: 'Make it {{time}} in all',
         item: {
+            open: 'History of {{name}}',
             remove: 'Remove {{name}}',
             minutes: 'Minutes on {{name}}',
             minutesUnit: 'min',

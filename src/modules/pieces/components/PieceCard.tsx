@@ -42,9 +42,7 @@ export const PieceCard = memo(function PieceCard({ id, title, folder }: PieceCar
         >
             <Line>
                 <Fill>
-                    <AppText variant="strong" numberOfLines={2}>
-                        {title}
-                    </AppText>
+                    <AppText variant="strong">{title}</AppText>
                 </Fill>
                 <AppText variant="detail">{when}</AppText>
             </Line>

@@ -63,7 +63,7 @@ function ItemLinks({ id, entries }: { id: string; entries: number }): ReactEleme
 /** The page of a piece or a catalogue exercise. It follows a merge to the item that the address now counts for. */
 export default function ItemScreen(): ReactElement {
     const { t } = useTranslation();
-    const params = useLocalSearchParams<{ id: string }>();
+    const params = useLocalSearchParams<{ id: string; from?: string }>();
     const pieces = useAccountState(selectPieces);
     const id = pieces.canonicalId(params.id);
     const practice = useAccountState((state) => selectItemPractice(state, id));
@@ -91,7 +91,7 @@ export default function ItemScreen(): ReactElement {
         <Page
             title={t(piece ? 'pieces.piece' : 'pieces.exercise')}
             headerRight={piece && editButton}
-            footer={logButton}
+            footer={params.from !== 'form' && logButton}
         >
             <ItemSummary id={id} place={place.filter(Boolean).join(' · ')} practice={practice} />
             <TempoPanel

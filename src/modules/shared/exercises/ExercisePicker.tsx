@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addPiece } from '@/src/db/pieces/editPieces';
@@ -95,6 +95,10 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
     const sections = pickerSections(items, [...onTop.map(pieces.canonicalId), ...recent], query, namedId);
     const isNew = scope === 'all' && title !== '' && namedId === undefined;
     const problem = isNew ? titleProblem(pieces, title) : undefined;
+    const canOnlyAdd = isNew && !problem && sections.length === 0;
+    // The catalogue's later levels are below the fold, so they follow the first paint.
+    const painted = useDeferredValue(true, false);
+    const drawn = painted ? sections : sections.filter(({ key }) => key !== 'intermediate' && key !== 'complex');
 
     function toggle(id: string): void {
         if (multiple && chosenIds.includes(id)) onChange(chosen.filter((other) => pieces.canonicalId(other) !== id));
@@ -108,16 +112,22 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
         if (!multiple || !chosenIds.includes(id)) toggle(id);
     }
 
-    const add = (): Promise<void> => run(async () => chooseTyped(await dispatch(addPiece({ title }))));
+    const add = async (): Promise<void> => chooseTyped(await dispatch(addPiece({ title })));
 
-    /** Enter takes the only match, and adds the name where there is none. */
+    /** Enter acts only where there is no doubt: "page 1" may be a new piece, or the start of "page 12". */
     function submit(): void {
         const matches = sections.flatMap((section) => section.items);
-        const match = matches.find(({ id }) => id === namedId) ?? (matches.length === 1 ? matches[0] : undefined);
-        if (match) chooseTyped(match.id);
-        else if (isNew && !problem && matches.length === 0) void add();
+        const named = matches.find(({ id }) => id === namedId);
+        if (named) chooseTyped(named.id);
+        else if (canOnlyAdd) void run(add);
+        else if (!isNew && matches.length === 1) chooseTyped(matches[0].id);
     }
 
+    const finish = canOnlyAdd ? (
+        <ActionButton label={t('items.picker.addAndFinish')} onPress={() => run(() => add().then(onClose))} />
+    ) : (
+        <ActionButton label={t('common.done')} onPress={onClose} />
+    );
     const search = (
         <SearchField
             label={t(SEARCH_LABELS[scope])}
@@ -135,7 +145,7 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
             title={props.title ?? t(scope === 'catalogue' ? 'common.exercises' : 'items.picker.title')}
             onClose={onClose}
             header={search}
-            footer={multiple && <ActionButton label={t('common.done')} onPress={onClose} />}
+            footer={multiple && finish}
         >
             {isNew && !problem && (
                 <RowGroup>
@@ -144,11 +154,11 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
                         title={t('items.picker.add', { title })}
                         detail={t('items.picker.addDetail')}
                         trailing={null}
-                        onPress={add}
+                        onPress={() => run(add)}
                     />
                 </RowGroup>
             )}
-            {sections.map((section) => (
+            {drawn.map((section) => (
                 <SectionRows
                     key={section.key}
                     section={section}

@@ -12,6 +12,7 @@ import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { Glyph } from '@/src/modules/core/components/Glyph';
+import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Fill } from '@/src/modules/core/components/Line';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
@@ -81,6 +82,27 @@ export function PinnedLine({ id, offerToAdd }: { id: string; offerToAdd?: boolea
             )}
             {text === '' && offerToAdd && (
                 <ActionButton look="quiet" icon="thumb-tack" label={t('items.pin.add')} onPress={edit} />
+            )}
+            {editing && <PinEditor id={id} current={text} onClose={() => setEditing(false)} />}
+        </>
+    );
+}
+
+/** Pins a line to an item that has none, from a row with no room for words. */
+export function PinButton({ id }: { id: string }): ReactElement {
+    const { t } = useTranslation();
+    const nameOf = useItemName();
+    const text = useAccountState((state) => selectPin(state, id));
+    const [editing, setEditing] = useState(false);
+    return (
+        <>
+            {text === '' && (
+                <GlyphButton
+                    icon="thumb-tack"
+                    tone="softInk"
+                    label={t('items.pin.addTo', { name: nameOf(id) })}
+                    onPress={() => setEditing(true)}
+                />
             )}
             {editing && <PinEditor id={id} current={text} onClose={() => setEditing(false)} />}
         </>

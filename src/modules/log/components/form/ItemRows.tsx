@@ -11,12 +11,15 @@ import { itemField, practiceOf, steppedTempo, tempoOf, type TypedItem } from '@/
 import { sharesOf } from '@/src/domain/log/shares';
 import { AppText } from '@/src/modules/core/components/AppText';
 import { Chip } from '@/src/modules/core/components/Chip';
+import { Glyph } from '@/src/modules/core/components/Glyph';
 import { GlyphButton } from '@/src/modules/core/components/GlyphButton';
 import { Fill, Line } from '@/src/modules/core/components/Line';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { Tappable } from '@/src/modules/core/components/Tappable';
 import { FieldError, TextField, type TextFieldProps } from '@/src/modules/core/components/TextField';
 import { translateProblem } from '@/src/modules/core/utils/problems';
-import { PinnedLine } from '@/src/modules/shared/exercises/PinnedLine';
+import { openItem } from '@/src/modules/shared/exercises/openItem';
+import { PinButton, PinnedLine } from '@/src/modules/shared/exercises/PinnedLine';
 import { useItemName } from '@/src/modules/shared/exercises/useItemName';
 
 import type { EntryFormState } from '../../hooks/useEntryForm';
@@ -75,14 +78,22 @@ function ItemRow({ item, share, state: { form, values, problems, change } }: Ite
     return (
         <View testID="item" style={styles.row}>
             <Line style={styles.title}>
-                <Fill>
-                    <AppText variant="strong">{name}</AppText>
-                </Fill>
+                <Tappable
+                    aria-label={t('log.form.item.open', { name })}
+                    onPress={() => openItem(exerciseId, 'form')}
+                    style={styles.link}
+                >
+                    <AppText variant="strong" style={styles.name}>
+                        {name}
+                    </AppText>
+                    <Glyph name="chevron-right" size={10} />
+                </Tappable>
                 {gain !== 0 && (
                     <AppText variant="caption" tone={gain > 0 ? 'accent' : 'softInk'}>
                         {t(gain > 0 ? 'log.form.item.faster' : 'log.form.item.slower', { by: Math.abs(gain) })}
                     </AppText>
                 )}
+                <PinButton id={exerciseId} />
                 <GlyphButton
                     icon="times"
                     tone="softInk"
@@ -151,7 +162,16 @@ export function ItemRows({ state }: { state: EntryFormState }): ReactElement {
 
 const styles = StyleSheet.create({
     row: { gap: gap.small, paddingHorizontal: gap.snug, paddingBottom: gap.snug },
-    title: { gap: gap.tiny, marginRight: -gap.snug, marginBottom: -gap.small },
+    title: { gap: 0, marginRight: -gap.snug, marginBottom: -gap.small },
+    link: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: gap.small,
+        paddingVertical: gap.small,
+        paddingRight: gap.tiny,
+    },
+    name: { flexShrink: 1 },
     number: { paddingRight: 0 },
     unit: { paddingRight: gap.small },
     steppers: { minWidth: STEPPERS_WIDTH, gap: 0 },

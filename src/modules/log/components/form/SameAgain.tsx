@@ -14,7 +14,7 @@ import { Glyph } from '@/src/modules/core/components/Glyph';
 import { Fill } from '@/src/modules/core/components/Line';
 import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
-import { dayName } from '@/src/modules/core/utils/formatting';
+import { dayName, minutesText } from '@/src/modules/core/utils/formatting';
 import { usePlayedText } from '@/src/modules/shared/played/usePlayedText';
 
 import type { EntryFormState } from '../../hooks/useEntryForm';
@@ -48,6 +48,7 @@ export function SameAgain({
                     {playedText(last)}
                 </AppText>
             </Fill>
+            {keptMinutes === undefined && <AppText variant="label">{minutesText(last.minutes)}</AppText>}
         </Tappable>
     );
 }
