@@ -11,8 +11,10 @@ import type { AccountState, AccountThunk } from '../store/accountState';
 import { bucketOf, findLiveRow, rowsWritten } from '../store/tables';
 import { editedRows, type NewRow, newRows, type RowsWritten, tableOf } from '../sync/edits';
 
-const BATCH_SIZE = 250;
-const BUCKETS_PER_GROUP = 8;
+const ADDED_AT_ONCE = 256;
+/** An edit costs about twice as much as a new row. */
+const EDITED_AT_ONCE = 128;
+const ROWS_PER_BUCKET = 32;
 
 /** Some rows of one kind: what Undo needs to know of them, and how they are written. */
 export interface Batch {
@@ -29,16 +31,19 @@ function* inBatches<Row>(
     rows: readonly Row[],
     placeOf: (row: Row) => { id: string; exerciseIds?: string[] },
     toBatch: (rows: Row[]) => Batch,
+    size = ADDED_AT_ONCE,
 ): Work<Batch[]> {
     const groups: Map<string, Row[]>[] = [];
     yield* visitAll(rows, [0, 0], (row) => {
         const { id, exerciseIds: [item = ''] = [] } = placeOf(row);
-        const byItem = (groups[Math.floor(bucketOf(id) / BUCKETS_PER_GROUP)] ??= new Map());
+        const byItem = (groups[Math.floor(bucketOf(id) / (size / ROWS_PER_BUCKET))] ??= new Map());
         if (!byItem.get(item)?.push(row)) byItem.set(item, [row]);
     });
-    const ordered: Row[] = groups.flatMap((byItem) => [...byItem.values()].flat());
-    return Array.from({ length: Math.ceil(ordered.length / BATCH_SIZE) }, (_, index) =>
-        toBatch(ordered.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
+    const ordered: Row[] = [];
+    const lists = groups.flatMap((byItem) => [...byItem.values()]);
+    yield* visitAll(lists, [0, 0], (list) => list.forEach((row) => ordered.push(row)));
+    return Array.from({ length: Math.ceil(ordered.length / size) }, (_, index) =>
+        toBatch(ordered.slice(index * size, (index + 1) * size)),
     );
 }
 
@@ -102,7 +107,7 @@ function filing({ folders }: ImportPlan, state: AccountState): Batch[] {
 /** The log sorts a day by `createdAt`, so that carries the file's order. */
 function* newEntries({ fresh }: ImportPlan, now: number): Work<NewRow<'entries'>[]> {
     const toCome = new Map<DateKey, number>();
-    fresh.forEach(({ date }) => toCome.set(date, (toCome.get(date) ?? 0) + 1));
+    yield* visitAll(fresh, [0, 0], ({ date }) => toCome.set(date, (toCome.get(date) ?? 0) + 1));
     const entries: NewRow<'entries'>[] = [];
     yield* visitAll(fresh, [0, 0], ({ row, parts, createdAt, ...entry }) => {
         const later = Number(toCome.get(entry.date)) - 1;
@@ -129,6 +134,7 @@ export function* undoableBatches(plan: ImportPlan, state: AccountState, now: num
             plan.completed,
             ({ before, after }) => ({ id: before.id, exerciseIds: after.exerciseIds }),
             completing,
+            EDITED_AT_ONCE,
         )),
     ];
 }

@@ -3,7 +3,9 @@ import { fingerprint } from '@/src/domain/text/fingerprint';
 import { type GoalChange } from '@/src/domain/transfer/goalHistory';
 import { portableRow } from '@/src/domain/transfer/records';
 
+import { selectLog } from '../log/logIndex';
 import { selectMilestones } from '../milestones/progress';
+import { selectItemIndex } from '../pieces/itemIndex';
 import { selectProfile } from '../profile/profile';
 import { changeMade } from '../profile/profileSlice';
 import type { AccountThunk } from '../store/accountState';
@@ -31,9 +33,12 @@ export const markOfGoals = (changes: GoalChange[]): number => fingerprint(JSON.s
 export function saveBatch(write: AccountThunk<RowsWritten>, breathe: () => Promise<void>): AccountThunk<Promise<void>> {
     return async (dispatch, getState, { flush }) => {
         dispatch(dispatch(write));
-        await flush();
         await breathe();
-        selectMilestones(getState());
+        await flush();
+        for (const select of [selectLog, selectItemIndex, selectMilestones]) {
+            await breathe();
+            select(getState());
+        }
     };
 }
 
