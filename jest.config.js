@@ -15,13 +15,24 @@ const SHIPS_UNTRANSPILED = [
     '@noble/hashes',
 ];
 
+// Jest runs CommonJS, so the `import()` in a module such as loadFormats.ts has to become `require`.
+const loaders = (platform) => ({
+    '/src/.*/load[A-Z]\\w*\\.ts$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+});
+
 const onNode = (displayName, folders) => ({
     displayName,
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
     moduleNameMapper: { '^@/src/platform/ids$': '<rootDir>/src/platform/ids.web.ts', ...alias },
     transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|@noble/hashes|uuid)'],
-    transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }] },
+    transform: {
+        ...loaders('ios'),
+        '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', isServer: true } }],
+    },
 });
 
 const onPhone = (platform) => ({
@@ -29,6 +40,7 @@ const onPhone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.{ts,tsx}', '<rootDir>/tests/platform/**/*.test.ts'],
     moduleNameMapper: alias,
+    transform: loaders(platform),
     setupFilesAfterEnv: ['<rootDir>/tests/support/phoneMocks.ts'],
     transformIgnorePatterns: [`/node_modules/(?!(${SHIPS_UNTRANSPILED.join('|')}))`],
 });

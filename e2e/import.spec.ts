@@ -1,7 +1,18 @@
 import writeExcelFile from 'write-excel-file/node';
 
 import { anEntry, createAccount, daysAgo } from './support/accounts';
-import { button, byId, expect, expectSynced, inspectScreen, openTab, signIn, test, text } from './support/app';
+import {
+    awaitOfflineCopy,
+    button,
+    byId,
+    expect,
+    expectSynced,
+    inspectScreen,
+    openTab,
+    signIn,
+    test,
+    text,
+} from './support/app';
 import { choose, download, openYourData } from './support/files';
 
 const SHEET = [
@@ -15,6 +26,8 @@ const SHEET = [
 ];
 
 test('a sheet is previewed, changed, added, completed from a corrected file, and undone', async ({ page }) => {
+    // It inspects ten screens.
+    test.slow();
     const account = await createAccount();
     const entriesOnServer = async () =>
         (await account.call<{ counts: { entries: number } }>('GET', '/account')).counts.entries;
@@ -82,7 +95,7 @@ test('a sheet is previewed, changed, added, completed from a corrected file, and
     expect(await entriesOnServer()).toBe(4);
 });
 
-test('a workbook asks for its sheet, and which activities are drumming', async ({ page }) => {
+test('offline, a workbook asks for its sheet, and which activities are drumming', async ({ page, context }) => {
     const day = { value: new Date('2024-03-14'), format: 'dd/mm/yyyy' };
     const data = [
         ['Activity', 'Date', 'Minutes'],
@@ -96,7 +109,16 @@ test('a workbook asks for its sheet, and which activities are drumming', async (
     ];
     await signIn(page, await createAccount());
     await page.goto('/app/import');
+    await awaitOfflineCopy(page);
+    await expect(button(page, 'Choose a file')).toBeVisible();
+    await context.setOffline(true);
+    const readers = (): Promise<number> =>
+        page.evaluate(
+            () => performance.getEntriesByType('resource').filter(({ name }) => name.includes('/formats-')).length,
+        );
+    expect(await readers()).toBe(0);
     await choose(page, await writeExcelFile(sheets).toBuffer(), 'time.xlsx');
+    await expect.poll(readers).toBe(1);
     await button(page, /^Spring/).click();
     await page.getByRole('checkbox', { name: /^Band/ }).click();
     await inspectScreen(page, 'import-activities');
@@ -136,6 +158,7 @@ test('a long import shows its progress and can be cancelled, and long lists come
     await signIn(page, await createAccount());
     await page.goto('/app/import');
     await expect(button(page, 'Choose a file')).toBeVisible();
+    await awaitOfflineCopy(page);
     await context.setOffline(true);
     await choose(page, `Date,Minutes\n${'2024-03-14,20\n'.repeat(60_000)}${'2024-03-14,0\n'.repeat(20_000)}`);
     await byId(page, 'import-skipped').click({ timeout: 60_000 });

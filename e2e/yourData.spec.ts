@@ -1,5 +1,6 @@
 import { anEntry, createAccount, daysAgo } from './support/accounts';
 import {
+    awaitOfflineCopy,
     button,
     expect,
     expectSynced,
@@ -21,6 +22,7 @@ test('an offline export holds unsent entries, and importing it gives the same no
 }) => {
     await signIn(page, await createAccount({ entries: [anEntry({ date: daysAgo(1), note: '=1+1' })] }));
     await expectSynced(page);
+    await awaitOfflineCopy(page);
     await context.setOffline(true);
     await logPractice(page, 5, { note: NOTE });
     await openYourData(page);

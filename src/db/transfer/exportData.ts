@@ -1,12 +1,12 @@
 import { Refusal, Unreachable } from '@/src/api/errors';
 import { fetchOwnGroupContent } from '@/src/api/ownGroupContent';
 import { byKind } from '@/src/domain/sync/kinds';
-import { portableRow, toRecords } from '@/src/domain/transfer/records';
+import { portableRow, type Records, toRecords } from '@/src/domain/transfer/records';
 import type { Work } from '@/src/domain/transfer/work';
 import { writeBackup } from '@/src/domain/transfer/writeBackup';
-import { writeLog } from '@/src/domain/transfer/writeLog';
 import type { TextFile } from '@/src/platform/fileTypes';
 
+import { loadFormats } from './loadFormats';
 import { inSlices, type Watcher } from './pacing';
 import { selectChallenges } from '../challenges/challenges';
 import { recordFault } from '../faults';
@@ -61,18 +61,25 @@ function derivedFrom(state: AccountState): object {
     };
 }
 
-function* exportText(
-    state: AccountState,
-    choice: ExportChoice,
-    { now, missing, groups = null }: Circumstances,
-): Work<string> {
-    const { format, withNotes, username } = choice;
+function recordsOf(state: AccountState, withNotes: boolean): Work<Records> {
     const rows = {
         ...byKind((kind) => (kind === 'entries' ? [] : liveRows(state[kind] as Table<{ id: string }>))),
         entries: [...newestEntries(selectLog(state))].reverse(),
     };
-    if (format === 'csv') return yield* writeLog(yield* toRecords(rows, withNotes), { withNotes });
+    return toRecords(rows, withNotes);
+}
 
+async function logText(state: AccountState, { withNotes }: ExportChoice, watcher?: Watcher): Promise<string> {
+    const records = await inSlices(recordsOf(state, withNotes), watcher);
+    const { writeLog } = await loadFormats();
+    return inSlices(writeLog(records, { withNotes }), watcher);
+}
+
+function* backupText(
+    state: AccountState,
+    { withNotes, username }: ExportChoice,
+    { now, missing, groups = null }: Circumstances,
+): Work<string> {
     // The selectors are asked before the first pause, while the state is still the store's latest.
     const derived = derivedFrom(state);
     const challenges = selectChallenges(state).map((challenge) => ({
@@ -80,7 +87,7 @@ function* exportText(
         status: challenge.status,
         daysMet: challenge.daysMet,
     }));
-    const records = yield* toRecords(rows, withNotes);
+    const records = yield* recordsOf(state, withNotes);
     records.attempts.sort((a, b) => a.at - b.at);
     // Their fields are named one by one, so that a new one cannot carry a note out unnoticed.
     const drafts = Object.values(state.drafts.forms).flatMap((draft) => {
@@ -109,7 +116,9 @@ export async function exportFile(
         ...(withNotes ? [] : ['without-notes']),
         ...(whole ? [] : ['incomplete']),
     ].join('-');
-    const text = await inSlices(exportText(state, choice, { ...circumstances, missing }), watcher);
+    const text = await (format === 'csv'
+        ? logText(state, choice, watcher)
+        : inSlices(backupText(state, choice, { ...circumstances, missing }), watcher));
     return { file: { name: `${name}.${format}`, format, text }, missing };
 }
 

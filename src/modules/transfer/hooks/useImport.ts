@@ -4,13 +4,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useSession } from '@/src/db/store/hooks';
 import { catchUpBriefly } from '@/src/db/sync/catchUp';
 import { accountContent, type ImportOutcome, importPreviewed } from '@/src/db/transfer/importLog';
+import { loadFormats } from '@/src/db/transfer/loadFormats';
 import { Cancelled, inSlices, type Watcher, watchPart } from '@/src/db/transfer/pacing';
 import { undoImport } from '@/src/db/transfer/undoImport';
 import { type ImportChoices, NO_CHOICES } from '@/src/domain/transfer/choices';
-import { type OpenedFile, openFile } from '@/src/domain/transfer/file/openFile';
+import type { OpenedFile } from '@/src/domain/transfer/file/openFile';
 import type { ImportQuestion, ImportRefusal } from '@/src/domain/transfer/interview';
 import { MAX_IMPORT_BYTES } from '@/src/domain/transfer/limits';
-import { type ImportPreview, previewImport } from '@/src/domain/transfer/previewImport';
+import type { ImportPreview } from '@/src/domain/transfer/previewImport';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { toastDone, toastFailure, toastInfo } from '@/src/modules/core/utils/toasts';
 import { pickFile } from '@/src/platform/files';
@@ -87,6 +88,7 @@ export function useImport(): ImportFlow {
     }
 
     async function preview({ fileName, file, choices }: Reading, watcher: Watcher): Promise<ImportStep> {
+        const { previewImport } = await loadFormats();
         const result = await inSlices(previewImport(file, choices, accountContent(store.getState())), watcher);
         if (result.kind === 'refusal') return { ...result, fileName };
         return {
@@ -103,6 +105,7 @@ export function useImport(): ImportFlow {
         await work('reading', async (watcher) => {
             // Another device may have logged some of this since the last sync.
             const caughtUp = store.dispatch(catchUpBriefly);
+            const { openFile } = await loadFormats();
             const file = await openFile(picked.bytes, (part) => inSlices(part, watchPart(watcher, [0, 0.4])));
             if (file.kind === 'refusal') return { ...file, fileName: picked.name };
             await caughtUp;
