@@ -1,6 +1,6 @@
 import type { Answers, Topic } from './interview';
 import type { ColumnUse } from './layout/roles';
-import type { Role } from './types';
+import { DURATION_UNITS, type Role } from './types';
 
 /** What the user has said about a file so far. */
 export interface ImportChoices {
@@ -28,7 +28,11 @@ export function withRole(
     role: Role,
 ): ImportChoices {
     const roles = { ...choices.roles };
-    if (!SHARED_ROLES.includes(role)) {
+    const { isGrouped, guess } = columns[index];
+    if (
+        !SHARED_ROLES.includes(role) &&
+        !(isGrouped && (role === guess || DURATION_UNITS.some((unit) => unit === role)))
+    ) {
         for (const column of columns) if (column.role === role) roles[column.index] = 'detail';
     }
     return { ...choices, roles: { ...roles, [index]: role } };

@@ -28,6 +28,11 @@ export const IMPORT_MESSAGES = {
     durationUnit: 'Row {{row}} has the duration “{{value}}”. Is that minutes, hours or seconds?',
     clockFormat: 'Row {{row}} has the duration “{{value}}”. Is that hours and minutes, or minutes and seconds?',
     hourFractions: 'Row {{row}} has the duration “{{value}}”. How long is that?',
+    smallNumbers:
+        'Row {{row}} has the duration “{{value}}”, among much larger numbers. What are the numbers under {{limit}}?',
+    partMinutes:
+        'Row {{row}} has the duration “{{value}}”, and the log keeps whole minutes. What should happen to such rows?',
+    weekDates: 'Row {{row}} is a week, with the date “{{value}}”. Which days is it for?',
     dateOrder: 'Row {{row}} has the date “{{value}}”. In which order are the day and the month?',
     year: 'The dates have no year. In which year is the earliest, “{{value}}” on row {{row}}?',
     blankDates: 'Row {{row}} has no date. Which day are such rows for?',
@@ -56,6 +61,10 @@ export const IMPORT_MESSAGES = {
     dayFirst: 'Day, month, year',
     monthFirst: 'Month, day, year',
     yearFirst: 'Year, month, day',
+    nearestMinute: 'Round them to the nearest minute',
+    weekFrom: 'The seven days that start on that date',
+    weekUpTo: 'The seven days that end on that date',
+    weekAround: 'The week that has that date in it',
     dayAbove: 'The same day as the row above',
     skipRows: 'Leave these rows out',
     shorten: 'Import them, and cut the end off each note',

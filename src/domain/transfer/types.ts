@@ -24,7 +24,8 @@ export const COLUMN_ROLES = [
 /** The last two are found in the app's own CSV. */
 export type Role = (typeof COLUMN_ROLES)[number] | 'source' | 'records';
 
-export type LeftOutReason = 'empty' | 'ids' | 'flags' | 'scores' | 'repeats' | 'timeOfDay' | 'runningCount' | 'generic';
+export type LeftOutReason =
+    'empty' | 'ids' | 'flags' | 'scores' | 'repeats' | 'sums' | 'timeOfDay' | 'runningCount' | 'generic';
 
 export interface Row {
     /** As a spreadsheet numbers it: from 1, with a note of several lines counting once. */

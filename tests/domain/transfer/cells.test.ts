@@ -26,6 +26,7 @@ describe('dates', () => {
         'Di., 24. März 2026, 18:00 Uhr',
         'martes, 24 de marzo de 2026',
         '46105',
+        'March 24, 2026 6:00 PM → 6:20 PM',
     ])('%s', async (cell) => expect(dates(await withDates([cell]))).toEqual(['2026-03-24']));
 
     test.each(['24 March', 'March 2026', '29/02/2026', '2026-13-01', '1899-12-31', 'Week of 24 March 2026', '24'])(
@@ -64,6 +65,12 @@ describe('durations', () => {
         '1:15:40',
         '1:15:0',
         '７５',
+        '~75 min',
+        'About 1¼ hours',
+        '1 1/4 hrs',
+        '18:00-19:15',
+        '11:30 – 12:45',
+        '6 to 7:15pm',
     ])('%s', async (cell) => expect(minutes(await withDurations('Duration', [cell]))).toEqual([75]));
 
     test.each([
@@ -95,10 +102,19 @@ describe('durations', () => {
         ['Hours', ['1.15', '0.45'], 'hourFractions', 'sixtieths', [75, 45]],
         ['Minutes', ['20', '45', '55', '90', '130'], 'runningTotal', 'differences', [20, 25, 10, 35, 40]],
         ['Minutes', ['20', '45', '55', '90', '130'], 'runningTotal', 'ownLength', [20, 45, 55, 90, 130]],
+        ['Time', ['45', '1', '30', '1.5'], 'smallNumbers', 'hours', [45, 60, 30, 90]],
+        ['Time', ['45', '3', '30'], 'smallNumbers', 'minutes', [45, 3, 30]],
         ['Minutes left', ['500', '470', '450'], 'runningTotal', 'differences', [30, 20]],
     ])('under %s, %j raises %s and is read as %s', async (header, cells, topic, answer, expected) => {
         expect(await withDurations(header, cells)).toMatchObject({ kind: 'question', topic });
         expect(minutes(await withDurations(header, cells, { [topic]: answer }))).toEqual(expected);
+    });
+
+    test('parts of a minute are rounded where a file has them throughout, unless the user says otherwise', async () => {
+        const cells = ['32.5', '25.18', '30'];
+        expect(minutes(await withDurations('Minutes', cells))).toEqual([33, 25, 30]);
+        expect(minutes(await withDurations('Minutes', cells, { partMinutes: 'skipRows' }))).toEqual([30]);
+        expect(minutes(await withDurations('Minutes', ['1.5', '0.5', '30']))).toEqual([30]);
     });
 
     test('a running total with the newest day first', async () => {

@@ -72,6 +72,39 @@ describe('layouts', () => {
             ['Date,From,To', `${A},6:05 PM,7pm`, `${B},23:40,00:15`, `${C},18.00,18.20`],
             [`${A} 55`, `${B} 35`, `${C} 20`],
         ],
+        [
+            'a clock of twelve hours',
+            ['Date,Start,Finish', `${A},12:30,1:15`, `${B},11:45,12:30`],
+            [`${A} 45`, `${B} 45`],
+        ],
+        [
+            'tempos typed after a title, or after a note value',
+            [
+                'Date,Minutes,Exercise,Tempo',
+                `${A},5,Paradiddles @ 90bpm,`,
+                `${B},5,Jig at 100 BPM,`,
+                `${C},5,Jig,16ths @ 80`,
+            ],
+            [`${A} 5 [Single Paradiddle @90]`, `${B} 5 [Jig @100]`, `${C} 5 [Jig @80] Tempo: 16ths @ 80`],
+        ],
+        [
+            'a form’s questions and ticked boxes',
+            [
+                'Timestamp,How long did you play?,What did you work on?,How did it go?',
+                `${A} 19:22:10,30 minutes,"Hands, Fills",4`,
+                `${B} 20:01:55,1 hour,"Fills, Reading",`,
+            ],
+            [`${A} 30 [Hands] [Fills] How did it go? 4`, `${B} 60 [Fills] [Reading]`],
+        ],
+        [
+            'several exercises side by side',
+            [
+                'Date,Song 1,BPM 1,Min 1,Song 2,BPM 2,Min 2,Notes',
+                `${A},Jig,120,10,Reel,80,20,Loose`,
+                `${B},,,,Reel,84,5,`,
+            ],
+            [`${A} 10 [Jig @120] Loose`, `${A} 20 [Reel @80]`, `${B} 5 [Reel @84]`],
+        ],
         ['a start and an end with dates', ['Started,Ended', `${A} 23:30,${B} 00:45`], [`${A} 75`]],
         [
             'times where a duration is missing',
@@ -109,10 +142,57 @@ describe('layouts', () => {
         ]);
     });
 
+    test('a day’s total is no practice, though it has the day’s date', async () => {
+        const rows = [`${A},Sum 41,20,Average`, `${A},Total Eclipse,15,`, `${A},Daily total,35,`];
+        const result = await read(lines('Date,Piece,Minutes,Notes', ...rows));
+        expect([minutes(result), brief(result).skipped]).toEqual([[20, 15], ['4 total']]);
+    });
+
     test('a piece of the user’s comes before a nickname', async () => {
         const own = piece('paradiddles');
         const { plan } = await read(`Date,Minutes,Piece\n${A},5,Paradiddles`, {}, { held: { pieces: [own] } });
         expect([plan.fresh[0].exerciseIds, plan.records.pieces]).toEqual([[own.id], []]);
+    });
+});
+
+describe('a chart with a row for each week', () => {
+    const chart = lines(
+        'Week of,Song,Mon,Tues,Weds,Thurs,Fri,Total,Parent',
+        '2026-05-18,Jig,10,-,20,0,,30,JS',
+        ',Reel,,,,ill,5,5,',
+    );
+
+    test('gives an entry for each day', async () => {
+        const result = await read(chart);
+        expect(brief(result)).toEqual({
+            entries: ['2026-05-18 10 [Jig] Parent: JS', `${A} 20 [Jig]`, `${C} 5 [Reel]`],
+            skipped: ['3 badDuration'],
+        });
+        expect(roles(result)).toEqual(['date', 'piece', ...Array(5).fill('minutes'), 'sums', 'detail']);
+    });
+
+    test('follows the user’s roles', async () => {
+        const { columns } = await read(chart);
+        const changed = async (index, role) =>
+            minutes(await read(chart, {}, withRole(NO_CHOICES, columns, index, role)));
+        expect(await changed(2, 'leftOut')).toEqual([20, 5]);
+        expect(await changed(2, 'minutes')).toEqual([10, 20, 5]);
+        expect(await changed(7, 'minutes')).toEqual([30, 5]);
+    });
+
+    test.each([
+        ['weekFrom', ['2026-05-24 10', '2026-05-21 20', '2026-05-23 30']],
+        ['weekUpTo', ['2026-05-17 10', '2026-05-14 20', '2026-05-16 30']],
+        ['weekAround', ['2026-05-17 10', '2026-05-21 20', '2026-05-23 30']],
+    ])('asks about a date that is not its first day: %s', async (weekDates, entries) => {
+        const text = lines('Lesson,S,M,T,W,T,F,S', `${A},10,,,,20,,30`);
+        expect((await read(text)).topic).toBe('weekDates');
+        expect(brief(await read(text, { weekDates })).entries).toEqual(entries);
+    });
+
+    test('lists the days that have not come yet', async () => {
+        const result = await read(lines('Week,Mon,Tue,Wed,Thu,Fri', '2026-06-29,10,20,30,,'));
+        expect([minutes(result), brief(result).skipped]).toEqual([[10, 20], ['2 futureDate']]);
     });
 });
 
@@ -143,6 +223,7 @@ describe('questions', () => {
             ['Pad (min), such as “20”', 'Add up the columns: Pad (min), Kit and any others', 'Kit, such as “15”'],
             [20],
         ],
+        [`Date,Time\n${A},19.00`, ['Time, such as “19.00”'], [19]],
         [`Date,Time\n${A},18:30`, ['Time, such as “18:30”'], [18]],
         [
             `Date,Minutes so far,Length\n${A},20,20\n${B},50,30\n${C},60,10`,

@@ -21,7 +21,20 @@ const note = fc.oneof(
     fc.string({ unit: 'binary' }).filter((text) => !text.includes('\0')),
 );
 const title = fc
-    .oneof(note, fc.constantFrom('Flam', 'Paradiddles', 'Jig (5 min)', '#one', 'Practice', '1999'))
+    .oneof(
+        note,
+        fc.constantFrom(
+            'Flam',
+            'Paradiddles',
+            'Jig (5 min)',
+            '#one',
+            'Practice',
+            '1999',
+            'Total',
+            'Jig @ 90',
+            'Jig 999 bpm',
+        ),
+    )
     .map((text) => text.trim())
     .filter(Boolean);
 const figure = (min, max) => fc.option(fc.integer({ min, max }), { nil: undefined });
@@ -69,6 +82,21 @@ describe('the CSV export', () => {
         expect(csvOf({ entries })).toBe(
             '\uFEFFDate,Minutes,Note,Exercises,Source\r\n2026-05-20,20,"Slow, then ""fast""\nagain",Flam,timer\r\n',
         );
+    });
+
+    test('of version 0.1 loads', async () => {
+        const text =
+            '\uFEFFDate,Minutes,Note,Exercises,Source\r\n' +
+            '2026-05-20,35,"\'=6/8, ""slow""\nthen; fast","Flam; Three, Three, Two",timer\r\n2026-05-21,2,,,manual\r\n';
+        expect((await read(text)).plan.fresh).toMatchObject([
+            {
+                minutes: 35,
+                note: '=6/8, "slow"\nthen; fast',
+                exerciseIds: ['flam', 'three-three-two'],
+                source: 'timer',
+            },
+            { minutes: 2, note: '', exerciseIds: [], source: 'manual' },
+        ]);
     });
 
     test('keeps pieces out of the Exercises column', () => {

@@ -25,12 +25,17 @@ const MONTHS = [
     'december dezember decembre diciembre dicembre dezembro',
 ].map((names) => names.split(' '));
 
-const WEEKDAYS = `monday tuesday wednesday thursday friday saturday sunday
-    montag dienstag mittwoch donnerstag freitag samstag sonntag lundi mardi mercredi jeudi vendredi samedi dimanche
-    lunes martes miercoles jueves viernes sabado domingo lunedi martedi mercoledi giovedi venerdi sabato domenica
-    segunda terca quarta quinta sexta feira maandag dinsdag woensdag donderdag vrijdag zaterdag zondag`.split(/\s+/);
+const WEEKDAYS = [
+    'sunday sonntag dimanche domingo domenica zondag',
+    'monday montag lundi lunes lunedi segunda maandag',
+    'tuesday dienstag mardi martes martedi terca dinsdag',
+    'wednesday weds mittwoch mercredi miercoles mercoledi quarta woensdag',
+    'thursday donnerstag jeudi jueves giovedi quinta donderdag',
+    'friday freitag vendredi viernes venerdi sexta vrijdag',
+    'saturday samstag samedi sabado sabato zaterdag',
+].map((names) => names.split(' '));
 
-const FILLERS = wordSet('st nd rd th er o of the at de del den le um a om');
+const FILLERS = wordSet('st nd rd th er o of the at de del den le um a om feira');
 
 const MAX_DATE_LENGTH = 80;
 const TIME_OF_DAY =
@@ -57,8 +62,13 @@ function monthOf(word: string): number {
     return matches.length === 1 ? MONTHS.indexOf(matches[0]) + 1 : 0;
 }
 
+/** 0 is Sunday. */
+export function weekdaysStartingWith(letters: string): number[] {
+    return WEEKDAYS.flatMap((names, weekday) => (names.some((name) => name.startsWith(letters)) ? weekday : []));
+}
+
 export function isWeekday(word: string): boolean {
-    return word.length > 1 && WEEKDAYS.some((name) => name.startsWith(word));
+    return word.length > 1 && weekdaysStartingWith(word).length > 0;
 }
 
 function readFigures(text: string, [first, second, third]: string[]): DateReadings {
@@ -77,9 +87,9 @@ function readNumber(text: string): DateKey | undefined {
     return serial >= SERIAL.first && serial <= SERIAL.last ? toDateKey(serial - SERIAL.ofDayZero) : undefined;
 }
 
-/** The date counts as it is written, so a time of day and its zone are left out. */
+/** The date counts as it is written, so a time of day, its zone and an end after an arrow are left out. */
 export function withoutTime(cell: string): string {
-    return cell.length > MAX_DATE_LENGTH ? '' : cell.replace(TIME_OF_DAY, '').trim();
+    return cell.length > MAX_DATE_LENGTH ? '' : cell.split('→')[0].replace(TIME_OF_DAY, '').trim();
 }
 
 /** Takes a cell after `withoutTime`. */

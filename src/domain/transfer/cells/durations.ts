@@ -20,6 +20,22 @@ const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/;
 const THOUSANDS = /^[1-9]\d?[., ']\d{3}(?:[.,]\d+)?$/;
 const CLOCK = /^(\d+):([0-5]\d|\d(?=:))(?::([0-5]?\d)(?:[.,]\d+)?)? ?([a-z]*)\.?$/;
 const PART = /(\d+(?:[.,]\d+)?) ?([a-z']*)\.?,? ?(?:(?:and|und|et|y|e|en) )?/g;
+const ROUGHLY = /^(?:[~≈]|about|around|roughly|approx\.?|circa|ca\.?) ?/;
+const FRACTION = /^(?:(\d+) )?([1-3])[/⁄]([2-4])(?!\d)/;
+const TIME_RANGE =
+    /^(\d\d?(?:[:.h]\d\d)? ?(?:[ap]\.?m\.?)?) ?(?:[-–—→]|to|bis) ?(\d\d?(?:[:h]\d\d|(?:[:.]\d\d)? ?[ap]\.?m\.?))$/;
+const ON_A_CLOCK_FACE = /^(?:[1-9]|1[0-2])(?!\d)/;
+const HALF_OF_DAY = /[ap]\.?m/i;
+
+/** An empty cell, a nought or a dash. */
+export function isNoTime(cell: string): boolean {
+    return /^(0+([.,:]0+)*|[-–—])?$/.test(cell);
+}
+
+/** “18:00-18:45” or “6-7pm”. */
+export function isTimeRange(cell: string): boolean {
+    return TIME_RANGE.test(foldText(cell));
+}
 
 export function unitOf(word: string): DurationUnit | undefined {
     return DURATION_UNITS.find((unit) => UNIT_WORDS[unit].has(word));
@@ -62,10 +78,21 @@ function readParts(text: string): number | undefined {
     return previous && length === text.length ? toMinutes(seconds, 'seconds') : undefined;
 }
 
+/** “About 1½ Hours” gives “1.5 hours”. */
+function plainDuration(cell: string): string {
+    return foldText(cell.replace(/(\d)([¼½¾])/, '$1 $2'))
+        .replace(/\s+/g, ' ')
+        .replace(/[’′]/g, "'")
+        .replace(ROUGHLY, '')
+        .replace(FRACTION, (_, whole = 0, above, below) => String(Number(whole) + above / below));
+}
+
 /** Minutes, not yet held against an entry's limits; undefined where the cell is no duration. */
 export function readDuration(cell: string, unit: DurationUnit, format: ClockFormat): number | undefined {
     if (cell.length > MAX_DURATION_LENGTH) return undefined;
-    const text = foldText(cell).replace(/\s+/g, ' ').replace(/[’′]/g, "'");
+    const text = plainDuration(cell);
+    const range = TIME_RANGE.exec(text);
+    if (range) return minutesBetween(range[1].trim().replace(/^\d+$/, '$&:00'), range[2]);
     // Read as decimals, 1,500 seconds would be no practice at all.
     if (unit === 'seconds' && THOUSANDS.test(text)) return toMinutes(toNumber(text.replace(/\D/, '')), unit);
     if (unit === 'minutes' && /^\d[.,]\d{3}$/.test(text)) return undefined;
@@ -91,5 +118,11 @@ export function minutesBetween(start: string, end: string): number | undefined {
     const [from, to] = [start, end].map((cell) => readTimeOfDay(cell) ?? (dayGaps.length > 0 ? 0 : undefined));
     if (from === undefined || to === undefined) return undefined;
     const days = dayGaps.length > 0 ? Math.min(...dayGaps.map(Math.abs)) : Number(to < from);
-    return toMinutes(days * DAY_SECONDS + to - from, 'seconds');
+    // “12:30” to “1:15” is not the better part of a day.
+    const hasTwelveHours =
+        dayGaps.length === 0 &&
+        [start, end].every((cell) => ON_A_CLOCK_FACE.test(cell)) &&
+        ![start, end].every((cell) => HALF_OF_DAY.test(cell));
+    const seconds = days * DAY_SECONDS + to - from;
+    return toMinutes(hasTwelveHours ? seconds % (DAY_SECONDS / 2) : seconds, 'seconds');
 }

@@ -1,5 +1,7 @@
+import { type ColumnGroup, findGroups, unitsNamed } from './columnGroups';
 import { cellOf, type Column, columnLabel, columnName, type Sheet } from './columns';
 import { agree, findSources, isRunningCount, type Moments, type Source, unitOf } from './durationSources';
+import { saysOnlyTotal } from './headers';
 import { MAX_ENTRY_MINUTES } from '../../contract/entries';
 import { toNumber } from '../cells/durations';
 import { type Choice, choicesOf, type Interview, refuse } from '../interview';
@@ -12,6 +14,7 @@ export interface DurationLayout {
     leftOut: Map<Column, LeftOutReason>;
     /** The unit of bare numbers under a topic that names none. */
     topicUnit: DurationUnit;
+    groups: ColumnGroup[];
 }
 
 const LABELS = { columns: 'twoColumns', times: 'startToEnd', topics: 'sumOfTopics' } as const;
@@ -40,13 +43,25 @@ function findUnit({ sample }: Sheet, columns: Column[], interview: Interview): D
     const asHours = numbers.filter(({ amount }) => amount * 60 < MAX_ENTRY_MINUTES);
     const large = numbers.filter(({ amount }) => amount > MAX_ENTRY_MINUTES);
     const odd =
-        asHours.find(({ amount }) => !Number.isInteger(amount) || asHours.length * 2 > numbers.length) ??
+        (asHours.length * 2 > numbers.length ? asHours[0] : undefined) ??
         (large.length > numbers.filter(({ amount }) => amount < 60).length ? large[0] : undefined);
     return odd ? interview.one('durationUnit', odd.cell, choicesOf(DURATION_UNITS)) : 'minutes';
 }
 
+function groupedDurations(sheet: Sheet, free: Column[], groups: ColumnGroup[], interview: Interview): DurationLayout {
+    const roles = new Map(groups.flatMap((group) => [...group.roles]));
+    const durations = [...roles.keys()].filter((column) => roles.get(column) === 'minutes');
+    const bare = durations.filter((column) => unitsNamed(column).length === 0);
+    const unit = findUnit(sheet, bare, interview);
+    for (const column of durations) roles.set(column, unitsNamed(column)[0] ?? unit);
+    const totals = free.filter(({ name }) => saysOnlyTotal(name));
+    return { roles, leftOut: new Map(totals.map((column) => [column, 'sums'])), topicUnit: unit, groups };
+}
+
 /** Finds where the durations are, and asks wherever a guess could give wrong minutes. */
 export function findDurations(sheet: Sheet, free: Column[], moments: Moments, interview: Interview): DurationLayout {
+    const groups = findGroups(free);
+    if (groups.length > 0) return groupedDurations(sheet, free, groups, interview);
     const { likely, others, topics, isSure } = findSources(sheet, free, moments);
     const chosen = isSure ? likely[0] : askForSource([...likely, ...others], interview);
     const bare = chosen.kind === 'times' ? [] : chosen.columns.filter((column) => !unitOf(column));
@@ -69,5 +84,5 @@ export function findDurations(sheet: Sheet, free: Column[], moments: Moments, in
             if (repeats || isRunningCount(sheet, column)) leftOut.set(column, repeats ? 'repeats' : 'runningCount');
         }
     }
-    return { roles, leftOut, topicUnit: unit };
+    return { roles, leftOut, topicUnit: unit, groups };
 }

@@ -1,6 +1,6 @@
 import { cellOf, type Column, everyValue, mostValues, type Sheet, someValue } from './columns';
 import { FIT, fitOf, mentionsTotal, namesCount, namesMoment, namesOtherThing, topicIn } from './headers';
-import { looksLikeDuration, minutesBetween, readDuration, toNumber, unitsIn } from '../cells/durations';
+import { isTimeRange, looksLikeDuration, minutesBetween, readDuration, toNumber, unitsIn } from '../cells/durations';
 import type { DurationUnit, Row } from '../types';
 
 /** One way in which a sheet could give its durations. */
@@ -65,9 +65,10 @@ export function isRunningCount({ sample }: Sheet, column: Column): boolean {
     return steps.length >= Math.max(needed, amounts.length / 2 - 1) && steps.every((step) => step === steps[0]);
 }
 
-/** A “Time” of 18:30 is more likely the time of day. */
+/** A “Time” of 18:30 or 18.30 is more likely the time of day. */
 export function holdsTimesOfDay(column: Column): boolean {
-    return fit(column) < FIT.good && someValue(column, (cell) => /^(0?[6-9]|1\d|2[0-3]):/.test(cell));
+    const isTimeOfDay = (cell: string): boolean => /^(0?[6-9]|1\d|2[0-3])(:|\.[0-5]\d?$|h[0-5]\d$)/.test(cell);
+    return fit(column) < FIT.good && someValue(column, (cell) => isTimeOfDay(cell) && !isTimeRange(cell));
 }
 
 /** Whole hours beside the minutes that are left over, and perhaps the seconds. */

@@ -57,7 +57,9 @@ const WORDS = Object.fromEntries(
 
 const PLURALS = wordSet(LISTS);
 const STARTS = wordSet('start started begin beginn from von debut inicio inizio startzeit startdate startdatum van');
-const ENDS = wordSet('end ended ende enddatum endzeit fin fine fim einde eind finish finished stop stopped until bis');
+const ENDS = wordSet(
+    'end ended ending ende enddatum endzeit fin fine fim einde eind finish finished stop stopped until bis',
+);
 const OTHER_THINGS = wordSet(
     'updated modified due goal target planned ziel break pause rest per signature average next',
 );
@@ -65,10 +67,12 @@ const SPENT = wordSet('practice practised practiced spent elapsed total played')
 const TOTALS = wordSet(
     'total totals subtotal sum average summe gesamt insgesamt totale totaux somme suma soma totaal som',
 );
+const SUMMED = wordSet('day daily week weekly month monthly grand for the time minutes');
 const COUNTS = wordSet('cumulative running far remaining left balance ytd');
 const HIGHEST = wordSet('max maximum top best highest end final reached to');
 const DRUMMING = wordSet(`drum drums drumming drumkit kit percussion snare pad practice practise practicing practising
     session schlagzeug uben batterie bateria batteria drummen`);
+const ASKS_HOW_LONG = /^how (long|much time|many (minutes|hours))\b/i;
 const MAX_HEADER_LENGTH = 80;
 
 function hasWord(header: string, words: Set<string>): boolean {
@@ -94,6 +98,11 @@ export function isTotalLabel(cell: string): boolean {
     return mentionsTotal(cell) && wordsOf(cell).filter((word) => !/\d/.test(word)).length <= 3;
 }
 
+/** “Daily total” is, and “Total Eclipse” and “Sum 41” are not. */
+export function saysOnlyTotal(cell: string): boolean {
+    return mentionsTotal(cell) && wordsOf(cell).every((word) => TOTALS.has(word) || SUMMED.has(word));
+}
+
 /** “Start” and “End time” hold times of day, which look like durations. */
 export function namesMoment(header: string): boolean {
     return fitOf(header, 'date') >= FIT.good || namesStart(header) || namesEnd(header);
@@ -112,6 +121,7 @@ export function fitOf(header: string, meaning: Meaning): number {
     if (meaning === 'duration') {
         if (namesMoment(header)) return FIT.none;
         if (unitsIn(header).length > 0) return FIT.exact;
+        if (ASKS_HOW_LONG.test(header)) return FIT.good;
         if (words.includes('time') && words.some((word) => SPENT.has(word))) return FIT.good;
     }
     return words.some((word) => weak.has(word)) ? FIT.weak : FIT.none;
@@ -130,6 +140,7 @@ export function isHeader(cells: string[]): boolean {
 
 /** “Hands (min)” and “Hands minutes” give “Hands”. A header that names only a duration gives nothing. */
 export function topicIn(header: string): string {
+    if (ASKS_HOW_LONG.test(header)) return '';
     const isUnit = (text: string): boolean => wordsOf(text).every((word) => unitOf(word));
     const topic = header.replace(/\s*[([]([^()[\]]*)[)\]]$|(?:^|[\s_]+)([a-z]+)\.?$/i, (all, bracketed, last) =>
         isUnit(bracketed ?? last) ? '' : all,

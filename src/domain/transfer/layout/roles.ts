@@ -1,4 +1,5 @@
 import { type ActivityFilter, findActivities } from './activities';
+import type { ColumnGroup } from './columnGroups';
 import { type Column, columnLabel, mostValues, type Sheet, someValue } from './columns';
 import { findDurations } from './durationColumns';
 import type { Moments } from './durationSources';
@@ -11,6 +12,10 @@ import type { Work } from '../work';
 
 export interface ColumnUse extends Column {
     role: Role;
+    /** The role that it starts with. */
+    guess: Role;
+    /** Whether it is in a group, where every group has a column of the same role. */
+    isGrouped: boolean;
     /** Why it starts as left out. */
     reason?: LeftOutReason;
 }
@@ -18,6 +23,7 @@ export interface ColumnUse extends Column {
 export interface Layout {
     columns: ColumnUse[];
     topicUnit: DurationUnit;
+    groups: ColumnGroup[];
     activities?: ActivityFilter;
 }
 
@@ -50,7 +56,7 @@ export function* guessLayout(sheet: Sheet, interview: Interview): Work<Layout> {
     const moments = findMoments(sheet);
     const others = sheet.columns.filter((column) => column !== date);
     yield 0;
-    const { roles, leftOut: reasons, topicUnit } = findDurations(sheet, others, moments, interview);
+    const { roles, leftOut: reasons, topicUnit, groups } = findDurations(sheet, others, moments, interview);
     // A start that has the date in it gives that too.
     if (!roles.has(date)) roles.set(date, 'date');
     const activities = yield* findActivities(sheet, moments.start !== undefined, interview);
@@ -62,10 +68,12 @@ export function* guessLayout(sheet: Sheet, interview: Interview): Work<Layout> {
     placeOtherColumns(sheet, columns, roles, reasons);
     return {
         columns: columns.map((column): ColumnUse => {
-            const [role, reason] = [roles.get(column), reasons.get(column)];
-            return role || !reason ? { ...column, role: role ?? 'detail' } : { ...column, role: 'leftOut', reason };
+            const reason = roles.has(column) ? undefined : reasons.get(column);
+            const role = roles.get(column) ?? (reason ? 'leftOut' : 'detail');
+            return { ...column, role, guess: role, reason, isGrouped: groups.some((group) => group.roles.has(column)) };
         }),
         topicUnit,
+        groups,
         activities,
     };
 }

@@ -1,7 +1,8 @@
 import { bareTotalFinder } from './bareTotals';
 import { contentReader } from './rowContent';
-import { readRowDates } from './rowDates';
+import { type DatedRow, readRowDates } from './rowDates';
 import { minutesReader } from './rowMinutes';
+import { unfoldRows } from './unfoldRows';
 import {
     MAX_ENTRY_MINUTES,
     MAX_LINKED_EXERCISES,
@@ -13,10 +14,11 @@ import { countCodePoints } from '../../contract/fields';
 import type { DateKey } from '../../dates/calendar';
 import { choicesOf, type Interview } from '../interview';
 import { cellOf, type Column, repeatsHeader, type Sheet } from '../layout/columns';
-import { isTotalLabel, mentionsTotal } from '../layout/headers';
+import { isTotalLabel, mentionsTotal, saysOnlyTotal } from '../layout/headers';
 import type { Layout } from '../layout/roles';
 import { type ImportMessage, message } from '../messages';
 import { DURATION_UNITS, type NamedEntry, type Role, type Row, type SkippedRow } from '../types';
+import { remembering } from '../words';
 import { asPart, visitAll, type Work } from '../work';
 
 export type RowEntry = NamedEntry & { row: number };
@@ -30,11 +32,7 @@ export interface RowsRead {
 
 /** With fewer empty dates than this, they are more likely slips than a layout. */
 const LEAST_SHARE_OF_BLANKS = 0.1;
-
-interface DatedRow {
-    row: Row;
-    date: DateKey | ImportMessage | undefined;
-}
+const MAX_LABEL_LENGTH = 24;
 
 /** Whether a row with no date belongs to the day above it. */
 function carriesDates(rows: DatedRow[], hasPieces: boolean, interview: Interview): boolean {
@@ -48,10 +46,15 @@ function carriesDates(rows: DatedRow[], hasPieces: boolean, interview: Interview
     return interview.one('blankDates', { row: blanks[0].row.number }, choices, presumed) === 'dayAbove';
 }
 
+interface LongNote {
+    entry: RowEntry;
+    isJoined: boolean;
+}
+
 /** A long note that is the file's own is listed like any bad row. One that the import made long is asked about. */
-function shortensNotes(long: { row: number; isJoined: boolean }[], interview: Interview): boolean {
+function shortensNotes(long: LongNote[], interview: Interview): boolean {
     const joined = long.find(({ isJoined }) => isJoined);
-    const values = { row: (joined ?? long[0]).row, rows: long.length, max: MAX_NOTE_LENGTH };
+    const values = { row: (joined ?? long[0]).entry.row, rows: long.length, max: MAX_NOTE_LENGTH };
     return (
         interview.one('longNotes', values, choicesOf(['shorten', 'skipRows']), joined ? undefined : 'skipRows') ===
         'shorten'
@@ -73,12 +76,19 @@ export function* readRows(sheet: Sheet, layout: Layout, today: DateKey, intervie
     const skipped: SkippedRow[] = [];
     const skip = ({ number }: Row, reason: ImportMessage): void => void skipped.push({ row: number, reason });
 
+    // A day's total can have the day's date. “Average” alone is how a practice went.
+    const labels = sheet.isOwnExport ? [] : texts;
+    const isTotal = remembering((cell) => saysOnlyTotal(cell) && !/^average$/i.test(cell));
+    const hasTotalLabel = (row: Row): boolean =>
+        labels.some((column) => cellOf(row, column).length <= MAX_LABEL_LENGTH && isTotal(cellOf(row, column)));
+
     function whyNoPractice({ row, date }: DatedRow): ImportMessage | undefined {
         if (row.problem) return message(row.problem);
         if (typeof date !== 'string') {
             if (repeatsHeader(row, sheet.header)) return message('repeatedHeader');
             if (date ? mentionsTotal(cellOf(row, dateColumn)) : row.cells.some(isTotalLabel)) return message('total');
         }
+        if (hasTotalLabel(row)) return message('total');
         return row.cells.length > columns.length ? message('extraCells', { value: sheet.delimiter }) : undefined;
     }
 
@@ -107,15 +117,19 @@ export function* readRows(sheet: Sheet, layout: Layout, today: DateKey, intervie
     });
 
     const carries = carriesDates(practices, withRoles('piece').length > 0, interview);
-    const entries: RowEntry[] = [];
-    const long: { row: number; isJoined: boolean }[] = [];
+    const dated: DatedRow[] = [];
     let dateAbove: DatedRow['date'];
-    yield* visitAll(practices, [0.55, 1], ({ row, date: ownDate }, index) => {
-        const date = ownDate ?? (carries ? dateAbove : undefined) ?? message('missingDate');
-        dateAbove = date;
+    yield* visitAll(practices, [0.55, 0.6], ({ row, date: ownDate }, index) => {
+        dateAbove = ownDate ?? (carries ? dateAbove : undefined);
         const next = practices[index + 1];
         const isDayHeading = carries && typeof ownDate === 'string' && next && !next.date && fillsOnly(row, dateColumn);
-        if (isDayHeading) return;
+        if (!isDayHeading) dated.push({ row, date: dateAbove });
+    });
+
+    const single = yield* asPart(unfoldRows(dated, layout, dateColumn, today, interview), [0.6, 0.65]);
+    const entries: RowEntry[] = [];
+    const long: LongNote[] = [];
+    yield* visitAll(single, [0.65, 1], ({ row, date = message('missingDate') }) => {
         const activity = cellOf(row, activities?.column);
         if (activities && !activities.values.has(activity))
             return skip(row, message('otherActivity', { value: activity }));
@@ -134,17 +148,18 @@ export function* readRows(sheet: Sheet, layout: Layout, today: DateKey, intervie
         const isLong = content.note.length > MAX_NOTE_LENGTH && countCodePoints(content.note) > MAX_NOTE_LENGTH;
         const note = isLong ? `${[...content.note].slice(0, MAX_NOTE_LENGTH - 1).join('')}…` : content.note;
         if (note && !noteField.safeParse(note).success) return skip(row, message('badNote'));
-        if (isLong) long.push({ row: row.number, isJoined });
-        entries.push({ row: row.number, date, minutes, ...content, note });
+        const entry = { row: row.number, date, minutes, ...content, note };
+        if (isLong) long.push({ entry, isJoined });
+        entries.push(entry);
     });
 
-    const longRows = long.map(({ row }) => row);
-    const leftOut = new Set(long.length > 0 && !shortensNotes(long, interview) ? longRows : []);
+    const longEntries = long.map(({ entry }) => entry);
+    const leftOut = new Set(long.length > 0 && !shortensNotes(long, interview) ? longEntries : []);
     const reason = message('longNote', { max: MAX_NOTE_LENGTH });
-    leftOut.forEach((row) => skipped.push({ row, reason }));
+    leftOut.forEach(({ row }) => skipped.push({ row, reason }));
     return {
-        entries: entries.filter(({ row }) => !leftOut.has(row)),
+        entries: entries.filter((entry) => !leftOut.has(entry)),
         skipped: skipped.sort((a, b) => a.row - b.row),
-        shortened: leftOut.size > 0 ? [] : longRows,
+        shortened: leftOut.size > 0 ? [] : longEntries.map(({ row }) => row),
     };
 }

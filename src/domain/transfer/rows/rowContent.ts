@@ -2,7 +2,8 @@ import type { MinutesReader } from './rowMinutes';
 import { ENTRY_SOURCES } from '../../contract/entries';
 import { folderField } from '../../contract/pieces';
 import { titleKey } from '../../pieces/resolvePieces';
-import { readItems, readTempos } from '../cells/items';
+import { isNoTime } from '../cells/durations';
+import { holdLists, readItems, readTempos } from '../cells/items';
 import { cellOf, type Column, type Sheet } from '../layout/columns';
 import { namesList, topicIn } from '../layout/headers';
 import type { ColumnUse } from '../layout/roles';
@@ -15,8 +16,6 @@ export type RowContent = Pick<NamedEntry, 'note' | 'items' | 'source'> & {
     isJoined: boolean;
 };
 
-const NO_TIME = /^(0+([.,:]0+)*|[-–—])$/;
-
 /**
  * Turns a row's other cells into items and a note. A cell that cannot be what its role says, such as a tempo
  * with no piece to belong to, joins the note under its column's name, so that nothing is dropped.
@@ -27,12 +26,12 @@ export function contentReader(
     { onTopic }: MinutesReader,
 ): (row: Row, minutes: number) => RowContent {
     const withRole = (role: Role): Column[] => columns.filter((column) => column.role === role);
-    const [[note], [tempo], [folder], [source]] = (['note', 'tempo', 'folder', 'source'] as const).map(withRole);
+    const [[note], tempos, [folder], [source]] = (['note', 'tempo', 'folder', 'source'] as const).map(withRole);
     // The app's own Pieces column, which comes last, has the order of the links.
-    const pieces = (isOwnExport ? withRole('piece').reverse() : withRole('piece')).map((column) => ({
-        column,
-        read: remembering((cell) => readItems(restoreText(cell), namesList(column.name))),
-    }));
+    const pieces = (isOwnExport ? withRole('piece').reverse() : withRole('piece')).map((column) => {
+        const isList = namesList(column.name) || holdLists(column.values);
+        return { column, read: remembering((cell) => readItems(restoreText(cell), isList)) };
+    });
     const topics = withRole('topic').map((column) => ({
         column,
         named: readItems(topicIn(column.name) || column.name, false),
@@ -61,7 +60,7 @@ export function contentReader(
             named?.forEach(({ minutes: own, ...item }) => add(fits && own ? { ...item, minutes: own } : item));
         }
         for (const { column, named } of topics) {
-            if (!cellOf(row, column) || NO_TIME.test(cellOf(row, column))) continue;
+            if (isNoTime(cellOf(row, column))) continue;
             const own = onTopic(row, column) ?? 0;
             const fits = named?.length === 1 && Number.isInteger(own) && own >= 1 && own <= minutesLeft;
             if (fits) minutesLeft -= own;
@@ -70,7 +69,7 @@ export function contentReader(
         }
 
         const linked = [...items.values()];
-        if (cellOf(row, tempo)) {
+        for (const tempo of tempos.filter((column) => cellOf(row, column))) {
             const { values, isPlain } = temposIn(cellOf(row, tempo));
             const fits = values.length === linked.length && linked.every(({ bpm }) => bpm === undefined);
             if (fits) linked.forEach((item, index) => (item.bpm = values[index]));
@@ -92,7 +91,7 @@ export function contentReader(
         const joined = leftOver
             .sort((a, b) => a.index - b.index)
             .map((column) =>
-                [column.name.replace(/:$/, ''), restoreText(cellOf(row, column))].filter(Boolean).join(': '),
+                [column.name.replace(/[^:?]$/, '$&:'), restoreText(cellOf(row, column))].filter(Boolean).join(' '),
             );
         return {
             note: (own ? [own, ...joined] : joined).join('\n'),

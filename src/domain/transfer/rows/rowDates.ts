@@ -9,6 +9,12 @@ import type { Row } from '../types';
 import { remembering } from '../words';
 import { asPart, visitAll, type Work } from '../work';
 
+export interface DatedRow {
+    row: Row;
+    /** Or what is wrong with it. Undefined where the cell is empty. */
+    date: DateKey | ImportMessage | undefined;
+}
+
 const YEARS_OFFERED = 15;
 const DAYS_IN_LEAP_YEAR = 366;
 /** Rows are sometimes a little out of order. A longer step against the file's direction crosses a new year. */
@@ -54,13 +60,12 @@ function* addYears(
     return new Map(undated.map((each, at) => [each.index, `${year + years[at]}${each.date.slice(4)}`]));
 }
 
-/** Each row's own date, what is wrong with it, or undefined where the cell is empty. */
 export function* readRowDates(
     rows: Row[],
     column: Column | undefined,
     today: DateKey,
     interview: Interview,
-): Work<(DateKey | ImportMessage | undefined)[]> {
+): Work<DatedRow['date'][]> {
     const texts: string[] = [];
     const examples = new Map<string, Example>();
     const readFull = remembering(readDate);
@@ -88,7 +93,7 @@ export function* readRowDates(
 
     const rule = dateUpTo(() => today);
     const isAllowed = remembering((date) => rule.safeParse(date).success);
-    const dates: (DateKey | ImportMessage | undefined)[] = [];
+    const dates: DatedRow['date'][] = [];
     yield* visitAll(rows, [0.8, 1], (row, index) => {
         const value = cellOf(row, column);
         const date = completed?.get(index) ?? readFull(texts[index])[order] ?? '';

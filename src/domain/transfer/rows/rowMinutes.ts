@@ -3,6 +3,7 @@ import { MAX_ENTRY_MINUTES } from '../../contract/entries';
 import { readTimeOfDay } from '../cells/dates';
 import { CLOCK_FORMATS, type ClockFormat, minutesBetween, readDuration, toNumber, unitsIn } from '../cells/durations';
 import { choicesOf, type Interview } from '../interview';
+import { unitsNamed } from '../layout/columnGroups';
 import { cellOf, type Column, columnName, type Sheet } from '../layout/columns';
 import { isRunningCount } from '../layout/durationSources';
 import type { Layout } from '../layout/roles';
@@ -14,6 +15,9 @@ import { visitAll, type Work } from '../work';
 const FRACTION = /^(\d*)[.,](\d\d?)$/;
 /** What decimal hours come to for each five minutes, up to where they could be taken for minutes. */
 const TWELFTHS = ['00', '08', '17', '25', '33', '42', '50', '58'];
+
+/** Among larger numbers with no unit, those below this may be hours. */
+const FEW_MINUTES = 5;
 
 export interface MinutesReader {
     /** Not yet held against an entry's limits. */
@@ -49,6 +53,23 @@ function hasSixtieths(cells: Example[], columns: Column[], interview: Interview)
     return interview.one('hourFractions', example, choices) === 'sixtieths';
 }
 
+/** A tracker may write 32.5 minutes throughout. A stray one among whole numbers is more likely a slip, and 1.5 hours. */
+function roundsMinutes(numbers: Example[], interview: Interview): boolean {
+    const parts = numbers.filter(({ value }) => !Number.isInteger(toNumber(value)));
+    if (parts.length === 0) return false;
+    const { length } = parts.filter(({ value }) => toNumber(value) > FEW_MINUTES);
+    const presumed = length > 1 && length * 4 >= numbers.length ? 'nearestMinute' : 'skipRows';
+    const choices = choicesOf(['nearestMinute', 'skipRows']);
+    return interview.one('partMinutes', parts[0], choices, presumed) === 'nearestMinute';
+}
+
+/** Whether the 1 of “45, 1, 30” is an hour. */
+function hasSmallHours(numbers: Example[], interview: Interview): boolean {
+    const small = numbers.find(({ value }) => toNumber(value) < FEW_MINUTES);
+    if (!small || numbers.every(({ value }) => toNumber(value) * 60 <= MAX_ENTRY_MINUTES)) return false;
+    return interview.one('smallNumbers', { ...small, limit: FEW_MINUTES }, choicesOf(['minutes', 'hours'])) === 'hours';
+}
+
 /** A running total grows by each practice. A count that runs down shrinks by it, and its first row tells nothing. */
 function stepsOf(
     rows: Row[],
@@ -80,15 +101,22 @@ export function* minutesReader(
         ...DURATION_UNITS.flatMap((unit) => withRole(unit).map((column) => [column, unit] as const)),
         ...topics.map((column) => [column, unitsIn(column.name)[0] ?? topicUnit] as const),
     ]);
-    const namesSeconds = new Set([...units.keys()].filter(({ name }) => unitsIn(name).includes('seconds')));
+    const namesSeconds = new Set([...units.keys()].filter((column) => unitsNamed(column).includes('seconds')));
+    const unitless = new Set(withRole('minutes').filter((column) => unitsNamed(column).length === 0));
 
-    const [clocks, hours] = [new Map<string, Example>(), new Map<string, Example>()];
+    const [clocks, hours, numbers, bareNumbers] = Array.from({ length: 4 }, () => new Map<string, Example>());
+    const note = (examples: Map<string, Example>, value: string, { number }: Row): void => {
+        if (!examples.has(value)) examples.set(value, { value, row: number });
+    };
     yield* visitAll(rows, [0, 0.9], (row) =>
         units.forEach((unit, column) => {
             const value = cellOf(row, column);
-            const isOpenClock = unit === 'minutes' && !namesSeconds.has(column) && value.includes(':');
-            const examples = unit === 'hours' ? hours : isOpenClock ? clocks : undefined;
-            if (examples && !examples.has(value)) examples.set(value, { value, row: row.number });
+            if (unit === 'hours') note(hours, value, row);
+            if (unit !== 'minutes' || namesSeconds.has(column)) return;
+            if (value.includes(':')) note(clocks, value, row);
+            if (!(toNumber(value) > 0)) return;
+            note(numbers, value, row);
+            if (unitless.has(column)) note(bareNumbers, value, row);
         }),
     );
     const readClock = (cell: string): Partial<Record<ClockFormat, number>> => ({
@@ -97,14 +125,26 @@ export function* minutesReader(
     });
     const clockFormat = yield* decideFormat('clockFormat', CLOCK_FORMATS, [...clocks.values()], readClock, interview);
     const inHours = [...units.keys()].filter((column) => units.get(column) === 'hours');
-    const sixtieths = hasSixtieths([...hours.values()], inHours, interview);
+    const smallHours = hasSmallHours([...bareNumbers.values()], interview);
+    const isSmall = (cell: string): boolean => smallHours && bareNumbers.has(cell) && toNumber(cell) < FEW_MINUTES;
+    const small = [...bareNumbers.values()].filter(({ value }) => isSmall(value));
+    const sixtieths = hasSixtieths([...hours.values(), ...small], inHours, interview);
+    const rounds = roundsMinutes(
+        [...numbers.values()].filter(({ value }) => !isSmall(value)),
+        interview,
+    );
 
     const readers = new Map(
         [...units].map(([column, unit]) => {
             const hasSeconds = unit === 'seconds' || (unit === 'minutes' && namesSeconds.has(column));
             const format = hasSeconds ? 'minutesSeconds' : unit === 'hours' ? 'hoursMinutes' : clockFormat;
-            const isDotted = unit === 'hours' ? sixtieths : unit === 'minutes' && hasSeconds;
-            return [column.index, remembering((cell) => readDuration(isDotted ? asClock(cell) : cell, unit, format))];
+            const read = (cell: string): number | undefined => {
+                const own = unitless.has(column) && isSmall(cell) ? 'hours' : unit;
+                const isDotted = own === 'hours' ? sixtieths : own === 'minutes' && hasSeconds;
+                const minutes = readDuration(isDotted ? asClock(cell) : cell, own, format);
+                return rounds && minutes ? Math.round(minutes) : minutes;
+            };
+            return [column.index, remembering(read)];
         }),
     );
     const minutesIn = (row: Row, column: Column): number | undefined =>

@@ -60,23 +60,17 @@ interface ColumnsProps {
 /** Every column of the file, with a sample and what it will become. */
 export function Columns({ columns, result, onRole }: ColumnsProps): ReactElement {
     const { t } = useTranslation(undefined, { keyPrefix: 'transfer.import' });
-    const [open, setOpen] = useState<{ index: number; roles: Role[] }>();
-    const column = open && columns[open.index];
+    const [open, setOpen] = useState<number>();
+    const column = columns.find(({ index }) => index === open);
     const close = (): void => setOpen(undefined);
     return (
         <>
             <RowGroup title={t('columns')} footnote={t('columnsHint')}>
                 {columns.map((each) => (
-                    <ColumnRow
-                        key={each.index}
-                        column={each}
-                        onPress={() =>
-                            setOpen({ index: each.index, roles: [...new Set([...COLUMN_ROLES, each.role])] })
-                        }
-                    />
+                    <ColumnRow key={each.index} column={each} onPress={() => setOpen(each.index)} />
                 ))}
             </RowGroup>
-            {open && column && (
+            {column && (
                 <Sheet
                     tall
                     title={t('roleOf', { name: columnTitle(column) })}
@@ -85,7 +79,7 @@ export function Columns({ columns, result, onRole }: ColumnsProps): ReactElement
                     onClose={close}
                 >
                     <RowGroup>
-                        {open.roles.map((role) => (
+                        {[...new Set([...COLUMN_ROLES, column.guess])].map((role) => (
                             <ChoiceRow
                                 key={role}
                                 title={t(`roles.${role}.name`)}
