@@ -259,6 +259,19 @@ describe('questions', () => {
         ]);
     });
 
+    test('which of a calendar’s subjects are drumming, where one of them says so', async () => {
+        const text = lines('Subject,Date,Minutes', `Drum practice,${A},45`, `Dentist,${B},60`);
+        expect(await read(text)).toMatchObject({ topic: 'activities', chosen: ['Drum practice'] });
+        expect(minutes(await read(text.replace('Drum practice', 'Drum fills')))).toEqual([45, 60]);
+    });
+
+    test('columns of one name go by the headings above them', async () => {
+        const text = lines(',Hands,,Feet,', 'Date,Min,BPM,Min,BPM', `${A},10,120,15,90`);
+        expect(brief(await read(text, { durationColumns: 'topics 1,3' })).entries).toEqual([
+            `${A} 25 [Hands 10'] [Feet 15'] Hands BPM: 120\nFeet BPM: 90`,
+        ]);
+    });
+
     test('rows with no date, where the layout does not tell', async () => {
         const text = lines('Date,Minutes', `${A},20`, ',15', ',10');
         expect((await read(text)).topic).toBe('blankDates');

@@ -22,6 +22,21 @@ export function looksLikePractice(cells: string[]): boolean {
     return date >= 0 && cells.some((cell, index) => index !== date && isSpan(cell.trim()));
 }
 
+/** Names that repeat, as in “Min, BPM, Min, BPM”, are told apart by the headings above them: “Hands”, “Feet”. */
+function withHeadings(header: Row, above: Row | undefined): Row {
+    const names = header.cells.map((cell) => cell.trim());
+    const headings = above?.cells.map((cell) => cell.trim()) ?? [];
+    if (names.length > MAX_COLUMNS || headings.filter(Boolean).length < 2) return header;
+    const cells = names.map((name, index) => {
+        const heading = headings
+            .slice(0, index + 1)
+            .filter(Boolean)
+            .pop();
+        return name && heading && names.indexOf(name) !== names.lastIndexOf(name) ? `${heading} ${name}` : name;
+    });
+    return { ...header, cells };
+}
+
 /** Undefined where the opening rows look like no log. */
 export function findHeader(rows: Row[]): Opening | undefined {
     const practices = rows.filter(({ cells }) => looksLikePractice(cells));
@@ -30,7 +45,11 @@ export function findHeader(rows: Row[]): Opening | undefined {
     const firstPractice = practices.find(({ number }) => number > headers[0]?.number);
     const named = headers.filter(({ number }) => number < (firstPractice?.number ?? 0)).pop() ?? headers[0];
     if (named && (firstPractice || practices.length === 0))
-        return { header: named, isNamed: true, practices: practices.length };
+        return {
+            header: withHeadings(named, rows[rows.indexOf(named) - 1]),
+            isNamed: true,
+            practices: practices.length,
+        };
     if (practices.length === 0) return undefined;
 
     const above = rows

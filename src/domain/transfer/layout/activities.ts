@@ -1,5 +1,5 @@
 import { cellOf, type Column, MANY_VALUES, type Sheet } from './columns';
-import { fitOf, mentionsDrumming } from './headers';
+import { bestNamed, FIT, fitOf, mentionsDrumming, namesDrums } from './headers';
 import { exerciseNamed } from '../cells/exerciseNames';
 import type { Interview } from '../interview';
 import { message } from '../messages';
@@ -16,17 +16,25 @@ export interface ActivityFilter {
 
 const soundsLikeDrumming = (value: string): boolean => mentionsDrumming(value) || exerciseNamed(value) !== undefined;
 
+/** By its name, or by having “Drums” among its values, as a tracker's tags and a calendar's subjects do. */
+function activityColumn({ columns, isOwnExport }: Sheet): Column | undefined {
+    const open = columns.filter(
+        ({ name, filled }) =>
+            name &&
+            filled > 0 &&
+            !(['id', 'date', 'duration', 'note'] as const).some((meaning) => fitOf(name, meaning)),
+    );
+    const holdsDrums = ({ name, values }: Column): boolean =>
+        !isOwnExport && fitOf(name, 'piece') < FIT.good && values.some(namesDrums);
+    return bestNamed(open, 'activity')[0] ?? open.find(holdsDrums);
+}
+
 export function* findActivities(
     sheet: Sheet,
     hasTimes: boolean,
     interview: Interview,
 ): Work<ActivityFilter | undefined> {
-    const [column] = sheet.columns
-        .filter(
-            ({ name, filled }) => filled > 0 && fitOf(name, 'activity') && !fitOf(name, 'id') && !fitOf(name, 'date'),
-        )
-        .filter(({ name }) => !fitOf(name, 'duration') && !fitOf(name, 'note'))
-        .sort((a, b) => fitOf(b.name, 'activity') - fitOf(a.name, 'activity'));
+    const column = activityColumn(sheet);
     if (!column || column.values.length > (hasTimes ? MANY_VALUES : MAX_TYPED_ACTIVITIES)) return undefined;
 
     const counts = new Map<string, number>();

@@ -67,13 +67,14 @@ const SPENT = wordSet('practice practised practiced spent elapsed total played')
 const TOTALS = wordSet(
     'total totals subtotal sum average summe gesamt insgesamt totale totaux somme suma soma totaal som',
 );
-const SUMMED = wordSet('day daily week weekly month monthly grand for the time minutes');
+const SUMMED = wordSet('day daily week weekly month monthly grand for the time minutes mins hours');
 const COUNTS = wordSet('cumulative running far remaining left balance ytd');
 const HIGHEST = wordSet('max maximum top best highest end final reached to');
 const DRUMMING = wordSet(`drum drums drumming drumkit kit percussion snare pad practice practise practicing practising
     session schlagzeug uben batterie bateria batteria drummen`);
 const ASKS_HOW_LONG = /^how (long|much time|many (minutes|hours))\b/i;
 const MAX_HEADER_LENGTH = 80;
+const MAX_LABEL_LENGTH = 24;
 
 function hasWord(header: string, words: Set<string>): boolean {
     return header.length <= MAX_HEADER_LENGTH && wordsOf(header).some((word) => words.has(word));
@@ -93,13 +94,19 @@ export function isGeneric(cell: string): boolean {
     return mentionsDrumming(cell) && wordsOf(cell).every((word) => DRUMMING.has(word) && !/snare|pad|kit/.test(word));
 }
 
+/** “Drums” or “Drum practice”, as one activity among others. */
+export function namesDrums(cell: string): boolean {
+    return /drum|percussion|schlagzeug|batt?eri/i.test(cell) && isGeneric(cell);
+}
+
 /** “Weekly total” is, and “Total Eclipse of the Heart” is not. */
 export function isTotalLabel(cell: string): boolean {
     return mentionsTotal(cell) && wordsOf(cell).filter((word) => !/\d/.test(word)).length <= 3;
 }
 
-/** “Daily total” is, and “Total Eclipse” and “Sum 41” are not. */
+/** “Daily total” is, and “Total Eclipse” is not. “Soma” alone is a song, and “Average” how a practice went. */
 export function saysOnlyTotal(cell: string): boolean {
+    if (cell.length > MAX_LABEL_LENGTH || /^(soma?|average)$/i.test(cell)) return false;
     return mentionsTotal(cell) && wordsOf(cell).every((word) => TOTALS.has(word) || SUMMED.has(word));
 }
 

@@ -32,7 +32,6 @@ export interface RowsRead {
 
 /** With fewer empty dates than this, they are more likely slips than a layout. */
 const LEAST_SHARE_OF_BLANKS = 0.1;
-const MAX_LABEL_LENGTH = 24;
 
 /** Whether a row with no date belongs to the day above it. */
 function carriesDates(rows: DatedRow[], hasPieces: boolean, interview: Interview): boolean {
@@ -76,11 +75,7 @@ export function* readRows(sheet: Sheet, layout: Layout, today: DateKey, intervie
     const skipped: SkippedRow[] = [];
     const skip = ({ number }: Row, reason: ImportMessage): void => void skipped.push({ row: number, reason });
 
-    // A day's total can have the day's date. “Average” alone is how a practice went.
-    const labels = sheet.isOwnExport ? [] : texts;
-    const isTotal = remembering((cell) => saysOnlyTotal(cell) && !/^average$/i.test(cell));
-    const hasTotalLabel = (row: Row): boolean =>
-        labels.some((column) => cellOf(row, column).length <= MAX_LABEL_LENGTH && isTotal(cellOf(row, column)));
+    const isTotal = remembering(saysOnlyTotal);
 
     function whyNoPractice({ row, date }: DatedRow): ImportMessage | undefined {
         if (row.problem) return message(row.problem);
@@ -88,7 +83,8 @@ export function* readRows(sheet: Sheet, layout: Layout, today: DateKey, intervie
             if (repeatsHeader(row, sheet.header)) return message('repeatedHeader');
             if (date ? mentionsTotal(cellOf(row, dateColumn)) : row.cells.some(isTotalLabel)) return message('total');
         }
-        if (hasTotalLabel(row)) return message('total');
+        // A day's total can have the day's date.
+        if (!sheet.isOwnExport && texts.some((column) => isTotal(cellOf(row, column)))) return message('total');
         return row.cells.length > columns.length ? message('extraCells', { value: sheet.delimiter }) : undefined;
     }
 
