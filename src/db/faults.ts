@@ -31,14 +31,19 @@ function store(): void {
     storage?.write(new Map([[KEY, JSON.stringify(faults)]])).catch(() => undefined);
 }
 
-/** `where` is a fixed phrase, never the user's text. A fault that repeats is kept once, with its latest time. */
-export function recordFault(where: string, error: unknown): void {
-    const what = describe(error);
-    const others = faults.filter((fault) => fault.where !== where || fault.what !== what);
-    faults = [...others, { at: Date.now(), where, what }].slice(-KEPT_FAULTS);
-    store();
+/** A fault that repeats is kept once, with its latest time. */
+function keep(all: readonly Fault[]): void {
+    const isLatest = ({ where, what }: Fault, index: number): boolean =>
+        all.findLastIndex((fault) => fault.where === where && fault.what === what) === index;
+    faults = all.filter(isLatest).slice(-KEPT_FAULTS);
     // A fault can be met while a screen is being drawn.
     void Promise.resolve().then(() => listeners.forEach((listener) => listener()));
+}
+
+/** `where` is a fixed phrase, never the user's text. */
+export function recordFault(where: string, error: unknown): void {
+    keep([...faults, { at: Date.now(), where, what: describe(error) }]);
+    store();
 }
 
 export function onFault(listener: () => void): () => void {
@@ -54,11 +59,14 @@ export function recordedFaults(): readonly Fault[] {
 /** Adds the faults of earlier starts, and stores the log from now on. Never rejects. */
 export async function keepFaultsOn(disk: Disk): Promise<void> {
     if (storage === disk) return;
+    let earlier: Fault[] = [];
     try {
-        const earlier = z.array(faultSchema).parse(JSON.parse((await disk.read(KEY)).get(KEY) ?? '[]'));
-        faults = [...earlier, ...faults].slice(-KEPT_FAULTS);
+        earlier = z.array(faultSchema).parse(JSON.parse((await disk.read(KEY)).get(KEY) ?? '[]'));
     } catch (error) {
         recordFault('reading the fault log', error);
     }
+    const hasUnstored = faults.length > 0;
+    keep([...earlier, ...faults]);
     storage = disk;
+    if (hasUnstored) store();
 }
