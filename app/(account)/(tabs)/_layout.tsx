@@ -1,1 +1,1 @@
-export { default } from '@/src/modules/shell/TabBar';
+export { default } from '@/src/modules/shell/AppTabs';

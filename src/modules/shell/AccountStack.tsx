@@ -1,20 +1,21 @@
 import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { useStage } from '@/src/db/store/hooks';
 import { SignedIn } from '@/src/modules/shared/session/SignedIn';
 
 import { PageStack } from './PageStack';
 
-/** The tabs and the screens over them. `children` stay mounted for as long as the account is in use. */
+/** The tabs and the screens over them. `children` mount after the first paint, and stay while the account is in use. */
 export function AccountStack({ children }: { children: ReactNode }): ReactElement | null {
+    const painted = useDeferredValue(true, false);
     if (useStage() !== 'ready') return null;
     return (
         <SignedIn>
             <PageStack>
                 <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
             </PageStack>
-            {children}
+            {painted && children}
         </SignedIn>
     );
 }

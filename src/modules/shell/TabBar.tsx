@@ -1,8 +1,9 @@
-import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { getFocusedRouteNameFromRoute, TabActions } from 'expo-router/react-navigation';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { typeface } from '@/src/constants/metrics';
 import { AppText } from '@/src/modules/core/components/AppText';
@@ -11,7 +12,9 @@ import { Tappable } from '@/src/modules/core/components/Tappable';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { TimerStrip } from '@/src/modules/shared/timer/TimerShortcut';
 
-const TABS = [
+export const TAB_BAR_HEIGHT = 60;
+
+export const TABS = [
     { route: '(home)', title: 'home', icon: 'home' },
     { route: 'log', title: 'log', icon: 'book' },
     { route: 'trainer', title: 'trainer', icon: 'tachometer' },
@@ -66,7 +69,8 @@ const TabButton = memo(function TabButton({ tab, routeKey, selected, navigation 
 });
 
 /** The library's bar draws every tab twice, and again at each move of any stack. */
-function Bar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactElement | null {
+    const insets = useSafeAreaInsets();
     const palette = usePalette();
     if (useKeyboardShown()) return null;
     const current = state.routes[state.index];
@@ -91,18 +95,8 @@ function Bar({ state, navigation, insets }: BottomTabBarProps): ReactElement | n
     );
 }
 
-export default function TabBar(): ReactElement {
-    return (
-        <Tabs tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
-            {TABS.map(({ route }) => (
-                <Tabs.Screen key={route} name={route} />
-            ))}
-        </Tabs>
-    );
-}
-
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-    tab: { flex: 1, height: 59, gap: 3, alignItems: 'center', justifyContent: 'center' },
+    tab: { flex: 1, height: TAB_BAR_HEIGHT, gap: 3, alignItems: 'center', justifyContent: 'center' },
     label: { fontFamily: typeface.medium },
 });

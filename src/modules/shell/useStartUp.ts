@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { keepFaultsOn, recordFault } from '@/src/db/faults';
 import { type Device, openDevice } from '@/src/db/session/openDevice';
@@ -19,32 +19,38 @@ export function useStartUp(): [StartUp, retry: () => void] {
     useEffect(() => {
         let current = true;
         const opening = openDevice(realHost);
-        function withDevice(act: (device: Device) => unknown): void {
-            // A failure to open is shown below.
-            opening.then(act, () => undefined).catch((error) => recordFault('waking up or closing', error));
-        }
-        const wakeUp = (): void => withDevice((device) => current && device.wakeUp());
-        const subscriptions = [
-            onWakeUp(wakeUp),
-            realHost.disk.onTakenOver(() => {
-                stop();
-                setStartUp({ phase: 'takenOver' });
-            }),
-        ];
+        const stopWatching = realHost.disk.onTakenOver(() => {
+            stop();
+            setStartUp({ phase: 'takenOver' });
+        });
         function stop(): void {
             current = false;
-            subscriptions.forEach((unsubscribe) => unsubscribe());
-            withDevice((device) => device.close());
+            stopWatching();
+            // A failure to open is shown below.
+            opening
+                .then(
+                    (device) => device.close(),
+                    () => undefined,
+                )
+                .catch((error) => recordFault('closing', error));
         }
 
         opening.then(
             (device) => current && setStartUp({ phase: 'open', device }),
             (error) => current && setStartUp({ phase: 'failed', error }),
         );
-        wakeUp();
-        withDevice(() => keepFaultsOn(realHost.disk));
         return stop;
     }, [attempt]);
+
+    // The first screen needs nothing from the server, so it is drawn first.
+    const drawn = useDeferredValue(startUp);
+    useEffect(() => {
+        if (drawn !== startUp || drawn.phase !== 'open') return;
+        const wakeUp = (): void => void drawn.device.wakeUp().catch((error) => recordFault('waking up', error));
+        wakeUp();
+        void keepFaultsOn(realHost.disk);
+        return onWakeUp(wakeUp);
+    }, [drawn, startUp]);
 
     return [startUp, () => setAttempt(attempt + 1)];
 }
