@@ -17,7 +17,9 @@ async function reset(page: Page, username: string, recoveryCode: string): Promis
     await button(page, 'Reset password').click();
 }
 
-test('a newcomer is told of a taken name and an easy password, and sees the code after a lost reply', async ({ page }) => {
+test('a newcomer is told of a taken name and an easy password, and sees the code after a lost reply', async ({
+    page,
+}) => {
     const { username: taken } = await createAccount();
     await page.goto('/app/');
     await button(page, 'Create an account').click();
@@ -50,7 +52,11 @@ test('a newcomer is told of a taken name and an easy password, and sees the code
     await expect(byId(page, 'streak')).toBeVisible();
 });
 
-test('a new recovery code is behind the password, can be copied, and ends the old one', async ({ page, context, newDevice }) => {
+test('a new recovery code is behind the password, can be copied, and ends the old one', async ({
+    page,
+    context,
+    newDevice,
+}) => {
     const account = await createAccount();
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     await signIn(page, account);
@@ -96,7 +102,10 @@ test('Sign-in links the privacy page, and someone locked out is given the operat
     const about = { operatorName: 'Example Drum School', operatorContact: 'office@example.org' };
     await page.route('**/about', (route) => route.fulfill({ json: about }));
     await page.goto('/app/');
-    const [privacy] = await Promise.all([page.context().waitForEvent('page'), page.getByRole('link', { name: 'Privacy' }).click()]);
+    const [privacy] = await Promise.all([
+        page.context().waitForEvent('page'),
+        page.getByRole('link', { name: 'Privacy' }).click(),
+    ]);
     await expect(privacy).toHaveURL(/\/privacy$/);
     await privacy.close();
     await button(page, 'Forgot your password?').click();

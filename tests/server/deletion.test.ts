@@ -1,5 +1,16 @@
 import { startClass } from './classes';
-import { attempt, challenge, dump, entry, EXERCISE, NOON, records, refused, type Server, serverPerTest } from './harness';
+import {
+    attempt,
+    challenge,
+    dump,
+    entry,
+    EXERCISE,
+    NOON,
+    records,
+    refused,
+    type Server,
+    serverPerTest,
+} from './harness';
 import { onBothDatabases } from '../support/databases';
 
 const CONFIRMED = { confirm: 'DELETE', deleteGroups: true };
