@@ -15,6 +15,8 @@ import {
 } from './support/app';
 import { choose, download, openYourData } from './support/files';
 
+test.use({ serviceWorkers: 'allow' });
+
 const SHEET = [
     'Date;What I practised;Category;BPM;Minutes;Mood',
     '03/04/2024;Half-time shuffle;Groove;70;25;4',

@@ -137,7 +137,7 @@ test('a draft of the note takes the minutes and the link that another device set
     await syncNow(page);
     await byId(page, 'entry').click();
     await saveForm(page);
-    await expect(byId(page, 'entry')).toHaveText([/^Flam75 min.Rolls, then flams$/]);
+    await expect(byId(page, 'entry')).toHaveText([/^Flam1 h 15 min.Rolls, then flams$/]);
 });
 
 test('minutes that were tapped and left yesterday are saved to today', async ({ page }) => {

@@ -161,9 +161,9 @@ test.describe('dates', () => {
         await page.clock.install({ time: '2026-03-03T23:55:00-05:00' });
         await signIn(page, account);
         await button(page, 'Log practice').click();
-        await expect(button(page, 'Date: Today')).toBeVisible();
+        await expect(button(page, /^Date: Tue, Mar 3/)).toBeVisible();
         await page.clock.fastForward('10:00');
-        await expect(button(page, 'Date: Yesterday')).toBeVisible();
+        await expect(button(page, /^Date: Tue, Mar 3/)).toBeVisible();
         await saveForm(page);
         await expect(page.getByRole('progressbar', { name: '0 of 20 minutes today' })).toBeVisible();
         await expectSynced(page);

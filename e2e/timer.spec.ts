@@ -97,7 +97,7 @@ test('a pause is left out, also across a restart, and every tab shows the timer'
     await page.clock.fastForward('05:00');
     await button(page, 'Back').click();
     await openExercise(page);
-    await expect(button(page, /^Timer running 15:/)).toBeVisible();
+    await expect(button(page, /^Timer running/).getByRole('timer')).toHaveText(/^15:/);
     await inspectScreen(page, 'timer-strip');
     await button(page, /^Timer running/).click();
     await button(page, 'Finish').click();

@@ -13,6 +13,8 @@ import {
 } from './support/app';
 import { choose, download, openYourData } from './support/files';
 
+test.use({ serviceWorkers: 'allow' });
+
 const NOTE = 'Slow, then "fast"\nleft hand';
 
 test('an offline export holds unsent entries, and importing it gives the same note', async ({

@@ -43,7 +43,9 @@ export async function play(page: Page, seconds: number): Promise<void> {
     await button(page, 'Start').click();
     await expect.poll(async () => (await audioStates(page)).at(-1)).toBe('running');
     await page.evaluate(`audio.skipped += ${seconds}`);
-    await expect(page.getByRole('main').getByRole('timer')).toContainText(`${Math.floor(seconds / 60)}:`);
+    await expect(page.getByRole('main').getByRole('timer')).toHaveText(
+        new RegExp(`^(?!0:00)${Math.floor(seconds / 60)}:`),
+    );
 }
 
 export async function playAndRate(page: Page, seconds: number, answer: string): Promise<void> {

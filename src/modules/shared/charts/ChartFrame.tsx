@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/modules/core/components/AppText';
 
@@ -11,6 +11,9 @@ export const CHART_HEIGHT = LABEL_TOP + 16;
 
 /** It is as wide as the font is large. */
 const EM_SPACE = '\u2003';
+
+/** On the web, the library's bar chart would otherwise be an unseen stop for the Tab key. */
+const INERT = Platform.select({ web: { inert: true } });
 
 function scaleOf(emWidth: number): number {
     return Math.max(1, Math.floor((emWidth / FONT_SIZE) * 4) / 4);
@@ -38,7 +41,7 @@ export function ChartFrame({ description, height = CHART_HEIGHT, children, testI
             onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
             testID={testID}
         >
-            <View aria-hidden style={[styles.drawing, { height: height + 2 * extra }]}>
+            <View aria-hidden {...INERT} style={[styles.drawing, { height: height + 2 * extra }]}>
                 <AppText
                     variant="caption"
                     allowFontScaling={false}
