@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import useColorScheme from 'react-native/Libraries/Utilities/useColorScheme';
+import { Appearance } from 'react-native';
 
 import { PALETTES } from '@/src/constants/palette';
 import { TimerShortcut } from '@/src/modules/shared/timer/TimerShortcut';
@@ -14,7 +14,7 @@ test.each(['light', 'dark'])(
     async (scheme) => {
         const fault = new Error('A fault in a screen');
         const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-        jest.mocked(useColorScheme).mockReturnValue(scheme);
+        jest.spyOn(Appearance, 'getColorScheme').mockReturnValue(scheme);
         jest.mocked(TimerShortcut).mockImplementation(() => {
             throw fault;
         });

@@ -1,15 +1,18 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { Appearance as SystemAppearance } from 'react-native';
 
 import { PALETTES } from '@/src/constants/palette';
 import type { Appearance } from '@/src/db/session/deviceState';
 import { SchemeContext } from '@/src/modules/core/hooks/usePalette';
 
+/** On the web, `useColorScheme` keeps a copy of the scheme, which stays wrong after a missed event. */
+const watchSystem = (onChange: () => void): (() => void) => SystemAppearance.addChangeListener(onChange).remove;
+
 /** Gives the app, its navigators and the status bar the chosen colours. */
 export function Themed({ appearance, children }: { appearance: Appearance; children: ReactNode }): ReactElement {
-    const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const system = useSyncExternalStore(watchSystem, SystemAppearance.getColorScheme) === 'dark' ? 'dark' : 'light';
     const scheme = appearance === 'system' ? system : appearance;
     const navigationTheme = useMemo(() => {
         const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
