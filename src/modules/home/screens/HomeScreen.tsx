@@ -1,10 +1,11 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectHomeChallenges } from '@/src/db/challenges/onHome';
 import { useAccountState, useSession } from '@/src/db/store/hooks';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { AccountAlerts } from '@/src/modules/shared/sync/AccountAlerts';
 import { syncStatusHeader } from '@/src/modules/shared/sync/SyncStatus';
 
@@ -21,7 +22,7 @@ export default function HomeScreen(): ReactElement {
     // Figures from half a history would be wrong, but logging can start at once.
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
     const challenged = useAccountState((state) => selectHomeChallenges(state).length > 0);
-    const painted = useDeferredValue(true, false);
+    const painted = usePainted();
     return (
         <Page title={t('common.tabs.home')} headerRight={syncStatusHeader} onRefresh={account.sync}>
             <AccountAlerts />

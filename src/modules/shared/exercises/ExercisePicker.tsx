@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addPiece } from '@/src/db/pieces/editPieces';
@@ -13,6 +13,7 @@ import { ChoiceRow, ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
 import { SearchField } from '@/src/modules/core/components/SearchField';
 import { Sheet } from '@/src/modules/core/components/Sheet';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 
@@ -97,7 +98,7 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
     const problem = isNew ? titleProblem(pieces, title) : undefined;
     const canOnlyAdd = isNew && !problem && sections.length === 0;
     // The catalogue's later levels are below the fold, so they follow the first paint.
-    const painted = useDeferredValue(true, false);
+    const painted = usePainted();
     const drawn = painted ? sections : sections.filter(({ key }) => key !== 'intermediate' && key !== 'complex');
 
     function toggle(id: string): void {

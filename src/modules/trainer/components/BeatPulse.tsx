@@ -1,54 +1,58 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-    type SharedValue,
-    useAnimatedStyle,
-    useReducedMotion,
-    useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { radius } from '@/src/constants/metrics';
 import { Line } from '@/src/modules/core/components/Line';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { metronome } from '@/src/platform/metronome';
 
-const SILENT = -1;
+const UNLIT = -1;
 const SWELL = 0.35;
 
-function Dot({ index, position }: { index: number; position: SharedValue<number> }): ReactElement {
-    const palette = usePalette();
-    const swell = useReducedMotion() ? 0 : SWELL;
-    const motion = useAnimatedStyle(() => {
-        const sinceClick = position.get() - index;
-        const lit = sinceClick >= 0 && sinceClick < 1;
-        return { opacity: lit ? 1 : 0, transform: [{ scale: lit ? 1 + swell * (1 - sinceClick) ** 2 : 1 }] };
-    });
-    return (
-        <View style={[styles.dot, index === 0 && styles.first, { backgroundColor: palette.outline }]}>
-            <Animated.View testID="beat" style={[styles.light, { backgroundColor: palette.fill }, motion]} />
-        </View>
-    );
+interface BeatPulseProps {
+    beatsPerBar: number;
+    playing: boolean;
 }
 
-/** A dot for each beat of the bar. It reads the sound's own position at every frame, so it cannot drift. */
-export function BeatPulse({ beatsPerBar, playing }: { beatsPerBar: number; playing: boolean }): ReactElement {
-    const position = useSharedValue(SILENT);
+/** It reads the sound's own position at every frame, so it cannot drift. */
+function Light({ index, beatsPerBar, playing }: BeatPulseProps & { index: number }): ReactElement {
+    const palette = usePalette();
+    const swell = useReducedMotion() ? 0 : SWELL;
+    const sinceClick = useSharedValue(UNLIT);
     useEffect(() => {
         if (!playing) return;
         let frame = requestAnimationFrame(function follow() {
-            const beat = metronome.beat() ?? SILENT;
-            position.set(beat < 0 ? SILENT : beat % beatsPerBar);
+            const beats = ((metronome.beat() ?? UNLIT) % beatsPerBar) - index;
+            sinceClick.set(beats >= 0 && beats < 1 ? beats : UNLIT);
             frame = requestAnimationFrame(follow);
         });
         return () => {
             cancelAnimationFrame(frame);
-            position.set(SILENT);
+            sinceClick.set(UNLIT);
         };
-    }, [beatsPerBar, playing, position]);
+    }, [index, beatsPerBar, playing, sinceClick]);
+    const motion = useAnimatedStyle(() => {
+        const lit = sinceClick.get() !== UNLIT;
+        return { opacity: lit ? 1 : 0, transform: [{ scale: lit ? 1 + swell * (1 - sinceClick.get()) ** 2 : 1 }] };
+    });
+    return <Animated.View testID="beat" style={[styles.light, { backgroundColor: palette.fill }, motion]} />;
+}
+
+/** A dot for each beat of the bar. The screen does not wait for the lights, which load Reanimated. */
+export function BeatPulse(props: BeatPulseProps): ReactElement {
+    const palette = usePalette();
+    const painted = usePainted();
     return (
         <Line aria-hidden style={styles.dots}>
-            {Array.from({ length: beatsPerBar }, (_, index) => (
-                <Dot key={index} index={index} position={position} />
+            {Array.from({ length: props.beatsPerBar }, (_, index) => (
+                <View
+                    key={index}
+                    style={[styles.dot, index === 0 && styles.first, { backgroundColor: palette.outline }]}
+                >
+                    {painted && <Light index={index} {...props} />}
+                </View>
             ))}
         </Line>
     );

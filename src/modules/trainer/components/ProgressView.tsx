@@ -14,6 +14,7 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, dayName } from '@/src/modules/core/utils/formatting';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
@@ -23,6 +24,7 @@ type RatedAttempt = Attempt & { rating: Rating };
 
 /** As many as have a dot each, side by side, on the narrowest phone. */
 const PAGE_SIZE = 16;
+const FIRST_PAINT_ROWS = 4;
 // Size tells the ratings apart for those who cannot see their colours.
 const DOTS = {
     hard: { tone: 'danger', size: 6 },
@@ -75,6 +77,7 @@ export const ProgressView = memo(function ProgressView(props: { attempts: Attemp
     const today = useAccountState(selectToday);
     const attempts = props.attempts.filter((attempt): attempt is RatedAttempt => attempt.rating !== null);
     const [pagesBack, setPagesBack] = useState(0);
+    const rows = usePainted() ? PAGE_SIZE : FIRST_PAINT_ROWS;
     if (attempts.length === 0) {
         return (
             <EmptyBox icon="line-chart" message={t('trainer.progress.empty')} hint={t('trainer.progress.emptyHint')} />
@@ -111,18 +114,21 @@ export const ProgressView = memo(function ProgressView(props: { attempts: Attemp
                 )}
             </Panel>
             <RowGroup title={t('trainer.progress.list')}>
-                {[...page].reverse().map(({ id, bpm, date, seconds, rating }) => (
-                    <ListRow
-                        key={id}
-                        leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}
-                        title={t('trainer.bpm', { bpm })}
-                        detail={t('trainer.progress.attempt', {
-                            day: dayName(date, today),
-                            time: stopwatchText(seconds),
-                        })}
-                        value={t(`trainer.rating.${rating}`)}
-                    />
-                ))}
+                {page
+                    .slice(-rows)
+                    .reverse()
+                    .map(({ id, bpm, date, seconds, rating }) => (
+                        <ListRow
+                            key={id}
+                            leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}
+                            title={t('trainer.bpm', { bpm })}
+                            detail={t('trainer.progress.attempt', {
+                                day: dayName(date, today),
+                                time: stopwatchText(seconds),
+                            })}
+                            value={t(`trainer.rating.${rating}`)}
+                        />
+                    ))}
             </RowGroup>
         </>
     );

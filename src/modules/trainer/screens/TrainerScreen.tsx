@@ -7,15 +7,17 @@ import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 
 import { ExerciseRow } from '../components/ExerciseRow';
 
 export default function TrainerScreen(): ReactElement {
     const { t } = useTranslation();
     const ladders = useAccountState(selectLadders);
+    const levels = usePainted() ? LEVELS : LEVELS.slice(0, 1);
     return (
         <Page title={t('common.tabs.trainer')}>
-            {LEVELS.map((level, order) => (
+            {levels.map((level, order) => (
                 <Entrance key={level} order={order}>
                     <RowGroup title={t(`common.levels.${level}`)}>
                         {CATALOGUE.filter((exercise) => exercise.level === level).map((exercise) => {

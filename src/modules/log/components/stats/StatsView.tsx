@@ -10,6 +10,7 @@ import { Banner } from '@/src/modules/core/components/Banner';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { ScrollBody } from '@/src/modules/core/components/Page';
+import { usePainted } from '@/src/modules/core/hooks/usePainted';
 
 import { BestsList } from './BestsList';
 import { ExercisePanel } from './ExercisePanel';
@@ -22,6 +23,7 @@ export function StatsView(): ReactElement {
     const basis = useAccountState(selectWeekBasis);
     const caughtUp = useAccountState((state) => state.cursor.caughtUp);
     const bests = useMemo(() => personalBests(basis), [basis]);
+    const painted = usePainted();
 
     return (
         <ScrollBody>
@@ -34,9 +36,9 @@ export function StatsView(): ReactElement {
                     <Entrance order={1}>
                         <WeeksPanel />
                     </Entrance>
-                    <ExercisePanel today={basis.today} />
-                    <YearPanel basis={basis} />
-                    <BestsList bests={bests} firstWeekday={basis.firstWeekday} />
+                    {painted && <ExercisePanel today={basis.today} />}
+                    {painted && <YearPanel basis={basis} />}
+                    {painted && <BestsList bests={bests} firstWeekday={basis.firstWeekday} />}
                 </>
             ) : (
                 <EmptyBox icon="bar-chart" message={t('stats.empty')} hint={t('stats.emptyHint')}>
