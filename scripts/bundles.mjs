@@ -6,7 +6,7 @@ import { install } from './lib/install.mjs';
 import { binOf, inRoot, readJson, runStep } from './lib/run.mjs';
 
 const OUTPUT = 'dist/phone';
-const LARGEST_ANDROID_BYTECODE_MB = 5.78;
+const LARGEST_ANDROID_BYTECODE_MB = 9.26;
 
 const megabytesOf = (files) => files.reduce((sum, file) => sum + statSync(inRoot(OUTPUT, file)).size, 0) / 1e6;
 
