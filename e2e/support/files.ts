@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import { button, openTab } from './app';
 
@@ -14,10 +14,14 @@ export async function download(page: Page, name: string | RegExp): Promise<strin
     return readFile(await file.path(), 'utf8');
 }
 
-export async function choose(page: Page, content: string | Buffer, name = 'practice.csv'): Promise<void> {
+export async function openChooser(page: Page): Promise<FileChooser> {
     const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
         button(page, /^Choose (a|another) file$/).click(),
     ]);
-    await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+    return chooser;
+}
+
+export async function choose(page: Page, content: string | Buffer, name = 'practice.csv'): Promise<void> {
+    await (await openChooser(page)).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

@@ -4,3 +4,8 @@ import { useDeferredValue } from 'react';
 export function usePainted(): boolean {
     return useDeferredValue(true, false);
 }
+
+/** The first `count` items for the first paint, and then all of them. */
+export function useFirstItems<Item>(items: readonly Item[], count: number): readonly Item[] {
+    return usePainted() || items.length <= count ? items : items.slice(0, count);
+}

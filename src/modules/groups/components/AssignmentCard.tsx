@@ -17,6 +17,7 @@ import { AppText } from '@/src/modules/core/components/AppText';
 import { Line } from '@/src/modules/core/components/Line';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { ProgressBar } from '@/src/modules/core/components/ProgressBar';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 import {
     challengeSubject,
     challengeTitle,
@@ -29,6 +30,7 @@ import { useAssignedChallenge } from '../hooks/useAssignedChallenge';
 
 // A longer list is folded away unless its challenge is running.
 const ALWAYS_LISTED = 5;
+const FIRST_PAINT_ROWS = 10;
 
 interface AssignmentProps {
     assignment: Assignment;
@@ -77,6 +79,10 @@ export function TeacherAssignment({ assignment, group }: AssignmentProps): React
     const long = students.length > ALWAYS_LISTED;
     const listed = chosen ?? (!long || (startDate <= today && today <= lastChallengeDate(assignment)));
     const lines = new Map(students.map((line) => [line.userId, line]));
+    const roster = useFirstItems(
+        studentsOf(group.members).filter(({ userId }) => lines.has(userId)),
+        FIRST_PAINT_ROWS,
+    );
     const tally = CHALLENGE_STATUSES.flatMap((status) => {
         const count = students.filter((line) => line.status === status).length;
         return count > 0 ? t(`groups.challenges.tally.${status}`, { count }) : [];
@@ -88,7 +94,7 @@ export function TeacherAssignment({ assignment, group }: AssignmentProps): React
             <Terms assignment={assignment} startDate={startDate} />
             {long && startDate <= today && <AppText variant="label">{tally.join(' · ')}</AppText>}
             {listed &&
-                studentsOf(group.members).map(({ userId, name }) => {
+                roster.map(({ userId, name }) => {
                     const line = lines.get(userId);
                     return line && <Progress key={userId} name={name} line={line} days={days} />;
                 })}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type FeedItems, type FeedName, groupCalls } from '@/src/api/groupCalls';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { EmptyBox } from '@/src/modules/core/components/EmptyBox';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 import { ServerData } from '@/src/modules/shared/remote/ServerData';
 
 import { ADDITIONS } from './Additions';
@@ -13,7 +14,14 @@ interface FeedProps<Name extends FeedName> {
     name: Name;
     before?: number;
     /** Draws the items of one page. */
-    children(items: FeedItems[Name][]): ReactNode;
+    children(items: readonly FeedItems[Name][]): ReactNode;
+}
+
+/** About as many as fill a screen. */
+const FIRST_PAINT_ITEMS: Record<FeedName, number> = { posts: 5, challenges: 3, awards: 9, cheers: 9 };
+
+function FeedPage<Name extends FeedName>(props: FeedProps<Name> & { items: FeedItems[Name][] }): ReactNode {
+    return props.children(useFirstItems(props.items, FIRST_PAINT_ITEMS[props.name]));
 }
 
 /** A page of a feed, then on request the next. Each starts where the last ends, so new items leave no gap. */
@@ -40,7 +48,13 @@ export function Feed<Name extends FeedName>({ name, before, children }: FeedProp
         <ServerData call={groupCalls.feed(useGroupId(), name, before)}>
             {({ items, next }) => (
                 <>
-                    {items.length > 0 ? children(items) : next === null && empty}
+                    {items.length > 0 ? (
+                        <FeedPage name={name} items={items}>
+                            {children}
+                        </FeedPage>
+                    ) : (
+                        next === null && empty
+                    )}
                     {next !== null && older(next)}
                 </>
             )}

@@ -8,12 +8,15 @@ import { type RosterMember, rosterOf } from '@/src/domain/groups/roster';
 import { ActionButton } from '@/src/modules/core/components/ActionButton';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 import { minutesText } from '@/src/modules/core/utils/formatting';
 
 import { AskFirst } from './AskFirst';
 import { InviteCode } from './InviteCode';
 import { ReportGroup } from './ReportGroup';
 import { useLeaving } from '../hooks/useLeaving';
+
+const FIRST_PAINT_ROWS = 10;
 
 export function MemberRow({ member, trailing }: { member: RosterMember; trailing?: ReactNode }): ReactElement {
     const { t } = useTranslation();
@@ -38,13 +41,14 @@ export function MembersView({ group }: { group: GroupDetail }): ReactElement {
     const { t } = useTranslation();
     const leave = useLeaving();
     const roster = rosterOf(group.members);
+    const drawn = useFirstItems(roster, FIRST_PAINT_ROWS);
     const numbered = roster.some(({ name, firstName }) => name !== firstName);
     const footnote = [t('groups.members.footnote'), numbered && t('groups.members.numbered')];
     return (
         <>
             {group.role === 'teacher' && <InviteCode group={group} />}
             <RowGroup footnote={footnote.filter(Boolean).join(' ')}>
-                {roster.map((member) => (
+                {drawn.map((member) => (
                     <MemberRow key={member.userId} member={member} />
                 ))}
             </RowGroup>

@@ -18,7 +18,7 @@ import { ListRow } from '@/src/modules/core/components/ListRow';
 import { ScrollBody } from '@/src/modules/core/components/Page';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { usePainted } from '@/src/modules/core/hooks/usePainted';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 import { numberText } from '@/src/modules/core/utils/formatting';
 import { badgeText } from '@/src/modules/shared/badges/badgeWording';
 import { TargetMeter } from '@/src/modules/shared/badges/TargetMeter';
@@ -74,7 +74,7 @@ function TargetPanel({ target, leads }: { target: Target; leads: boolean }): Rea
 }
 
 export function NextUpView(): ReactElement {
-    const targets = useAccountState(selectNextTargets).slice(0, usePainted() ? undefined : FIRST_PAINT_CARDS);
+    const targets = useFirstItems(useAccountState(selectNextTargets), FIRST_PAINT_CARDS);
     const hasPlayed = useAccountState((state) => selectOutlook(state).streaks.practiceDaysTotal > 0);
     return (
         <ScrollBody>

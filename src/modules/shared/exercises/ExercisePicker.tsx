@@ -17,7 +17,7 @@ import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { useTask } from '@/src/modules/core/hooks/useTask';
 import { translateProblem } from '@/src/modules/core/utils/problems';
 
-import { type PickerSection, pickerSections, selectPickerItems } from './pickerSections';
+import { type PickerItem, type PickerSection, pickerSections, selectPickerItems } from './pickerSections';
 
 const FIRST_PIECES = 6;
 const MORE_PIECES = 50;
@@ -35,6 +35,21 @@ interface SectionRowsProps {
     onToggle(id: string): void;
 }
 
+type ItemRowProps = Pick<SectionRowsProps, 'multiple' | 'onToggle'> & { item: PickerItem; chosen: boolean };
+
+function ItemRow({ item, multiple, chosen, onToggle }: ItemRowProps): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <ChoiceRow
+            title={item.title}
+            value={item.archived ? t('items.archived') : item.folder}
+            multiple={multiple}
+            chosen={chosen}
+            onPress={() => onToggle(item.id)}
+        />
+    );
+}
+
 /** Pieces are drawn a few at a time, so that a keystroke costs the same however many there are. */
 function SectionRows({ section: { key, title, items }, chosen, multiple, onToggle }: SectionRowsProps): ReactElement {
     const { t } = useTranslation();
@@ -43,13 +58,12 @@ function SectionRows({ section: { key, title, items }, chosen, multiple, onToggl
     return (
         <RowGroup title={title}>
             {shown.map((item) => (
-                <ChoiceRow
+                <ItemRow
                     key={item.id}
-                    title={item.title}
-                    value={item.archived ? t('items.archived') : item.folder}
+                    item={item}
                     multiple={multiple}
                     chosen={chosen.includes(item.id)}
-                    onPress={() => onToggle(item.id)}
+                    onToggle={onToggle}
                 />
             ))}
             {shown !== items && (

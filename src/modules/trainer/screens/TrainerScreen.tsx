@@ -7,14 +7,14 @@ import { CATALOGUE, LEVELS } from '@/src/domain/catalogue';
 import { Entrance } from '@/src/modules/core/components/Entrance';
 import { Page } from '@/src/modules/core/components/Page';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { usePainted } from '@/src/modules/core/hooks/usePainted';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 
 import { ExerciseRow } from '../components/ExerciseRow';
 
 export default function TrainerScreen(): ReactElement {
     const { t } = useTranslation();
     const ladders = useAccountState(selectLadders);
-    const levels = usePainted() ? LEVELS : LEVELS.slice(0, 1);
+    const levels = useFirstItems(LEVELS, 1);
     return (
         <Page title={t('common.tabs.trainer')}>
             {levels.map((level, order) => (
