@@ -4,6 +4,7 @@ import { FILE_FORMATS, type PickedFile, type PictureFile, type ShareOutcome, typ
 
 // Safari starts reading a download's address some time after the click.
 const DOWNLOAD_GRACE_MS = 30_000;
+const CHARACTERS_AT_ONCE = 1_000_000;
 
 export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
@@ -14,10 +15,18 @@ export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
     return { name: file.name, bytes: file.size > maxBytes ? null : new Uint8Array(await file.arrayBuffer()) };
 }
 
+/** Encoding a long text in one go would hold the screen. Cuts fall at line ends, so no character is split. */
+async function blobsOf(text: string): Promise<Blob[]> {
+    const cut = text.indexOf('\n', CHARACTERS_AT_ONCE);
+    if (cut < 0) return [new Blob([text])];
+    await new Promise((resolve) => setTimeout(resolve));
+    return [new Blob([text.slice(0, cut)]), ...(await blobsOf(text.slice(cut)))];
+}
+
 export async function shareFile(_userId: string, { name, format, ...content }: TextFile | PictureFile): Promise<void> {
-    const data = 'text' in content ? content.text : content.bytes;
+    const parts = 'text' in content ? await blobsOf(content.text) : [content.bytes];
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([data], { type: FILE_FORMATS[format].mimeType }));
+    link.href = URL.createObjectURL(new Blob(parts, { type: FILE_FORMATS[format].mimeType }));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);

@@ -90,9 +90,20 @@ interface ExercisePickerProps {
     onClose(): void;
 }
 
+function useChoice({ chosen, multiple, onChange, onClose }: ExercisePickerProps): [string[], (id: string) => void] {
+    const { canonicalId } = useAccountState(selectPieces);
+    const chosenIds = chosen.map(canonicalId);
+    function toggle(id: string): void {
+        if (multiple && chosenIds.includes(id)) onChange(chosen.filter((other) => canonicalId(other) !== id));
+        else onChange(multiple ? [...chosen, id] : [id]);
+        if (!multiple) onClose();
+    }
+    return [chosenIds, toggle];
+}
+
 /** The user's pieces and the catalogue, recent ones first. A name that is not there is added with one tap. */
 export function ExercisePicker(props: ExercisePickerProps): ReactElement {
-    const { chosen, multiple, scope = 'all', except, onChange, onClose } = props;
+    const { chosen, multiple, scope = 'all', except, onClose } = props;
     const { t } = useTranslation();
     const dispatch = useAccountDispatch();
     const pieces = useAccountState(selectPieces);
@@ -102,9 +113,10 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
     // What was chosen on opening, or by typing, stays at the top. Tapping a row never moves it.
     const [onTop, setOnTop] = useState(chosen);
     const [run] = useTask();
+    const painted = usePainted();
+    const [chosenIds, toggle] = useChoice(props);
 
     const items = allItems.filter(({ id, level }) => id !== except && (scope !== 'catalogue' || level));
-    const chosenIds = chosen.map(pieces.canonicalId);
     const title = query.trim();
     const namedId = itemWithTitle(pieces, title);
     const sections = pickerSections(items, [...onTop.map(pieces.canonicalId), ...recent], query, namedId);
@@ -112,14 +124,7 @@ export function ExercisePicker(props: ExercisePickerProps): ReactElement {
     const problem = isNew ? titleProblem(pieces, title) : undefined;
     const canOnlyAdd = isNew && !problem && sections.length === 0;
     // The catalogue's later levels are below the fold, so they follow the first paint.
-    const painted = usePainted();
     const drawn = painted ? sections : sections.filter(({ key }) => key !== 'intermediate' && key !== 'complex');
-
-    function toggle(id: string): void {
-        if (multiple && chosenIds.includes(id)) onChange(chosen.filter((other) => pieces.canonicalId(other) !== id));
-        else onChange(multiple ? [...chosen, id] : [id]);
-        if (!multiple) onClose();
-    }
 
     function chooseTyped(id: string): void {
         setQuery((current) => (current === query ? '' : current));
