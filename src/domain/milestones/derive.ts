@@ -40,10 +40,14 @@ function reached(type: MilestoneType, value: number, day: Day, exerciseId?: stri
 
 function stepsPassed(type: MilestoneType, steps: Steps, { days, gains }: Tally, exerciseId?: string): Milestone[] {
     const milestones: Milestone[] = [];
+    const { upTo = Infinity } = steps;
     let next = stepValue(steps, 0);
     for (let i = 0, count = 0; i < days.length; i++) {
-        count = Math.min(count + (gains ? gains[i] : 1), steps.upTo ?? Infinity);
-        while (count >= next) next = stepValue(steps, milestones.push(reached(type, next, days[i], exerciseId)));
+        count += gains ? gains[i] : 1;
+        while (count >= next && next <= upTo) {
+            milestones.push(reached(type, next, days[i], exerciseId));
+            next = stepValue(steps, milestones.length);
+        }
     }
     return milestones;
 }
