@@ -79,10 +79,11 @@ export function TeacherAssignment({ assignment, group }: AssignmentProps): React
     const long = students.length > ALWAYS_LISTED;
     const listed = chosen ?? (!long || (startDate <= today && today <= lastChallengeDate(assignment)));
     const lines = new Map(students.map((line) => [line.userId, line]));
-    const roster = useFirstItems(
-        studentsOf(group.members).filter(({ userId }) => lines.has(userId)),
-        FIRST_PAINT_ROWS,
-    );
+    const roster = studentsOf(group.members).flatMap(({ userId, name }) => {
+        const line = lines.get(userId);
+        return line ? { name, line } : [];
+    });
+    const drawn = useFirstItems(roster, FIRST_PAINT_ROWS);
     const tally = CHALLENGE_STATUSES.flatMap((status) => {
         const count = students.filter((line) => line.status === status).length;
         return count > 0 ? t(`groups.challenges.tally.${status}`, { count }) : [];
@@ -94,10 +95,7 @@ export function TeacherAssignment({ assignment, group }: AssignmentProps): React
             <Terms assignment={assignment} startDate={startDate} />
             {long && startDate <= today && <AppText variant="label">{tally.join(' · ')}</AppText>}
             {listed &&
-                roster.map(({ userId, name }) => {
-                    const line = lines.get(userId);
-                    return line && <Progress key={userId} name={name} line={line} days={days} />;
-                })}
+                drawn.map(({ name, line }) => <Progress key={line.userId} name={name} line={line} days={days} />)}
             <Line wrap style={styles.actions}>
                 {long && (
                     <ActionButton

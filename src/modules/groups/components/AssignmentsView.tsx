@@ -48,13 +48,13 @@ function LateJoiners({ group }: { group: GroupDetail }): ReactElement | null {
 /** The teacher sees how each student is doing. A student sees only their own line. */
 export function AssignmentsView({ group }: { group: GroupDetail }): ReactElement {
     const teaches = group.role === 'teacher';
-    const Card = teaches ? TeacherAssignment : StudentAssignment;
+    const AssignmentForRole = teaches ? TeacherAssignment : StudentAssignment;
     return (
         <>
             {teaches && <AddAction kind="challenges" />}
             <LateJoiners group={group} />
             <Feed name="challenges">
-                {(items) => items.map((item) => <Card key={item.id} assignment={item} group={group} />)}
+                {(items) => items.map((item) => <AssignmentForRole key={item.id} assignment={item} group={group} />)}
             </Feed>
         </>
     );
