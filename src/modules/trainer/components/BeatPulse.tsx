@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+    type SharedValue,
+    useAnimatedStyle,
+    useReducedMotion,
+    useSharedValue,
+} from 'react-native-reanimated';
 
 import { radius } from '@/src/constants/metrics';
 import { Line } from '@/src/modules/core/components/Line';
@@ -8,7 +13,7 @@ import { usePainted } from '@/src/modules/core/hooks/usePainted';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { metronome } from '@/src/platform/metronome';
 
-const UNLIT = -1;
+const SILENT = -1;
 const SWELL = 0.35;
 
 interface BeatPulseProps {
@@ -16,46 +21,54 @@ interface BeatPulseProps {
     playing: boolean;
 }
 
-/** It reads the sound's own position at every frame, so it cannot drift. */
-function Light({ index, beatsPerBar, playing }: BeatPulseProps & { index: number }): ReactElement {
+function Light({ index, position }: { index: number; position: SharedValue<number> }): ReactElement {
     const palette = usePalette();
     const swell = useReducedMotion() ? 0 : SWELL;
-    const sinceClick = useSharedValue(UNLIT);
-    useEffect(() => {
-        if (!playing) return;
-        let frame = requestAnimationFrame(function follow() {
-            const beats = ((metronome.beat() ?? UNLIT) % beatsPerBar) - index;
-            sinceClick.set(beats >= 0 && beats < 1 ? beats : UNLIT);
-            frame = requestAnimationFrame(follow);
-        });
-        return () => {
-            cancelAnimationFrame(frame);
-            sinceClick.set(UNLIT);
-        };
-    }, [index, beatsPerBar, playing, sinceClick]);
     const motion = useAnimatedStyle(() => {
-        const lit = sinceClick.get() !== UNLIT;
-        return { opacity: lit ? 1 : 0, transform: [{ scale: lit ? 1 + swell * (1 - sinceClick.get()) ** 2 : 1 }] };
+        const sinceClick = position.get() - index;
+        const lit = sinceClick >= 0 && sinceClick < 1;
+        return { opacity: lit ? 1 : 0, transform: [{ scale: lit ? 1 + swell * (1 - sinceClick) ** 2 : 1 }] };
     });
     return <Animated.View testID="beat" style={[styles.light, { backgroundColor: palette.fill }, motion]} />;
 }
 
-/** A dot for each beat of the bar. The screen does not wait for the lights, which load Reanimated. */
-export function BeatPulse(props: BeatPulseProps): ReactElement {
+function Dots({ count, position }: { count: number; position?: SharedValue<number> }): ReactElement {
     const palette = usePalette();
-    const painted = usePainted();
     return (
         <Line aria-hidden style={styles.dots}>
-            {Array.from({ length: props.beatsPerBar }, (_, index) => (
+            {Array.from({ length: count }, (_, index) => (
                 <View
                     key={index}
                     style={[styles.dot, index === 0 && styles.first, { backgroundColor: palette.outline }]}
                 >
-                    {painted && <Light index={index} {...props} />}
+                    {position && <Light index={index} position={position} />}
                 </View>
             ))}
         </Line>
     );
+}
+
+/** It reads the sound's own position at every frame, so it cannot drift. */
+function LitDots({ beatsPerBar, playing }: BeatPulseProps): ReactElement {
+    const position = useSharedValue(SILENT);
+    useEffect(() => {
+        if (!playing) return;
+        let frame = requestAnimationFrame(function follow() {
+            const beat = metronome.beat() ?? SILENT;
+            position.set(beat < 0 ? SILENT : beat % beatsPerBar);
+            frame = requestAnimationFrame(follow);
+        });
+        return () => {
+            cancelAnimationFrame(frame);
+            position.set(SILENT);
+        };
+    }, [beatsPerBar, playing, position]);
+    return <Dots count={beatsPerBar} position={position} />;
+}
+
+/** A dot for each beat of the bar. The screen does not wait for the lights, which load Reanimated. */
+export function BeatPulse(props: BeatPulseProps): ReactElement {
+    return usePainted() ? <LitDots {...props} /> : <Dots count={props.beatsPerBar} />;
 }
 
 const styles = StyleSheet.create({

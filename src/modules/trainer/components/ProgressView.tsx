@@ -14,7 +14,7 @@ import { Fill, Line } from '@/src/modules/core/components/Line';
 import { ListRow } from '@/src/modules/core/components/ListRow';
 import { Panel } from '@/src/modules/core/components/Panel';
 import { RowGroup } from '@/src/modules/core/components/RowGroup';
-import { usePainted } from '@/src/modules/core/hooks/usePainted';
+import { useFirstItems } from '@/src/modules/core/hooks/usePainted';
 import { usePalette } from '@/src/modules/core/hooks/usePalette';
 import { dateText, dayName } from '@/src/modules/core/utils/formatting';
 import { stopwatchText } from '@/src/modules/core/utils/stopwatchText';
@@ -72,12 +72,29 @@ function TempoChart({ charted }: { charted: RatedAttempt[] }): ReactElement {
     );
 }
 
-export const ProgressView = memo(function ProgressView(props: { attempts: Attempt[] }): ReactElement {
+function AttemptRows({ attempts }: { attempts: RatedAttempt[] }): ReactElement {
     const { t } = useTranslation();
     const today = useAccountState(selectToday);
+    const newestFirst = useFirstItems([...attempts].reverse(), FIRST_PAINT_ROWS);
+    return (
+        <RowGroup title={t('trainer.progress.list')}>
+            {newestFirst.map(({ id, bpm, date, seconds, rating }) => (
+                <ListRow
+                    key={id}
+                    leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}
+                    title={t('trainer.bpm', { bpm })}
+                    detail={t('trainer.progress.attempt', { day: dayName(date, today), time: stopwatchText(seconds) })}
+                    value={t(`trainer.rating.${rating}`)}
+                />
+            ))}
+        </RowGroup>
+    );
+}
+
+export const ProgressView = memo(function ProgressView(props: { attempts: Attempt[] }): ReactElement {
+    const { t } = useTranslation();
     const attempts = props.attempts.filter((attempt): attempt is RatedAttempt => attempt.rating !== null);
     const [pagesBack, setPagesBack] = useState(0);
-    const rows = usePainted() ? PAGE_SIZE : FIRST_PAINT_ROWS;
     if (attempts.length === 0) {
         return (
             <EmptyBox icon="line-chart" message={t('trainer.progress.empty')} hint={t('trainer.progress.emptyHint')} />
@@ -113,23 +130,7 @@ export const ProgressView = memo(function ProgressView(props: { attempts: Attemp
                     </Line>
                 )}
             </Panel>
-            <RowGroup title={t('trainer.progress.list')}>
-                {page
-                    .slice(-rows)
-                    .reverse()
-                    .map(({ id, bpm, date, seconds, rating }) => (
-                        <ListRow
-                            key={id}
-                            leading={<Glyph name="circle" size={10} tone={DOTS[rating].tone} />}
-                            title={t('trainer.bpm', { bpm })}
-                            detail={t('trainer.progress.attempt', {
-                                day: dayName(date, today),
-                                time: stopwatchText(seconds),
-                            })}
-                            value={t(`trainer.rating.${rating}`)}
-                        />
-                    ))}
-            </RowGroup>
+            <AttemptRows attempts={page} />
         </>
     );
 });
