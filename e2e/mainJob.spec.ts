@@ -6,6 +6,7 @@ import {
     expect,
     expectSynced,
     field,
+    goOfflineWithAllSent,
     logPractice,
     onboard,
     openTab,
@@ -88,7 +89,7 @@ test('acceptance 11: practice logged offline survives a reload and reaches a sec
     const account = await createAccount();
     await signIn(page, account);
     await awaitOfflineCopy(page);
-    await context.setOffline(true);
+    await goOfflineWithAllSent(page, account);
     await logPractice(page, 25, { note: 'On the plane' });
     await page.reload();
     await expect(byId(page, 'sync-status')).toContainText('1 unsent');

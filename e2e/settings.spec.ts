@@ -4,6 +4,7 @@ import {
     byId,
     expect,
     field,
+    goOfflineWithAllSent,
     logPractice,
     onboard,
     openTab,
@@ -72,7 +73,7 @@ test('name, goal, sounds and appearance are kept, and yesterday stays met under 
 test('signing out offline says what is unsent, and keeps it for that account alone', async ({ page, context }) => {
     const [mia, leo] = await Promise.all([createAccount(), createAccount()]);
     await signIn(page, mia);
-    await context.setOffline(true);
+    await goOfflineWithAllSent(page, mia);
     await logPractice(page, 15);
     await openTab(page, 'Settings');
     await button(page, 'Sign out').click();

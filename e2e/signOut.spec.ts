@@ -8,6 +8,7 @@ import {
     byId,
     expect,
     field,
+    goOfflineWithAllSent,
     inspectScreen,
     logPractice,
     openTab,
@@ -26,8 +27,9 @@ async function signOut(page: Page): Promise<void> {
 }
 
 test('the question names what is unconfirmed, and follows the sync while it is open', async ({ page, context }) => {
-    await signIn(page, await createAccount());
-    await context.setOffline(true);
+    const account = await createAccount();
+    await signIn(page, account);
+    await goOfflineWithAllSent(page, account);
     await logPractice(page, 15);
     await signOut(page);
     await expect(text(page, '1 change is not sent yet')).toBeVisible();

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { type BrowserContextOptions, expect, type Locator, type Page, test as base } from '@playwright/test';
 
-import { daysAgo, PASSWORD } from './accounts';
+import { daysAgo, PASSWORD, type TestAccount } from './accounts';
 import type { DateKey } from '../../src/domain/dates/calendar';
 
 export { expect };
@@ -107,6 +107,13 @@ export async function saveForm(page: Page): Promise<void> {
 
 export async function expectSynced(page: Page): Promise<void> {
     await expect(byId(page, 'sync-status').last()).toContainText('Synced');
+}
+
+/** An account's first device sends it a first day of the week, just after Home shows. */
+export async function goOfflineWithAllSent(page: Page, account: TestAccount): Promise<void> {
+    await expect.poll(() => account.call('GET', '/profile')).toMatchObject({ firstWeekday: expect.any(Number) });
+    await expectSynced(page);
+    await page.context().setOffline(true);
 }
 
 /** Syncs now, from Home or the Log. */
