@@ -9,6 +9,8 @@ import { finish } from '@/src/domain/transfer/work';
 import { writeLog } from '@/src/domain/transfer/writeLog';
 
 export const TODAY = '2026-06-30';
+/** Three days in a row. */
+export const [A, B, C] = ['2026-05-20', '2026-05-21', '2026-05-22'];
 
 export const open = (content) =>
     openFile(typeof content === 'string' ? Buffer.from(content) : content, async (work) => finish(work));
