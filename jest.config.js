@@ -46,7 +46,8 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-    testTimeout: 120_000,
+    // With an empty cache, a worker's first screen test also compiles the whole app, which can take minutes.
+    testTimeout: 600_000,
     projects: [
         onNode('rules', ['domain', 'config']),
         onNode('device', ['device']),

@@ -12,6 +12,7 @@ import {
     logPractice,
     openTab,
     pickDay,
+    reloadAt,
     saveForm,
     signIn,
     syncNow,
@@ -105,7 +106,7 @@ test('a draft survives leaving the screen and a restart, until it is saved or dr
     await button(page, 'Back').click();
     await button(page, 'Log practice').click();
     await expect(field(page, 'Note')).toHaveValue('Half a thought');
-    await page.reload();
+    await reloadAt(page, '/entry/new');
     await expect(field(page, 'Note')).toHaveValue('Half a thought');
     await inspectScreen(page, 'draft');
     await button(page, 'Start over').click();

@@ -11,6 +11,7 @@ import {
     onboard,
     openTab,
     pickDay,
+    reloadAt,
     saveForm,
     signIn,
     signUp,
@@ -91,7 +92,7 @@ test('acceptance 11: practice logged offline survives a reload and reaches a sec
     await awaitOfflineCopy(page);
     await goOfflineWithAllSent(page, account);
     await logPractice(page, 25, { note: 'On the plane' });
-    await page.reload();
+    await reloadAt(page, '/');
     await expect(byId(page, 'sync-status')).toContainText('1 unsent');
     await openTab(page, 'Log');
     await expect(byId(page, 'entry')).toContainText('Unsent');

@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { createAccount, type TestAccount } from './support/accounts';
-import { awaitOfflineCopy, button, byId, expect, inspectScreen, openTab, signIn, test, text } from './support/app';
+import {
+    awaitOfflineCopy,
+    button,
+    byId,
+    expect,
+    inspectScreen,
+    openTab,
+    reloadAt,
+    signIn,
+    test,
+    text,
+} from './support/app';
 import { audioStates, openExercise, play, playAndRate, watchAudio } from './support/trainer';
 import { SESSION_ENDED } from '../src/domain/contract/apiError';
 
@@ -34,10 +45,12 @@ test('acceptance 5: 90 s at the first tempo rated OK unlocks rung 2 and logs 1 m
 });
 
 test('the tempo stays until the drummer moves up, so Easy twice masters it', async ({ page }) => {
-    await signIn(page, await createAccount());
+    const account = await createAccount();
+    await signIn(page, account);
     await openExercise(page);
     await playAndRate(page, 70, 'Easy');
     await expect(byId(page, 'mastery')).toHaveText('Easy: 1 of 2');
+    await expect.poll(async () => (await onServer(account)).attempts).toHaveLength(1);
     await page.reload();
     await expect(byId(page, 'tempo')).toHaveText('60 BPM');
     await inspectScreen(page, 'half-mastered');
@@ -123,7 +136,7 @@ test('leaving is silent and logs the minutes, and the question waits until it is
     await expect.poll(() => audioStates(page)).toEqual(['closed', 'closed']);
     await expect.poll(async () => (await onServer(account)).entries).toHaveLength(2);
 
-    await page.reload();
+    await reloadAt(page, '/trainer');
     await button(page, /^Single Stroke Roll 60 BPM.*\sWaiting for your rating/).click();
     await button(page, 'OK').click();
     await expect(rung(page, 80)).toBeEnabled();

@@ -7,6 +7,7 @@ import {
     inspectScreen,
     logPractice,
     openTab,
+    reloadAt,
     signIn,
     test,
     text,
@@ -52,7 +53,7 @@ test('a fault is kept in the problem log, and copied without what the user wrote
     await openTab(page, 'Settings');
     await expect(byId(page, 'fault')).toHaveText([/The server answered 500/]);
     await context.unrouteAll();
-    await page.reload();
+    await reloadAt(page, '/settings/problems');
     await expect(byId(page, 'fault')).toHaveCount(1);
     await inspectScreen(page, 'problems');
     await button(page, 'Copy the log').click();

@@ -105,6 +105,12 @@ export async function saveForm(page: Page): Promise<void> {
     await expect(button(page, 'Save')).toBeHidden();
 }
 
+/** The address follows the screen a moment later, and a reload before then would open the screen that was left. */
+export async function reloadAt(page: Page, route: string): Promise<void> {
+    await expect(page).toHaveURL(`/app${route}`);
+    await page.reload();
+}
+
 export async function expectSynced(page: Page): Promise<void> {
     await expect(byId(page, 'sync-status').last()).toContainText('Synced');
 }
