@@ -13,7 +13,7 @@ export const NO_CHOICES: ImportChoices = { answers: {}, roles: {} };
 
 const SHARED_ROLES: readonly Role[] = ['piece', 'topic', 'detail', 'leftOut'];
 /** An answer to one of these decides the roles afresh. */
-const LAYOUT_TOPICS: readonly Topic[] = ['dateColumn', 'durationColumns', 'durationUnit'];
+const LAYOUT_TOPICS: readonly Topic[] = ['dateColumn', 'durationColumns', 'durationUnit', 'tempoColumn'];
 
 export function withAnswer({ answers, roles }: ImportChoices, topic: Topic, values: readonly string[]): ImportChoices {
     if (topic === 'sheet') return { answers: { sheet: values }, roles: {} };

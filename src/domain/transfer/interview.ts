@@ -5,6 +5,7 @@ export type Topic =
     | 'sheet'
     | 'dateColumn'
     | 'durationColumns'
+    | 'tempoColumn'
     | 'runningTotal'
     | 'durationUnit'
     | 'clockFormat'

@@ -24,6 +24,7 @@ export const IMPORT_MESSAGES = {
     sheet: 'Which sheet has your practice log?',
     dateColumn: 'Which column has the date?',
     durationColumns: 'Which column says how long you practised?',
+    tempoColumn: 'Which column has the tempo that you played?',
     runningTotal: 'The numbers under “{{name}}” only ever rise or only ever fall. What are they?',
     durationUnit: 'Row {{row}} has the duration “{{value}}”. Is that minutes, hours or seconds?',
     clockFormat: 'Row {{row}} has the duration “{{value}}”. Is that hours and minutes, or minutes and seconds?',

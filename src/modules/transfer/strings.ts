@@ -33,6 +33,7 @@ export const transfer = {
         topics: {
             sheet: { name: 'Sheet', hint: 'You can import the others afterwards.' },
             dateColumn: { name: 'Date', hint: 'Several columns hold dates.' },
+            tempoColumn: { name: 'Tempo', hint: 'The other tempos join the note.' },
             durationColumns: { name: 'Duration', hint: 'A wrong guess here would give you wrong minutes.' },
             runningTotal: { name: 'Rising or falling numbers', hint: 'A running count would add up to far too much.' },
             durationUnit: { name: 'Unit', hint: 'The column’s name does not say.' },

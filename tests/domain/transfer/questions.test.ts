@@ -47,6 +47,20 @@ describe('questions', () => {
         expect(minutes(await read(text, { durationColumns: choices(question)[0] }))).toEqual(first);
     });
 
+    test('which of several tempos was played, where no name tells', async () => {
+        const text = lines('Date,Minutes,Song,Original BPM,My BPM', `${A},30,Rosanna,86,70`);
+        const question = await read(text);
+        expect(question.choices.map(({ label }) => inEnglish(label))).toEqual([
+            'Original BPM, such as “86”',
+            'My BPM, such as “70”',
+        ]);
+        expect(brief(await read(text, { tempoColumn: choices(question)[1] })).entries).toEqual([
+            `${A} 30 [Rosanna @70] Original BPM: 86`,
+        ]);
+        expect((await read(text.replace('Song', 'What I played'))).topic).toBe('tempoColumn');
+        expect((await read(text.replace('Song', 'Notes'))).kind).toBe('preview');
+    });
+
     test('which of a tracker’s activities are drumming', async () => {
         const text = lines(
             'Project,Start date,Duration',

@@ -1,5 +1,6 @@
 import { isTotalLabel, mentionsTotal } from './headers';
 import { looksLikeDate } from '../cells/dates';
+import type { Interview, Topic } from '../interview';
 import { MAX_COLUMNS } from '../limits';
 import { type ImportMessage, message } from '../messages';
 import type { Row, Table } from '../types';
@@ -82,6 +83,14 @@ export function everyValue({ values }: Column, test: (cell: string) => unknown):
 
 export function columnLabel({ index, name, values: [value = ''] }: Column): ImportMessage {
     return name ? message('namedColumn', { name, value }) : message('unnamedColumn', { number: index + 1, value });
+}
+
+/** The one that the user picks, if there are several. */
+export function pickColumn(columns: Column[], topic: Topic, interview: Interview): Column {
+    if (columns.length === 1) return columns[0];
+    const choices = columns.map((column) => ({ value: String(column.index), label: columnLabel(column) }));
+    const answer = interview.one(topic, {}, choices);
+    return columns[choices.findIndex(({ value }) => value === answer)];
 }
 
 /** A column with no name goes by its number. */

@@ -1,6 +1,6 @@
 import { type ActivityFilter, findActivities } from './activities';
 import type { ColumnGroup } from './columnGroups';
-import { type Column, columnLabel, mostValues, type Sheet, someValue } from './columns';
+import { type Column, mostValues, pickColumn, type Sheet, someValue } from './columns';
 import { findDurations } from './durationColumns';
 import type { Moments } from './durationSources';
 import { bestNamed, FIT, fitOf, namesEnd, namesStart } from './headers';
@@ -38,9 +38,7 @@ function findDate({ columns }: Sheet, interview: Interview): Column {
         columns.filter((column) => mostValues(column, hasFullDate)),
         columns.filter((column) => mostValues(column, looksLikeDate)),
     ].filter(({ length }) => length > 0);
-    if (dates.length === 1) return dates[0];
-    const choices = dates.map((column) => ({ value: String(column.index), label: columnLabel(column) }));
-    return columns[Number(interview.one('dateColumn', {}, choices))];
+    return pickColumn(dates, 'dateColumn', interview);
 }
 
 function findMoments({ columns }: Sheet): Moments {
@@ -65,7 +63,7 @@ export function* guessLayout(sheet: Sheet, interview: Interview): Work<Layout> {
     const kept = (column: Column): Column =>
         column === activities?.column ? { ...column, values: [...activities.values].filter(Boolean) } : column;
     const columns = sheet.columns.map(kept);
-    placeOtherColumns(sheet, columns, roles, reasons);
+    placeOtherColumns(sheet, columns, roles, reasons, interview);
     return {
         columns: columns.map((column): ColumnUse => {
             const reason = roles.has(column) ? undefined : reasons.get(column);

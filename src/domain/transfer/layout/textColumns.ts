@@ -1,4 +1,4 @@
-import { cellOf, type Column, everyValue, MANY_VALUES, mostValues, type Sheet, someValue } from './columns';
+import { cellOf, type Column, everyValue, MANY_VALUES, mostValues, pickColumn, type Sheet, someValue } from './columns';
 import { holdsTimesOfDay } from './durationSources';
 import { bestNamed, FIT, fitOf, isGeneric, type Meaning, namesEnd, namesHighest, namesStart } from './headers';
 import { ENTRY_SOURCES } from '../../contract/entries';
@@ -6,6 +6,7 @@ import { foldText } from '../../text/search';
 import { hasFullDate, isWeekday, readTimeOfDay, withoutTime } from '../cells/dates';
 import { exerciseNamed } from '../cells/exerciseNames';
 import { readTempos } from '../cells/items';
+import type { Interview } from '../interview';
 import { RECORDS_HEADER } from '../ownFormat';
 import type { LeftOutReason, Role } from '../types';
 
@@ -26,6 +27,13 @@ function isProse(column: Column): boolean {
     return (
         values.length > MANY_VALUES || (filled >= 10 && values.length > filled * 0.7 && mostValues(column, isSentence))
     );
+}
+
+/** Those that could give the tempo that was reached. */
+function playedTempos(named: Column[]): Column[] {
+    const tempos = named.filter(holdsTempos);
+    const highest = tempos.filter(({ name }) => namesHighest(name));
+    return highest.length > 0 ? highest : tempos;
 }
 
 function countsRows({ sample }: Sheet, column: Column): boolean {
@@ -55,13 +63,15 @@ export function placeOtherColumns(
     columns: Column[],
     roles: Map<Column, Role>,
     reasons: Map<Column, LeftOutReason>,
+    interview: Interview,
 ): void {
     const free = (): Column[] => columns.filter((column) => !roles.has(column) && !reasons.has(column));
     const named = (meaning: Meaning, least: number = FIT.good): Column[] =>
         free().filter(({ name }) => fitOf(name, meaning) >= least);
+    const isGiven = (role: Role): boolean => [...roles.values()].includes(role);
     /** To the first of them, unless a column has the role already. */
     function give(role: Role, [first]: Column[]): void {
-        if (first && ![...roles.values()].includes(role)) roles.set(first, role);
+        if (first && !isGiven(role)) roles.set(first, role);
     }
 
     // By a sure name
@@ -69,8 +79,8 @@ export function placeOtherColumns(
     give('records', records);
     give('source', named('source').filter(holdsSources));
     give('note', bestNamed(named('note'), 'note'));
-    const tempos = named('tempo').filter(holdsTempos);
-    give('tempo', [...tempos.filter(({ name }) => namesHighest(name)), ...tempos]);
+    const tempos = isGiven('tempo') ? [] : playedTempos(named('tempo'));
+    give('tempo', tempos);
     give('folder', named('folder'));
     for (const column of named('piece')) {
         if (sheet.isOwnExport || (hasWords(column) && !fitOf(column.name, 'note'))) roles.set(column, 'piece');
@@ -88,4 +98,10 @@ export function placeOtherColumns(
     const prose = free().filter((column) => played.includes(column) && isProse(column));
     const unnamed = free().filter((column) => !column.name && hasWords(column));
     give('note', [...named('note', FIT.weak), ...prose, ...unnamed]);
+
+    // A record's tempo beside the drummer's own would give false bests. With no piece, every tempo joins the note.
+    if (tempos.length > 1 && isGiven('piece')) {
+        roles.delete(tempos[0]);
+        roles.set(pickColumn(tempos, 'tempoColumn', interview), 'tempo');
+    }
 }
