@@ -6,6 +6,7 @@ import {
     expectSynced,
     inspectScreen,
     logPractice,
+    reloadAt,
     signIn,
     submitSignIn,
     test,
@@ -82,4 +83,18 @@ test('signing out everywhere else keeps this device signed in', async ({ page })
     await expect(account.call('GET', '/profile')).rejects.toThrow('401');
     await page.goto('/app/');
     await expectSynced(page);
+});
+
+test.describe(() => {
+    test.use({ serviceWorkers: 'block' });
+
+    test('a tab that has outlived its version of the app is told to reload, and can then export', async ({ page }) => {
+        await signIn(page, await createAccount({ entries: [anEntry({ note: 'Flams' })] }));
+        await page.route('**/formats-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+        await openYourData(page);
+        await button(page, /^Export my log/).click();
+        await expect(text(page, /Reload the page/)).toBeVisible();
+        await reloadAt(page, '/settings/your-data');
+        expect(await download(page, /^Export my log/)).toContain('Flams');
+    });
 });

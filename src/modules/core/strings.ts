@@ -54,6 +54,7 @@ export const common = {
     failure: {
         unreachable: 'Could not reach the server. Check your connection and try again.',
         storage: 'Could not save on this device. Free up some space and try again.',
+        scriptMissing: 'This part of the app could not be loaded. Reload the page while you are online.',
         unknown: 'Something went wrong. Please try again.',
     },
     startUp: {
