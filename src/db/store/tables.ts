@@ -32,9 +32,18 @@ function isLive<Row extends object>(row: Stored<Row>): row is Stored<Row> & Live
     return !isDeletion(row);
 }
 
+const indexes = new WeakMap<object, Map<string, unknown>>();
+
+/** A bucket's rows by id, worked out once, since an import or a sync looks up each row of a bucket in turn. */
+function indexOf<Row extends Identified>(bucket: readonly Row[] = []): ReadonlyMap<string, Row> {
+    let index = indexes.get(bucket);
+    if (!index) indexes.set(bucket, (index = new Map(bucket.map((row) => [row.id, row]))));
+    return index as Map<string, Row>;
+}
+
 /** The row with this id, which may be a deletion. */
 export function findRow<Row extends Identified>(table: Table<Row>, id: string): Stored<Row> | undefined {
-    return table[bucketOf(id)]?.find((row) => row.id === id);
+    return indexOf(table[bucketOf(id)]).get(id);
 }
 
 export function findLiveRow<Row extends Identified>(table: Table<Row>, id: string): Live<Row> | undefined {
@@ -85,11 +94,11 @@ export function putRows<Row extends Identified>(
     const touched = new Map<number, Map<string, Stored<Row>>>();
     for (const row of rows) {
         const key = bucketOf(row.id);
-        const bucket = touched.get(key) ?? new Map(table[key]?.map((stored) => [stored.id, stored]));
+        const bucket = touched.get(key) ?? new Map(indexOf(table[key]));
         touched.set(key, bucket.set(row.id, choose(row, bucket.get(row.id))));
     }
     const next = { ...table };
-    for (const [key, bucket] of touched) next[key] = [...bucket.values()];
+    for (const [key, bucket] of touched) indexes.set((next[key] = [...bucket.values()]), bucket);
     return next;
 }
 
