@@ -122,6 +122,11 @@ test('a celebration is clear of the main button, respects reduced motion, and go
     // With reduced motion there is only the badge, and no confetti.
     expect(layout).toMatchObject({ announced: true, drawnParts: 1 });
     expect(layout.bottom).toBeLessThan((await button(page, 'Log practice').boundingBox())!.y);
+    // "Saved" would lie over the ring and the streak.
+    const savedInSight = await page
+        .getByText('Saved', { exact: true })
+        .evaluateAll((toasts) => toasts.some((toast) => toast.checkVisibility({ opacityProperty: true })));
+    expect(savedInSight).toBe(false);
     await celebration(page).click();
     await expect(celebration(page)).toBeHidden({ timeout: 2500 });
 });

@@ -12,8 +12,10 @@ import { Panel } from '@/src/modules/core/components/Panel';
 import { useToastClearance } from '@/src/modules/core/utils/toastClearance';
 import { dismissToast, type ToastKind, type ToastOffer } from '@/src/modules/core/utils/toasts';
 
+const TICK = { name: 'check-circle', tone: 'accent' } as const;
 const MARKS = {
-    done: { name: 'check-circle', tone: 'accent' },
+    saved: TICK,
+    done: TICK,
     info: { name: 'info-circle', tone: 'softInk' },
     failed: { name: 'exclamation-circle', tone: 'danger' },
 } as const;
@@ -24,6 +26,7 @@ function ToastCard({
     isVisible,
     props: { offer },
 }: ToastConfigParams<{ offer?: ToastOffer }>): ReactElement | null {
+    const givesWay = useToastClearance() > 0 && type === 'saved';
     // The library only moves a hidden toast off the screen, where its button could still be reached.
     if (!isVisible) return null;
     const accept = (): void => {
@@ -31,7 +34,7 @@ function ToastCard({
         offer?.onPress();
     };
     return (
-        <Panel style={[styles.card, !offer && styles.passive]}>
+        <Panel style={[styles.card, !offer && styles.passive, givesWay && styles.unseen]}>
             <Line style={styles.line}>
                 <Glyph size={20} {...MARKS[type as ToastKind]} />
                 <Fill role="status" style={styles.message}>
@@ -44,7 +47,7 @@ function ToastCard({
 }
 
 const render = (params: ToastConfigParams<{ offer?: ToastOffer }>): ReactElement => <ToastCard {...params} />;
-const renderers = { done: render, info: render, failed: render };
+const renderers = { saved: render, done: render, info: render, failed: render };
 
 export function ToastHost(): ReactElement {
     const { top } = useSafeAreaInsets();
@@ -60,6 +63,8 @@ const styles = StyleSheet.create({
     host: { pointerEvents: 'box-none' },
     card: { maxWidth: 420, marginHorizontal: gap.medium, paddingVertical: 0, boxShadow: '0 6px 16px rgba(0,0,0,0.25)' },
     passive: { pointerEvents: 'none' },
+    // Screen readers still have it.
+    unseen: { opacity: 0 },
     line: { gap: gap.snug },
     message: { flexBasis: 'auto', paddingVertical: gap.snug },
 });

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -8,16 +9,24 @@ export interface ToastOffer {
     onPress(): void;
 }
 
-export type ToastKind = 'done' | 'info' | 'failed';
+export type ToastKind = 'saved' | 'done' | 'info' | 'failed';
+
+const BRIEF_KINDS: readonly ToastKind[] = ['saved', 'done'];
 
 function present(type: ToastKind, message: string, offer?: ToastOffer): void {
-    Toast.show({ type, text1: message, props: { offer }, visibilityTime: offer || type !== 'done' ? 8000 : 2500 });
+    const visibilityTime = BRIEF_KINDS.includes(type) && !offer ? 2500 : 8000;
+    Toast.show({ type, text1: message, props: { offer }, visibilityTime });
     AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Reports a result, with an offer such as Undo if there is one. */
 export function toastDone(message: string, offer?: ToastOffer): void {
     present('done', message, offer);
+}
+
+/** It says so little that it gives way to anything else at the top of the screen. */
+export function toastSaved(): void {
+    present('saved', i18next.t('common.saved'));
 }
 
 export function toastInfo(message: string): void {

@@ -1,6 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
     changeForm,
@@ -17,7 +16,7 @@ import { type EntryProblems, type EntryValues, problemsOf } from '@/src/domain/l
 import { useErrorReveal } from '@/src/modules/core/hooks/useFieldReveal';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { describeFailure } from '@/src/modules/core/utils/problems';
-import { toastDone } from '@/src/modules/core/utils/toasts';
+import { toastSaved } from '@/src/modules/core/utils/toasts';
 
 const NO_PROBLEMS: EntryProblems = {};
 
@@ -43,7 +42,6 @@ export interface EntryFormState {
 
 /** `alongside` is stored in the same write as the entry. */
 export function useEntryForm(form: EntryForm, alongside?: UnknownAction[]): EntryFormState {
-    const { t } = useTranslation();
     const dispatch = useAccountDispatch();
     const saving = useRef(false);
     // A save turns the draft into the entry. That shows the same values, so the form is not drawn again for it.
@@ -69,7 +67,7 @@ export function useEntryForm(form: EntryForm, alongside?: UnknownAction[]): Entr
             revealError();
             return;
         }
-        toastDone(t('common.saved'));
+        toastSaved();
         goBack();
     }
 

@@ -16,7 +16,7 @@ import { PickerField } from '@/src/modules/core/components/PickerField';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
 import { goBack } from '@/src/modules/core/utils/navigation';
 import { translateProblem } from '@/src/modules/core/utils/problems';
-import { toastDone } from '@/src/modules/core/utils/toasts';
+import { toastSaved } from '@/src/modules/core/utils/toasts';
 import { DateField } from '@/src/modules/shared/calendar/DateField';
 import { ExercisePicker } from '@/src/modules/shared/exercises/ExercisePicker';
 import { useItemName } from '@/src/modules/shared/exercises/useItemName';
@@ -60,7 +60,7 @@ function OwnMilestoneForm({ shown }: { shown?: OwnMilestone }): ReactElement {
     const schema = ownMilestoneFormSchema(date > today ? date : today);
     const form = useSchemaForm(schema, { title, date, badge, exerciseId }, async (values) => {
         await dispatch(saveOwnMilestone(id, values, shown));
-        toastDone(t('common.saved'));
+        toastSaved();
     });
     const { control } = form;
     const dateField = useController({ control, name: 'date' });

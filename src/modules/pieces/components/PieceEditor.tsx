@@ -13,7 +13,7 @@ import { Chip } from '@/src/modules/core/components/Chip';
 import { FormField } from '@/src/modules/core/components/FormField';
 import { Line } from '@/src/modules/core/components/Line';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
-import { toastDone } from '@/src/modules/core/utils/toasts';
+import { toastDone, toastSaved } from '@/src/modules/core/utils/toasts';
 import { EditSheet } from '@/src/modules/shared/exercises/EditSheet';
 
 const USUAL_FOLDERS = ['songs', 'books', 'grooves'] as const;
@@ -40,7 +40,8 @@ export function PieceEditor({ piece, focus = piece ? undefined : 'title', onClos
         if (shown) await dispatch(editPiece(shown.id, changedFields(shown, details)));
         else await dispatch(addPiece(details));
         onClose();
-        toastDone(shown ? t('common.saved') : t('pieces.form.added', { title: details.title }));
+        if (shown) toastSaved();
+        else toastDone(t('pieces.form.added', { title: details.title }));
     });
     const { control, submit, setValue } = form;
     const typedFolder = titleKey(useWatch({ control, name: 'folder' }));

@@ -12,7 +12,7 @@ import { FormField } from '@/src/modules/core/components/FormField';
 import { Sheet } from '@/src/modules/core/components/Sheet';
 import type { TextFieldProps } from '@/src/modules/core/components/TextField';
 import { useSchemaForm } from '@/src/modules/core/hooks/useSchemaForm';
-import { toastDone } from '@/src/modules/core/utils/toasts';
+import { toastSaved } from '@/src/modules/core/utils/toasts';
 
 interface SettingEditorProps<Name extends keyof ProfileSettings> extends Pick<
     TextFieldProps,
@@ -42,7 +42,7 @@ export function SettingEditor<Name extends keyof ProfileSettings>({
     const { control, submit, busy, failure } = useSchemaForm(schema, { value: current }, async ({ value }) => {
         await dispatch(celebrating(changeSettings({ [setting]: value })));
         onClose();
-        toastDone(t('common.saved'));
+        toastSaved();
     });
     return (
         <Sheet
