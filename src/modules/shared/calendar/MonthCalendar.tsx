@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, use } from 'react';
+import { createContext, memo, type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
@@ -36,35 +36,43 @@ interface MonthCalendarProps {
 // The library keeps its day cells from redrawing, so they read what they show from context.
 const CalendarContext = createContext<MonthCalendarProps | null>(null);
 
-function DayCell({ date }: { date?: DateData }): ReactElement | null {
-    const palette = usePalette();
-    const today = useAccountState(selectToday);
-    const calendar = use(CalendarContext);
-    if (!date || !calendar) return null;
+interface DayProps extends DayMark, Pick<MonthCalendarProps, 'onChoose'> {
+    date: DateData;
+    chosen: boolean;
+}
 
+/** A tap or a sync draws again only the days that it changes. */
+const Day = memo(function Day({ date, chosen, ground, text = 'ink', description, onChoose }: DayProps): ReactElement {
+    const palette = usePalette();
     const key = date.dateString;
-    const { ground, text = 'ink', description } = calendar.markFor?.(key) ?? {};
-    const chosen = key === calendar.chosen;
+    const isToday = useAccountState((state) => selectToday(state) === key);
     return (
         <Tappable
             role="radio"
             aria-checked={chosen}
             aria-label={[dateText(key, 'full'), description].filter(Boolean).join(', ')}
-            onPress={() => calendar.onChoose(key)}
+            onPress={() => onChoose(key)}
             style={[styles.day, chosen && { borderColor: palette.ink }]}
         >
             <View style={[styles.dayGround, ground && { backgroundColor: palette[ground] }]}>
                 <AppText
-                    variant={key === today || chosen ? 'strong' : 'body'}
+                    variant={isToday || chosen ? 'strong' : 'body'}
                     tone={text}
                     maxFontSizeMultiplier={1.4}
-                    style={key === today && styles.today}
+                    style={isToday && styles.today}
                 >
                     {date.day}
                 </AppText>
             </View>
         </Tappable>
     );
+});
+
+function DayCell({ date }: { date?: DateData }): ReactElement | null {
+    const calendar = use(CalendarContext);
+    if (!date || !calendar) return null;
+    const { chosen, markFor, onChoose } = calendar;
+    return <Day date={date} chosen={date.dateString === chosen} onChoose={onChoose} {...markFor?.(date.dateString)} />;
 }
 
 function MonthHeader({ month, onMonthChange }: MonthCalendarProps): ReactElement {
