@@ -22,7 +22,8 @@ export class TestDevice {
     losesReplies = false;
     diskFails: 'reads' | 'writes' | false = false;
     clockSkew = 0;
-    timeZone = 'UTC';
+    /** The zone in which the app reads its dates, which the server must be told too. */
+    timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
     device!: Device;
     readonly host: Host;
 
